@@ -1,0 +1,3 @@
+from dimgo.cli import cli
+
+cli(prog_name="dimgo")

@@ -1,0 +1,31 @@
+"""The operator's command line: `npm run dimgo -- COMMAND`."""
+
+import json
+
+import typer
+import uvicorn
+
+from dimgo.config import Settings
+from dimgo.db import create_database_engine, migrate_database
+from dimgo.main import create_app
+
+cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Start the API."""
+    uvicorn.run("dimgo.main:create_app", factory=True, host=host, port=port, workers=workers)
+
+
+@cli.command("migrate")
+def migrate_schema() -> None:
+    """Upgrade the database at DATABASE_URL to the current schema."""
+    migrate_database(create_database_engine(str(Settings().database_url)))
+
+
+@cli.command("print-openapi")
+def print_openapi() -> None:
+    """Print the OpenAPI document. Does not connect to the database."""
+    settings = Settings(database_url="postgresql://localhost/unused")
+    print(json.dumps(create_app(settings).openapi(), indent=2))

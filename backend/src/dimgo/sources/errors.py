@@ -1,0 +1,8 @@
+from pathlib import Path
+
+
+class SourceError(Exception):
+    """A source file is missing, truncated, malformed or implausible. The import stops."""
+
+    def __init__(self, path: Path | str, cause: str) -> None:
+        super().__init__(f"{path}: {cause}")

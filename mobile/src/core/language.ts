@@ -1,0 +1,3 @@
+export type Language = 'en' | 'zh';
+
+export type BilingualText = Record<Language, string>;
