@@ -1,0 +1,94 @@
+"""The address of each pattern stop in its operator's feed."""
+
+from collections.abc import Iterator, Mapping, Sequence
+from typing import NamedTuple
+
+from dimgo.arrivals.alignment import StopMatch
+from dimgo.arrivals.operator_lists import Operator
+from dimgo.text import BilingualText
+from dimgo.timetable.network import Network, Pattern, Route
+
+
+class FeedAddress(NamedTuple):
+    """The operator's side of a `StopLink`, whose columns have the same names."""
+
+    pattern_seq: int
+    operator: Operator
+    operator_route: str
+    operator_bound: str
+    operator_stop_id: str
+    operator_seq: int
+    operator_variant: str = ""
+    other_operator_seqs: Sequence[int] = ()
+    onward_stops: Mapping[str, BilingualText] = {}
+
+
+def list_feed_addresses(
+    network: Network, route: Route, pattern: Pattern, matches: Sequence[StopMatch]
+) -> list[FeedAddress]:
+    """Return the addresses of `pattern`, whose alignment is `matches`."""
+    match route.agency_ids[0]:
+        case "GMB":
+            return list(_address_minibus_stops(pattern))
+        case "MTR":
+            bound = "UP" if pattern.direction == 1 else "DOWN"
+            return list(_address_rail_stops(network, route, pattern, "MTR", bound))
+        case "LRT":
+            bound = "" if route.is_circular else str(pattern.direction)
+            return list(_address_rail_stops(network, route, pattern, "LRT", bound))
+        case _:
+            return [_address_matched_stop(match) for match in matches]
+
+
+def _address_matched_stop(match: StopMatch) -> FeedAddress:
+    operator_route, stop = match.operator_route, match.operator_stop
+    other_visits = [
+        other for other in operator_route.stops if other.id == stop.id and other != stop
+    ]
+    # The halves of a joined loop overlap, and near the turn the feed reports either of them.
+    is_joined_loop = operator_route.stops[0].bound != operator_route.stops[-1].bound
+    return FeedAddress(
+        pattern_seq=match.seq,
+        operator=operator_route.operator,
+        operator_route=operator_route.number,
+        operator_bound="" if is_joined_loop and not other_visits else stop.bound,
+        operator_stop_id=stop.id,
+        operator_seq=stop.seq,
+        operator_variant=operator_route.variant,
+        other_operator_seqs=[other.seq for other in other_visits if other.bound == stop.bound],
+    )
+
+
+def _address_minibus_stops(pattern: Pattern) -> Iterator[FeedAddress]:
+    """The minibus feed uses the Transport Department's own ids."""
+    source_route_id, source_bound = pattern.id.split("-")
+    for seq, stop_id in enumerate(pattern.stop_ids, start=1):
+        other_seqs = [
+            other_seq
+            for other_seq, other_id in enumerate(pattern.stop_ids, start=1)
+            if other_id == stop_id and other_seq != seq
+        ]
+        yield FeedAddress(
+            seq, "GMB", source_route_id, source_bound, stop_id, seq, other_operator_seqs=other_seqs
+        )
+
+
+def _address_rail_stops(
+    network: Network, route: Route, pattern: Pattern, operator: Operator, bound: str
+) -> Iterator[FeedAddress]:
+    """Rail ids are the feed's own behind a prefix: `MTR-TWL`, `MTR-TST`, `LRT-505`, `LRT-920`."""
+    prefix = f"{operator}-"
+    for seq, stop_id in enumerate(pattern.stop_ids, start=1):
+        onward_stops = {
+            onward_id.removeprefix(prefix): network.stops[onward_id].name
+            for onward_id in pattern.stop_ids[seq:]
+        }
+        yield FeedAddress(
+            pattern_seq=seq,
+            operator=operator,
+            operator_route=route.id.removeprefix(prefix),
+            operator_bound=bound,
+            operator_stop_id=stop_id.removeprefix(prefix),
+            operator_seq=seq,
+            onward_stops=onward_stops,
+        )
