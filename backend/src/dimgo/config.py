@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated
 
 from fastapi import Depends, Request
-from pydantic import PostgresDsn
+from pydantic import HttpUrl, PostgresDsn
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -13,6 +13,15 @@ class Settings(BaseSettings):
 
     database_url: PostgresDsn
     data_dir: Path = Path("data")
+
+    # The operators' arrival feeds. An operator without an address has no predictions.
+    kmb_eta_url: HttpUrl | None = None
+    citybus_eta_url: HttpUrl | None = None
+    nlb_eta_url: HttpUrl | None = None
+    minibus_eta_url: HttpUrl | None = None
+    mtr_eta_url: HttpUrl | None = None
+    light_rail_eta_url: HttpUrl | None = None
+    mtr_bus_eta_url: HttpUrl | None = None
 
 
 async def get_settings(request: Request) -> Settings:

@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import httpx
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
@@ -26,7 +27,10 @@ async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
     app.state.engine.dispose()
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(
+    settings: Settings | None = None, feed_transport: httpx.AsyncBaseTransport | None = None
+) -> FastAPI:
+    """Return the API. `feed_transport` replaces the network under the operators' arrival feeds."""
     app = FastAPI(
         title="DimGo API",
         version="1.0.0",
@@ -34,6 +38,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         generate_unique_id_function=get_operation_id,
     )
     app.state.settings = settings or Settings()
+    app.state.feed_transport = feed_transport
     app.include_router(timetable_router)
     app.include_router(arrivals_router)
     app.include_router(places_router)

@@ -1,27 +1,77 @@
-from typing import Annotated, Any
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
 
-from fastapi import APIRouter, Query
+import httpx
+from fastapi import APIRouter, Depends, FastAPI, HTTPException, Query, Request, status
+from pydantic import Field
 
+from dimgo.arrivals.adapters.registry import get_feed_urls
+from dimgo.arrivals.board import Board
+from dimgo.arrivals.feed_client import FeedClient
+from dimgo.arrivals.links import BoardQuery, RouteQuery, StopQuery, UnknownIdError
 from dimgo.arrivals.schemas import ArrivalPrediction, ServiceAlert
+from dimgo.arrivals.service import ArrivalsService
 from dimgo.schemas import ErrorResponse
 
-router = APIRouter(tags=["arrivals"])
+MAX_STOP_COUNT = 10
 
-RESPONSES: dict[int | str, dict[str, Any]] = {404: {"model": ErrorResponse}}
-StopIds = Annotated[list[str] | None, Query(alias="stopId", max_length=10)]
-RouteId = Annotated[str | None, Query(alias="routeId")]
-Direction = Annotated[int | None, Query(ge=1, le=2)]
+Id = Annotated[str, Field(max_length=64, pattern=r"^[^\x00]+$")]
 
 
-@router.get("/arrivals", responses=RESPONSES)
-async def get_arrivals(
-    stop_ids: StopIds = None, route_id: RouteId = None, direction: Direction = None
-) -> list[ArrivalPrediction]:
-    return []
+@asynccontextmanager
+async def manage_service(app: FastAPI) -> AsyncIterator[None]:
+    async with httpx.AsyncClient(
+        transport=app.state.feed_transport,
+        headers={"User-Agent": f"DimGo/{app.version}"},
+        # Each `FeedClient` bounds its own requests, so one hanging feed cannot fill the pool.
+        limits=httpx.Limits(max_connections=None, keepalive_expiry=60),
+    ) as http_client:
+        feed_urls = get_feed_urls(app.state.settings)
+        feeds = {operator: FeedClient(http_client, url) for operator, url in feed_urls.items()}
+        app.state.arrivals_service = ArrivalsService(app.state.engine, feeds)
+        yield
 
 
-@router.get("/alerts", responses=RESPONSES)
-async def get_alerts(
-    stop_ids: StopIds = None, route_id: RouteId = None, direction: Direction = None
-) -> list[ServiceAlert]:
-    return []
+async def get_boards(
+    request: Request,
+    stop_ids: Annotated[list[Id] | None, Query(alias="stopId", max_length=MAX_STOP_COUNT)] = None,
+    route_id: Annotated[Id | None, Query(alias="routeId")] = None,
+    direction: Annotated[int | None, Query(ge=1, le=2)] = None,
+) -> list[Board]:
+    queries: list[BoardQuery]
+    if stop_ids and route_id is None and direction is None:
+        queries = [StopQuery(stop_id) for stop_id in dict.fromkeys(stop_ids)]
+    elif route_id and direction and not stop_ids:
+        queries = [RouteQuery(route_id, direction)]
+    else:
+        detail = "give either stopId, or both routeId and direction"
+        raise HTTPException(status.HTTP_422_UNPROCESSABLE_CONTENT, detail)
+
+    service: ArrivalsService = request.app.state.arrivals_service
+    try:
+        return await service.get_boards(queries)
+    except UnknownIdError as error:
+        raise HTTPException(status.HTTP_404_NOT_FOUND, str(error)) from error
+
+
+Boards = Annotated[list[Board], Depends(get_boards)]
+
+router = APIRouter(
+    tags=["arrivals"],
+    lifespan=manage_service,
+    responses={status.HTTP_404_NOT_FOUND: {"model": ErrorResponse}},
+)
+
+
+@router.get("/arrivals")
+async def get_arrivals(boards: Boards) -> list[ArrivalPrediction]:
+    """The operators' predictions at up to 10 stops, or along one route direction, soonest first."""
+    predictions = [prediction for board in boards for prediction in board.predictions]
+    return sorted(predictions, key=lambda prediction: prediction.eta_at)
+
+
+@router.get("/alerts")
+async def get_alerts(boards: Boards) -> list[ServiceAlert]:
+    """Suspensions and notices, from the same operator replies as `/arrivals`."""
+    return [alert for board in boards for alert in board.alerts]

@@ -1,0 +1,107 @@
+"""Cached, coalesced and rate-bounded requests to one operator's feed."""
+
+import asyncio
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from email.utils import parsedate_to_datetime
+from typing import Any, Generic, TypeVar
+
+import httpx
+import structlog
+from async_lru import alru_cache
+from pydantic import BaseModel, ValidationError
+
+from dimgo.arrivals.backoff import Backoff
+
+CACHE_SECONDS = 15
+CACHE_SIZE = 4096
+MAX_CONCURRENT_REQUESTS = 12
+# Includes the wait for a free request slot.
+REQUEST_TIMEOUT_SECONDS = 3.0
+
+Body = TypeVar("Body", bound=BaseModel)
+Fields = tuple[tuple[str, str], ...]
+
+logger = structlog.get_logger()
+
+
+class FeedUnavailableError(Exception):
+    """The feed gave no usable reply. The cause has been logged."""
+
+
+@dataclass(frozen=True)
+class Reply(Generic[Body]):
+    body: Body
+    # By the feed's clock, which the times in `body` also follow.
+    sent_at: datetime
+
+
+class FeedClient:
+    def __init__(self, http_client: httpx.AsyncClient, base_url: str) -> None:
+        self._http_client = http_client
+        self._base_url = base_url.rstrip("/")
+        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+        self._backoff = Backoff()
+        # A failure is cached too, as None, so that riders' polling does not become retries.
+        self._load_cached = alru_cache(maxsize=CACHE_SIZE, ttl=CACHE_SECONDS)(self._load)
+
+    async def get(self, schema: type[Body], path: str, **query: str) -> Reply[Body]:
+        return await self._fetch(schema, "GET", path, tuple(query.items()))
+
+    async def post(self, schema: type[Body], path: str, **json_fields: str) -> Reply[Body]:
+        return await self._fetch(schema, "POST", path, tuple(json_fields.items()))
+
+    async def _fetch(
+        self, schema: type[Body], method: str, path: str, fields: Fields
+    ) -> Reply[Body]:
+        reply = await self._load_cached(schema, method, self._base_url + path, fields)
+        if reply is None:
+            raise FeedUnavailableError(f"{method} {self._base_url}{path} failed")
+        return reply
+
+    async def _load(
+        self, schema: type[BaseModel], method: str, url: str, fields: Fields
+    ) -> Reply[Any] | None:
+        try:
+            async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS), self._semaphore:
+                if self._backoff.is_paused:
+                    return None
+                response = await self._send(method, url, dict(fields))
+            body = schema.model_validate_json(response.content.decode("utf-8-sig", "replace"))
+        except (TimeoutError, httpx.HTTPError, ValidationError) as error:
+            self._record_error(error)
+            logger.warning("arrival feed failed", feed=self._base_url, cause=_describe(error))
+            return None
+        self._backoff.record_success()
+        return Reply(body, _get_sent_at(response))
+
+    async def _send(self, method: str, url: str, fields: dict[str, str]) -> httpx.Response:
+        if method == "POST":
+            response = await self._http_client.post(url, json=fields)
+        else:
+            response = await self._http_client.get(url, params=fields)
+        return response.raise_for_status()
+
+    def _record_error(self, error: Exception) -> None:
+        if isinstance(error, TimeoutError | httpx.TransportError):
+            self._backoff.record_failure()
+        elif isinstance(error, httpx.HTTPStatusError):
+            if error.response.status_code == httpx.codes.TOO_MANY_REQUESTS:
+                retry_after = error.response.headers.get("Retry-After", "")
+                self._backoff.start_pause(int(retry_after) if retry_after.isdecimal() else 0)
+            elif error.response.is_server_error:
+                self._backoff.record_failure()
+
+
+def _describe(error: Exception) -> str:
+    """Name the failure without its URL, which would tell the log where a rider is."""
+    if isinstance(error, httpx.HTTPStatusError):
+        return f"HTTP {error.response.status_code}"
+    return type(error).__name__
+
+
+def _get_sent_at(response: httpx.Response) -> datetime:
+    try:
+        return parsedate_to_datetime(response.headers.get("Date", "")).astimezone(UTC)
+    except ValueError:
+        return datetime.now(UTC)

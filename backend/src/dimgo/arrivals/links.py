@@ -1,0 +1,44 @@
+"""Looks up the links of a stop or a route direction."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import Engine
+from sqlmodel import Session, select
+
+from dimgo.arrivals.models import StopLink
+from dimgo.timetable.models import PublishedRoute, PublishedStop
+
+
+@dataclass(frozen=True)
+class StopQuery:
+    stop_id: str
+
+
+@dataclass(frozen=True)
+class RouteQuery:
+    route_id: str
+    direction: int
+
+
+BoardQuery = StopQuery | RouteQuery
+
+
+class UnknownIdError(LookupError):
+    """The timetable has no stop or route with the requested id."""
+
+
+def select_links(engine: Engine, query: BoardQuery) -> Sequence[StopLink]:
+    with Session(engine) as session:
+        if isinstance(query, StopQuery):
+            if session.get(PublishedStop, query.stop_id) is None:
+                raise UnknownIdError(f"stopId {query.stop_id!r} is not in the timetable")
+            statement = select(StopLink).where(StopLink.stop_id == query.stop_id)
+        else:
+            route = session.get(PublishedRoute, query.route_id)
+            if route is None:
+                raise UnknownIdError(f"routeId {query.route_id!r} is not in the timetable")
+            statement = select(StopLink).where(
+                StopLink.route_id == route.route_id, StopLink.direction == query.direction
+            )
+        return session.exec(statement).all()
