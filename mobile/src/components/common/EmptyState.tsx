@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/theme/theme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { PillButton } from './PillButton';
+import { SkylineIllustration } from './SkylineIllustration';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Fills a list that is empty, failed, offline or lacks a permission. Put it in a scroll view. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.container}>
+      <SkylineIllustration icon={icon} />
+      <AppText variant="heading" role="heading" style={[styles.text, styles.title]}>
+        {title}
+      </AppText>
+      {message && (
+        <AppText color={colors.secondaryText} style={styles.text}>
+          {message}
+        </AppText>
+      )}
+      {action && <PillButton label={action.label} onPress={action.onPress} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: 6, paddingHorizontal: 20, paddingVertical: 28 },
+  text: { maxWidth: 320, textAlign: 'center' },
+  title: { marginTop: 10 },
+  action: { marginTop: 12, paddingHorizontal: 24 },
+});

@@ -1,0 +1,16 @@
+import { ExpoRoot } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import type { AppServices } from '@/services/appServices';
+import { ServicesContext } from '@/services/ServicesContext';
+
+/** The root component. The production and dev entries differ only in `services`. */
+export function createApp(services: AppServices): ComponentType {
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={require.context('../app')} />
+      </ServicesContext>
+    );
+  };
+}

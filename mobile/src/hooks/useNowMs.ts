@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { getNowMs } from '@/services/clock';
+
+import { useIsScreenVisible } from './useIsScreenVisible';
+
+const TICK_INTERVAL_MS = 5000;
+
+/** The current time, updated while the screen is visible. */
+export function useNowMs(): number {
+  const isVisible = useIsScreenVisible();
+  const [nowMs, setNowMs] = useState(getNowMs);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    const updateNow = (): void => setNowMs(getNowMs());
+    updateNow();
+    const interval = setInterval(updateNow, TICK_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [isVisible]);
+
+  return nowMs;
+}

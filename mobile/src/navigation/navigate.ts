@@ -1,0 +1,53 @@
+/** Every move between screens. A detail screen opens on the stack of the current tab. */
+import { router } from 'expo-router';
+
+import type { SearchCentre } from '@/core/searchCentre';
+import type { Direction } from '@/core/timetable/types';
+
+import { formatCentreParams } from './centreParams';
+
+export function goBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    openRoutesTab();
+  }
+}
+
+export function openRoutesTab(): void {
+  router.replace('/');
+}
+
+export function openSettings(): void {
+  router.push('/settings');
+}
+
+/** `stopId` is the stop to scroll to, in place of the rider's nearest. */
+export function openRoute(params: {
+  routeId: string;
+  direction?: Direction;
+  stopId?: string;
+}): void {
+  router.push({ pathname: '/route/[routeId]', params });
+}
+
+export function openStop(stopId: string): void {
+  router.push({ pathname: '/stop/[stopId]', params: { stopId } });
+}
+
+export function openPlace(placeId: string): void {
+  router.push({ pathname: '/place/[placeId]', params: { placeId } });
+}
+
+export function openPlacesNear(centre: SearchCentre): void {
+  router.push({ pathname: '/places-near', params: formatCentreParams('near', centre) });
+}
+
+/** Switches to the Plan tab. A missing `from` is the current location. */
+export function openPlan({ from, to }: { from?: SearchCentre; to?: SearchCentre }): void {
+  const params = {
+    ...(from && formatCentreParams('from', from)),
+    ...(to && formatCentreParams('to', to)),
+  };
+  router.navigate({ pathname: '/plan', params });
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { BandLayout } from '@/components/layout/BandLayout';
+import { openRoutesTab } from '@/navigation/navigate';
+
+/** Shown for an unknown link, and by a detail screen whose id or parameters are invalid. */
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BandLayout title={t('common.appName')} hasBackButton>
+      <ScrollView>
+        <EmptyState
+          icon="help"
+          title={t('common.notFound.title')}
+          message={t('common.notFound.message')}
+          action={{ label: t('common.notFound.action'), onPress: openRoutesTab }}
+        />
+      </ScrollView>
+    </BandLayout>
+  );
+}
