@@ -13,7 +13,7 @@ class StopLink(SQLModel, table=True):
     pattern_id: str = Field(primary_key=True)
     pattern_seq: int = Field(primary_key=True)
     operator: str = Field(primary_key=True)
-    # The pattern's position in its route. Of two links to one stop, the lower rank is the usual one.
+    # The pattern's position in its route, with the main patterns first.
     pattern_rank: int
 
     # The visit: what a prediction is reported for. A direction's patterns share their visits.

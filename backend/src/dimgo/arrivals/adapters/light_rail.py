@@ -27,7 +27,7 @@ class _Train(WireModel):
     remark_zh: Text = Field("", alias="routeRemarkChi2")
 
     def belongs_to(self, link: StopLink) -> bool:
-        """The feed has no direction: a train is the link's when it ends at one of its later stops."""
+        """The feed has no direction, so the terminus must be one of the later stops."""
         if (self.special_route_no if self.special else self.route_no) != link.operator_route:
             return False
         is_circular = not link.operator_bound

@@ -51,7 +51,7 @@ def pair_texts(en: str, zh: str) -> BilingualText | None:
 
 
 def split_remark(en: str, zh: str) -> tuple[bool, BilingualText | None]:
-    """Return whether the remark marks a scheduled time, and the remark unless that is all it says."""
+    """Return whether the remark marks a scheduled time, and the remark if it says more."""
     is_scheduled = "scheduled" in en.lower() or zh in ("原定班次", "未開出")
     is_only_marker = is_scheduled and en.lower() in ("scheduled", "scheduled bus", "")
     return is_scheduled, None if is_only_marker else pair_texts(en, zh)

@@ -1,0 +1,89 @@
+"""The published timetable, read back from the feed file that phones download."""
+
+import gzip
+import sqlite3
+from collections import defaultdict
+from contextlib import closing
+from datetime import date, datetime, time, timedelta
+from typing import NamedTuple
+
+import numpy as np
+
+from dimgo.arrivals.adapters.wire import HONG_KONG_TIME
+from dimgo.arrivals.models import StopLink
+from dimgo.timetable.network import HOLIDAY
+
+ARRAY_TYPES = {
+    "patternStopStarts": "<u4",
+    "patternStops": "<u2",
+    "patternStopOffsets": "<u2",
+    "patternWindowStarts": "<u4",
+    "windowDayMasks": "<u1",
+    "windowFirstSeconds": "<u4",
+    "windowHeadways": "<u2",
+    "windowDepartureCounts": "<u2",
+}
+
+
+class ScheduledPattern(NamedTuple):
+    pattern_index: int
+    destination_en: str
+    is_main: bool
+    is_joint: bool
+
+
+class Schedule:
+    def __init__(self, gzip_content: bytes) -> None:
+        with closing(sqlite3.connect(":memory:")) as feed:
+            feed.deserialize(gzip.decompress(gzip_content))
+            blobs = dict(feed.execute("SELECT name, data FROM array"))
+            self._stop_ids = dict(feed.execute("SELECT stop_index, id FROM stop"))
+            self._holidays = {day for (day,) in feed.execute("SELECT date FROM holiday")}
+            pattern_rows = feed.execute(
+                "SELECT route.id, direction, pattern_index, destination_en, kind = 'main',"
+                " agency_ids LIKE '%|%' FROM pattern JOIN route USING (route_index)"
+            ).fetchall()
+        self._arrays: dict[str, list[int]] = {
+            name: np.frombuffer(blobs[name], dtype).tolist() for name, dtype in ARRAY_TYPES.items()
+        }
+        self._patterns = defaultdict(list)
+        for route_id, direction, *fields in pattern_rows:
+            self._patterns[route_id, direction].append(ScheduledPattern(*fields))
+
+    def find_patterns(self, link: StopLink) -> list[ScheduledPattern]:
+        """The feed file has no pattern ids, so the link's stop and destination select them."""
+        return [
+            pattern
+            for pattern in self._patterns[link.route_id, link.direction]
+            if pattern.destination_en == link.destination_en
+            and self.get_stop_ids(pattern)[link.pattern_seq - 1 :][:1] == [link.stop_id]
+        ]
+
+    def get_stop_ids(self, pattern: ScheduledPattern) -> list[str]:
+        stop_indexes = self._slice("patternStops", "patternStopStarts", pattern)
+        return [self._stop_ids[stop_index] for stop_index in stop_indexes]
+
+    def get_offset(self, pattern: ScheduledPattern, seq: int) -> timedelta:
+        offsets = self._slice("patternStopOffsets", "patternStopStarts", pattern)
+        return timedelta(seconds=offsets[seq - 1])
+
+    def list_departures(self, pattern: ScheduledPattern, today: date) -> list[datetime]:
+        """Return the departures from the first stop, from yesterday's service to tomorrow's."""
+        names = ["windowDayMasks", "windowFirstSeconds", "windowHeadways", "windowDepartureCounts"]
+        columns = [self._slice(name, "patternWindowStarts", pattern) for name in names]
+        departures = {
+            datetime.combine(day, time(), HONG_KONG_TIME)
+            + timedelta(seconds=first_seconds + index * headway)
+            for day in (today + timedelta(days=shift) for shift in (-1, 0, 1))
+            for day_mask, first_seconds, headway, count in zip(*columns, strict=True)
+            if day_mask & self._get_day_bit(day)
+            for index in range(count)
+        }
+        return sorted(departures)
+
+    def _get_day_bit(self, day: date) -> int:
+        return HOLIDAY if day.isoformat() in self._holidays else 1 << day.weekday()
+
+    def _slice(self, name: str, starts_name: str, pattern: ScheduledPattern) -> list[int]:
+        start, end = self._arrays[starts_name][pattern.pattern_index : pattern.pattern_index + 2]
+        return self._arrays[name][start:end]

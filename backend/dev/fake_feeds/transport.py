@@ -1,0 +1,101 @@
+"""Stands in for the seven operators' feeds, with whatever timetable the database holds."""
+
+import asyncio
+import json
+from collections.abc import Collection
+from datetime import datetime
+from functools import lru_cache
+
+import httpx
+from sqlalchemy import Engine
+from sqlmodel import Session, col, select
+
+from dev.clock import Clock, format_http_date
+from dev.fake_feeds import replies
+from dev.fake_feeds.schedule import Schedule
+from dev.fake_feeds.simulation import Forecast, forecast_link
+from dimgo.arrivals.models import StopLink
+from dimgo.timetable.models import PublishedFeed
+
+# The values of the `*_eta_url` settings. No request leaves the process.
+FAKE_FEED_URLS = {
+    f"{name}_eta_url": f"https://feeds.invalid/{name}"
+    for name in ("kmb", "citybus", "nlb", "minibus", "mtr", "light_rail", "mtr_bus")
+}
+
+
+class FakeFeedTransport(httpx.AsyncBaseTransport):
+    def __init__(
+        self, engine: Engine, clock: Clock, disrupted_route_ids: Collection[str] = ()
+    ) -> None:
+        self._engine = engine
+        self._clock = clock
+        self._disrupted_route_ids = disrupted_route_ids
+        # Threads would only contend for the interpreter and load the schedule several times.
+        self._lock = asyncio.Lock()
+
+    async def handle_async_request(self, request: httpx.Request) -> httpx.Response:
+        async with self._lock:
+            now = self._clock()
+            body = await asyncio.to_thread(self._write_reply, request, now)
+        status_code = httpx.codes.NOT_FOUND if body is None else httpx.codes.OK
+        return httpx.Response(status_code, json=body, headers={"Date": format_http_date(now)})
+
+    def _write_reply(self, request: httpx.Request, now: datetime) -> replies.Json | None:
+        def forecast(operator: str, **columns: str) -> list[Forecast]:
+            return self._forecast(now, operator=operator, **columns)
+
+        query = request.url.params
+        match request.url.path.strip("/").split("/"):
+            case ["kmb", "stop-eta", stop_id]:
+                return replies.write_bus_reply(forecast("KMB", operator_stop_id=stop_id), now)
+            case ["kmb", "route-eta", route, service_type]:
+                forecasts = forecast("KMB", operator_route=route, operator_variant=service_type)
+                return replies.write_bus_reply(forecasts, now)
+            case ["citybus", "eta", "CTB", stop_id, route]:
+                forecasts = forecast("CTB", operator_stop_id=stop_id, operator_route=route)
+                return replies.write_bus_reply(forecasts, now)
+            case ["nlb", "stop.php"]:
+                route_id, stop_id = query["routeId"], query["stopId"]
+                forecasts = forecast("NLB", operator_variant=route_id, operator_stop_id=stop_id)
+                return replies.write_nlb_reply(forecasts, now, is_chinese=query["language"] == "zh")
+            case ["minibus", "eta", "stop", stop_id]:
+                return replies.write_minibus_reply(forecast("GMB", operator_stop_id=stop_id), now)
+            case ["mtr", "getSchedule.php"]:
+                line, station = query["line"], query["sta"]
+                forecasts = forecast("MTR", operator_route=line, operator_stop_id=station)
+                return replies.write_mtr_reply(forecasts, now, key=f"{line}-{station}")
+            case ["light_rail", "getSchedule"]:
+                forecasts = forecast("LRT", operator_stop_id=query["station_id"])
+                return replies.write_light_rail_reply(forecasts, now)
+            case ["mtr_bus", "getSchedule"]:
+                fields = json.loads(request.content)
+                forecasts = forecast("MTRB", operator_route=fields["routeName"])
+                is_chinese = fields["language"] == "zh"
+                return replies.write_mtr_bus_reply(forecasts, now, is_chinese=is_chinese)
+        return None
+
+    def _forecast(self, now: datetime, **columns: str) -> list[Forecast]:
+        with Session(self._engine) as session:
+            sha256 = session.exec(select(PublishedFeed.sha256)).one()
+        schedule = _load_schedule(self._engine, sha256)
+        return [
+            forecast_link(
+                schedule, link, now, is_disrupted=link.route_id in self._disrupted_route_ids
+            )
+            for link in _load_links(self._engine, sha256, **columns)
+        ]
+
+
+@lru_cache(maxsize=1)
+def _load_schedule(engine: Engine, sha256: str) -> Schedule:
+    with Session(engine) as session:
+        return Schedule(session.get_one(PublishedFeed, sha256).gzip_content)
+
+
+@lru_cache(maxsize=4096)
+def _load_links(engine: Engine, sha256: str, **columns: str) -> list[StopLink]:
+    """`sha256` is part of the cache key, so that a new import is noticed."""
+    statement = select(StopLink).filter_by(**columns).order_by(col(StopLink.pattern_rank))
+    with Session(engine) as session:
+        return list(session.exec(statement))
