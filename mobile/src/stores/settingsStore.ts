@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   /** Null follows the device. */
   language: z.enum(['en', 'zh']).nullable().catch(null),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  /** Null follows the language. */
+  speechLocale: z.enum(['zh-HK', 'zh-CN', 'en-US']).nullable().catch(null),
   /** Agency ids; empty shows every company. */
   companyFilter: createListSchema(z.string()),
 });

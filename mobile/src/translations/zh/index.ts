@@ -1,4 +1,5 @@
 export { common } from './common';
+export { locations } from './locations';
 export { map } from './map';
 export { places } from './places';
 export { plan } from './plan';
