@@ -1,0 +1,4 @@
+/** The bundled PMTiles file. */
+export interface MapArchive {
+  readRange(offset: number, length: number): Promise<Uint8Array>;
+}
