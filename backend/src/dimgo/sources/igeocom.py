@@ -1,15 +1,15 @@
 """iGeoCom, the Lands Department's bilingual gazetteer: a zip archive with one GeoJSON file."""
 
-import zipfile
-import zlib
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, Field, ValidationError
+from pydantic import BaseModel, BeforeValidator, Field
 
-from dimgo.sources.errors import SourceError
+from dimgo.sources.json_file import read_json_file
 from dimgo.text import BilingualText
+
+GEOJSON_MEMBER = "iGeoCOM_POI.geojson"
 
 
 @dataclass(frozen=True, slots=True)
@@ -74,24 +74,8 @@ class _FeatureCollection(BaseModel):
 
 def read_igeocom(path: Path) -> list[IGeoComRecord]:
     """Return every record of the archive at `path`, or raise `SourceError`."""
-    try:
-        collection = _FeatureCollection.model_validate_json(_read_geojson_text(path))
-    except ValidationError as error:
-        first_error = error.errors()[0]
-        location = ".".join(map(str, first_error["loc"])) or "document"
-        raise SourceError(path, f"{location}: {first_error['msg']}") from error
+    collection = read_json_file(path, _FeatureCollection, member=GEOJSON_MEMBER)
     return [_convert_feature(feature) for feature in collection.features]
-
-
-def _read_geojson_text(path: Path) -> str:
-    try:
-        with zipfile.ZipFile(path) as archive:
-            names = [name for name in archive.namelist() if name.lower().endswith(".geojson")]
-            if len(names) != 1:
-                raise SourceError(path, f"expected one .geojson member, found {len(names)}")
-            return archive.read(names[0]).decode("utf-8-sig")
-    except (OSError, zipfile.BadZipFile, zlib.error, UnicodeDecodeError) as error:
-        raise SourceError(path, f"cannot read the archive: {error}") from error
 
 
 def _convert_feature(feature: _Feature) -> IGeoComRecord:

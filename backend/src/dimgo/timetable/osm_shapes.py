@@ -76,11 +76,10 @@ def _trace_patterns(
     shapes: dict[tuple[str, str], FloatArray] = {}
     straight_hop_count = 0
     for hop in hops:
-        shape = graph.trace_hop(*hop)
-        if shape is None:
-            shape = np.array([(stops[stop_id].lat, stops[stop_id].lon) for stop_id in hop])
-            straight_hop_count += 1
-        shapes[hop] = shape
+        start, end = ((stops[stop_id].lat, stops[stop_id].lon) for stop_id in hop)
+        points = graph.trace_hop(*hop)
+        straight_hop_count += points is None
+        shapes[hop] = np.vstack([start, end] if points is None else [start, points, end])
     for pattern in patterns:
         pattern.hop_shapes = [shapes[hop] for hop in pairwise(pattern.stop_ids)]
     logger.info(

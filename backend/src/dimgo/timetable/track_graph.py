@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 from scipy.spatial import KDTree
@@ -17,6 +18,9 @@ METRES_PER_DEGREE = 111_000
 # A metre between a stop and the track costs this many metres of track, so that a path runs up to
 # the stop and does not leave the track at the edge of the snap radius.
 SNAP_COST_FACTOR = 4
+# A drawn line passes through its stops. It leaves the track this many times the stop's distance
+# from the track before the stop, which makes a shallow bend instead of a spike.
+APPROACH_FACTOR = 3
 
 
 class TraceLimits(NamedTuple):
@@ -37,10 +41,11 @@ class TrackGraph:
         self._stop_metres = project_to_metres([s.lat for s in stops], [s.lon for s in stops])
         spacing_degrees = limits.snap_radius_m / 8 / METRES_PER_DEGREE
         self._points, segments = _split_ways(ways, spacing_degrees)
+        self._point_metres = project_to_metres(self._points[:, 0], self._points[:, 1])
         self._graph = self._build_graph(segments)
 
     def trace_hop(self, from_stop_id: str, to_stop_id: str) -> FloatArray | None:
-        """Return (lat, lon) rows along the track, or None when no plausible path exists."""
+        """Return the (lat, lon) rows between the stops, or None when no plausible path exists."""
         from_index, to_index = self._stop_indexes[from_stop_id], self._stop_indexes[to_stop_id]
         straight_m = np.linalg.norm(self._stop_metres[from_index] - self._stop_metres[to_index])
         snap_cost = SNAP_COST_FACTOR * self._limits.snap_radius_m
@@ -56,15 +61,21 @@ class TrackGraph:
         while node >= 0 and node != source:
             nodes.append(node)
             node = predecessors[node]
-        return self._points[nodes[::-1]] if len(nodes) >= 2 else None
+        if not nodes:
+            return None
+        path = np.array(nodes[::-1])
+        from_m = np.linalg.norm(self._point_metres[path] - self._stop_metres[from_index], axis=1)
+        to_m = np.linalg.norm(self._point_metres[path] - self._stop_metres[to_index], axis=1)
+        is_kept = (from_m > APPROACH_FACTOR * from_m[0]) & (to_m > APPROACH_FACTOR * to_m[-1])
+        return np.take(self._points, path[is_kept], axis=0)
 
-    def _build_graph(self, segments: np.ndarray) -> csr_array:
+    def _build_graph(self, segments: NDArray[np.intp]) -> csr_array:
         """Nodes are the track points, then a source node per stop, then a target node per stop.
 
         With separate source and target nodes, a path cannot change tracks through a third stop.
         """
         point_count, stop_count = len(self._points), len(self._stop_metres)
-        point_metres = project_to_metres(self._points[:, 0], self._points[:, 1])
+        point_metres = self._point_metres
         starts, ends = segments.T
         lengths = np.linalg.norm(point_metres[starts] - point_metres[ends], axis=1)
         links = KDTree(self._stop_metres).sparse_distance_matrix(
@@ -81,7 +92,7 @@ class TrackGraph:
 
 def _split_ways(
     ways: Sequence[BaseGeometry], spacing_degrees: float
-) -> tuple[FloatArray, np.ndarray]:
+) -> tuple[FloatArray, NDArray[np.intp]]:
     """Return the distinct (lat, lon) points, and the distinct segments as pairs of indexes."""
     lines = shapely.get_parts(shapely.segmentize(ways, spacing_degrees))
     coordinates, line_indexes = shapely.get_coordinates(lines, return_index=True)

@@ -1,26 +1,20 @@
 """Builds MTR's heavy rail lines."""
 
-from collections.abc import Mapping
 from pathlib import Path
 
-import numpy as np
-import structlog
-
-from dimgo.geometry import compute_haversine_m
 from dimgo.sources.errors import SourceError
 from dimgo.text import BilingualText
 from dimgo.timetable.network import Agency, Network, Route, Stop
-from dimgo.timetable.rail.facts import SERVICE_FACTS_PATH, LineFacts, RailFacts
+from dimgo.timetable.rail.facts import SERVICE_FACTS_PATH, RailFacts
 from dimgo.timetable.rail.fares import read_fare_table, select_through_fares
 from dimgo.timetable.rail.gazetteer import STATION_TYPE, RailGazetteer
 from dimgo.timetable.rail.mtr_patterns import Line, build_line_patterns, make_stop_id
 from dimgo.timetable.rail.route_names import build_long_name
-from dimgo.timetable.rail.station_lists import LinePaths, Station, list_stations, read_station_list
+from dimgo.timetable.rail.run_times import compute_positions
+from dimgo.timetable.rail.station_lists import Station, list_stations, read_station_list
 
 AGENCY = Agency("MTR", BilingualText("MTR", "港鐵"), "rail")
 AIRPORT_EXPRESS_CODE = "AEL"
-
-logger = structlog.get_logger()
 
 
 def build_mtr_network(directory: Path, facts: RailFacts, gazetteer: RailGazetteer) -> Network:
@@ -43,7 +37,7 @@ def build_mtr_network(directory: Path, facts: RailFacts, gazetteer: RailGazettee
             route_id=f"MTR-{code}",
             facts=facts.lines[code],
             paths=paths,
-            positions=_compute_positions(list_path, facts.lines[code], paths, stops),
+            positions=compute_positions(list_path, facts.lines[code], paths, stops),
             fares=airport_fares if is_airport_express else fares,
         )
         routes.append(_build_route(list_path, code, line, facts))
@@ -71,35 +65,6 @@ def _build_stop(station: Station, facts: RailFacts, gazetteer: RailGazetteer) ->
         platform_seconds=facts.platform_minutes.get_seconds(station.code),
         interchange_seconds=facts.interchange_minutes.get_seconds(station.code),
     )
-
-
-def _compute_positions(
-    list_path: Path, facts: LineFacts, paths: LinePaths, stops: Mapping[str, Stop]
-) -> dict[str, int]:
-    """Return `Line.positions`. A new station between known ones is interpolated by distance."""
-    positions = {code: round(minutes * 60) for code, minutes in facts.stations.items()}
-    for path in paths.values():
-        codes = [station.code for station in path]
-        for terminus in {codes[0], codes[-1]} - facts.stations.keys():
-            cause = (
-                f"terminus {terminus} of the {facts.name.en} is not in {SERVICE_FACTS_PATH.name}"
-            )
-            raise SourceError(list_path, cause)
-        path_stops = [stops[make_stop_id(code)] for code in codes]
-        lats, lons = [stop.lat for stop in path_stops], [stop.lon for stop in path_stops]
-        metres = np.cumsum([0, *compute_haversine_m(lats[:-1], lons[:-1], lats[1:], lons[1:])])
-        known_metres = metres[[code in positions for code in codes]]
-        known_seconds = [positions[code] for code in codes if code in positions]
-        estimates = np.interp(metres, known_metres, known_seconds)
-        for code, seconds in zip(codes, estimates, strict=True):
-            if code not in positions:
-                positions[code] = round(seconds)
-                logger.warning("rail_run_time_estimated", line=facts.name.en, station_code=code)
-        steps = np.diff([positions[code] for code in codes])
-        if not ((steps > 0).all() or (steps < 0).all()):
-            cause = f"station order {codes} differs from the one in {SERVICE_FACTS_PATH.name}"
-            raise SourceError(list_path, cause)
-    return positions
 
 
 def _build_route(list_path: Path, code: str, line: Line, facts: RailFacts) -> Route:
