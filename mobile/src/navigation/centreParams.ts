@@ -1,7 +1,7 @@
 /** A search centre in a link: `to=22.277,114.161&toName=…&toNameZh=…&toStop=…`. */
 import { z } from 'zod';
 
-import { latitudeSchema, longitudeSchema, type SearchCentre } from '@/core/searchCentre';
+import { formatPointLabel, latitudeSchema, longitudeSchema, type SearchCentre } from '@/core/searchCentre';
 
 type ParamName = 'from' | 'to' | 'near';
 export type LinkParams = Record<string, string | string[] | undefined>;
@@ -30,7 +30,7 @@ export function parseCentreParams(name: ParamName, params: LinkParams): SearchCe
   }
   const [lat, lon] = coordinate.data;
   const en =
-    optionalTextSchema.parse(params[`${name}Name`]) ?? `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+    optionalTextSchema.parse(params[`${name}Name`]) ?? formatPointLabel({ lat, lon });
   const zh = optionalTextSchema.parse(params[`${name}NameZh`]) ?? en;
   return { label: { en, zh }, lat, lon, stopId: optionalTextSchema.parse(params[`${name}Stop`]) };
 }

@@ -1,10 +1,12 @@
 /** Every move between screens. A detail screen opens on the stack of the current tab. */
 import { router } from 'expo-router';
 
+import type { Journey } from '@/core/journey';
 import type { SearchCentre } from '@/core/searchCentre';
 import type { Direction } from '@/core/timetable/types';
 
 import { formatCentreParams } from './centreParams';
+import { formatJourneyParams } from './journeyParams';
 
 export function goBack(): void {
   if (router.canGoBack()) {
@@ -41,6 +43,10 @@ export function openPlace(placeId: string): void {
 
 export function openPlacesNear(centre: SearchCentre): void {
   router.push({ pathname: '/places-near', params: formatCentreParams('near', centre) });
+}
+
+export function openItinerary(journey: Journey, itineraryId: string): void {
+  router.push({ pathname: '/itinerary', params: { ...formatJourneyParams(journey), itineraryId } });
 }
 
 /** Switches to the Plan tab. A missing `from` is the current location. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { metrics } from '@/theme/metrics';
@@ -7,6 +7,20 @@ import { createThemedStyles } from '@/theme/theme';
 export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   const styles = useStyles();
   return <View {...viewProps} style={[styles.card, style]} />;
+}
+
+/** A card with a divider between its children. */
+export function RowsCard({ children, ...viewProps }: ViewProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card {...viewProps}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={index} style={index > 0 && styles.divided}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
 }
 
 interface CardSegmentProps extends ViewProps {

@@ -16,6 +16,8 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   icon?: IconName;
+  iconColor?: string;
+  isClearable?: boolean;
   /** `filled` draws its own background, for use outside a card. */
   variant?: 'plain' | 'filled';
   trailing?: ReactNode;
@@ -27,6 +29,8 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({
   label,
   icon = 'search',
+  iconColor,
+  isClearable = true,
   variant = 'plain',
   trailing,
   InputComponent = TextInput,
@@ -37,7 +41,7 @@ export function SearchField({
   const styles = useStyles();
   return (
     <View style={[styles.field, variant === 'filled' && styles.filled]}>
-      <Icon name={icon} color={colors.brand} />
+      <Icon name={icon} color={iconColor ?? colors.brand} />
       <InputComponent
         aria-label={label}
         placeholder={label}
@@ -50,7 +54,7 @@ export function SearchField({
         {...inputProps}
         style={styles.input}
       />
-      {inputProps.value !== '' && (
+      {isClearable && inputProps.value !== '' && (
         <RoundButton
           icon="close-circle"
           label={t('common.clear')}

@@ -16,6 +16,8 @@ interface BandLayoutProps extends PropsWithChildren {
   title: ReactNode;
   /** A screen pushed on a stack has a back button; a tab's first screen has the settings button. */
   hasBackButton?: boolean;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
   /** Floats on the band, below the title. Usually a `Card`. */
   bandContent?: ReactNode;
 }
@@ -24,6 +26,7 @@ interface BandLayoutProps extends PropsWithChildren {
 export function BandLayout({
   title,
   hasBackButton = false,
+  onBack = goBack,
   bandContent,
   children,
 }: BandLayoutProps): ReactNode {
@@ -42,7 +45,7 @@ export function BandLayout({
             icon="chevron-back"
             label={t('common.back')}
             color={colors.onBand}
-            onPress={goBack}
+            onPress={onBack}
           />
         )}
         <View style={styles.title}>

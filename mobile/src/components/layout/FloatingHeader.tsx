@@ -11,8 +11,13 @@ const VERTICAL_MARGIN = 8;
 
 export const FLOATING_HEADER_HEIGHT = metrics.touchTarget + 2 * VERTICAL_MARGIN;
 
+interface FloatingHeaderProps extends PropsWithChildren {
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
+}
+
 /** A back button, and `children` as buttons at the right, over a map or photo. */
-export function FloatingHeader({ children }: PropsWithChildren): ReactNode {
+export function FloatingHeader({ onBack = goBack, children }: FloatingHeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -21,7 +26,7 @@ export function FloatingHeader({ children }: PropsWithChildren): ReactNode {
         variant="floating"
         icon="chevron-back"
         label={t('common.back')}
-        onPress={goBack}
+        onPress={onBack}
       />
       <View style={styles.actions}>{children}</View>
     </View>

@@ -15,15 +15,17 @@ export const plan = {
     tomorrow: 'tomorrow {{time}}',
     onDate: '{{date}}, {{time}}',
   },
-  start: {
+  missing: {
+  to: {
     title: 'Where to?',
     message: 'Choose a stop, station or landmark. Planning works without a connection.',
     action: 'Choose a destination',
   },
-  noLocation: {
+  from: {
     title: 'Where are you starting from?',
-    message: 'Your location isn’t available, so search for your starting point.',
+    message: 'Search for a stop, station or landmark, or pick a spot on the map.',
     action: 'Choose a starting point',
+  },
   },
   noResult: {
     title: 'No transit route found; try a later time.',

@@ -18,15 +18,17 @@ export const plan: Translation<typeof en> = {
     tomorrow: '明天 {{time}}',
     onDate: '{{date}} {{time}}',
   },
-  start: {
+  missing: {
+  to: {
     title: '想去哪裏？',
     message: '選擇車站或地標，沒有網絡也能規劃行程。',
     action: '選擇目的地',
   },
-  noLocation: {
+  from: {
     title: '從哪裏出發？',
-    message: '未能取得你的位置，請搜尋起點。',
+    message: '搜尋車站或地標，或在地圖上選擇。',
     action: '選擇起點',
+  },
   },
   noResult: {
     title: '找不到公共交通路線，請嘗試較晚的時間。',
