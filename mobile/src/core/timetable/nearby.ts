@@ -1,0 +1,44 @@
+import type { Coordinate } from '../geo';
+import { createKeywordMatcher } from '../search/keyword';
+import { getStopRoutes } from './stopServices';
+import { findStopsWithin, type StopWithDistance } from './stopsWithin';
+import type { Mode, Timetable } from './types';
+
+export const NEARBY_RADIUS_M = 500;
+export const WIDE_NEARBY_RADIUS_M = 1000;
+
+export interface NearbyStops {
+  radiusM: number;
+  /** Nearest first. */
+  stops: StopWithDistance[];
+}
+
+export interface NearbyFilter {
+  /** A stop name or a route number. */
+  keyword: string;
+  /** Null for every mode. */
+  mode: Mode | null;
+}
+
+/** The stops within 500 m of `position` or, if there is none, within 1 km. */
+export function findNearbyStops(timetable: Timetable, position: Coordinate): NearbyStops {
+  const stops = findStopsWithin(timetable, position, NEARBY_RADIUS_M);
+  if (stops.length > 0) return { radiusM: NEARBY_RADIUS_M, stops };
+  return {
+    radiusM: WIDE_NEARBY_RADIUS_M,
+    stops: findStopsWithin(timetable, position, WIDE_NEARBY_RADIUS_M),
+  };
+}
+
+export function filterNearbyStops(
+  timetable: Timetable,
+  stops: StopWithDistance[],
+  { keyword, mode }: NearbyFilter,
+): StopWithDistance[] {
+  const { matchesStop, matchesRoute } = createKeywordMatcher(timetable, keyword);
+  return stops.filter(
+    ({ stop }) =>
+      (mode === null || stop.mode === mode) &&
+      (matchesStop(stop) || getStopRoutes(timetable, stop).some(matchesRoute)),
+  );
+}
