@@ -1,0 +1,167 @@
+/** The street map, from an archive in the Protomaps schema. It has no shop icons under the pins. */
+import type {
+  ExpressionSpecification,
+  FillLayerSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+
+import type { MapScene } from '../src/components/map/messages';
+import { FONTS, matchKinds, scaleByZoom } from './expressions';
+
+type MapColors = MapScene['colors'];
+
+// prettier-ignore
+const GREEN_KINDS = [
+  'park', 'garden', 'wood', 'forest', 'scrub', 'grassland', 'grass', 'nature_reserve', 'wetland',
+  'golf_course', 'recreation_ground', 'pitch', 'playground', 'cemetery',
+];
+const IS_TUNNEL: ExpressionSpecification = ['has', 'is_tunnel'];
+const IS_STREET: ExpressionSpecification = matchKinds('highway', 'major_road', 'minor_road');
+
+function createFill(
+  id: string,
+  sourceLayer: string,
+  color: string,
+  filter: ExpressionSpecification | true = true,
+): FillLayerSpecification {
+  return {
+    id,
+    type: 'fill',
+    source: 'archive',
+    'source-layer': sourceLayer,
+    filter: ['all', ['==', ['geometry-type'], 'Polygon'], filter],
+    paint: { 'fill-color': color },
+  };
+}
+
+function createRoad(
+  id: string,
+  filter: ExpressionSpecification,
+  paint: LineLayerSpecification['paint'],
+): LineLayerSpecification {
+  const layout = { 'line-join': 'round' } as const;
+  return { id, type: 'line', source: 'archive', 'source-layer': 'roads', filter, layout, paint };
+}
+
+function getStreetWidth(casingPx: number): ExpressionSpecification {
+  const byClass = (highway: number, major: number, minor: number): ExpressionSpecification => [
+    '+',
+    casingPx,
+    [
+      'case',
+      ['has', 'is_link'],
+      minor,
+      ['==', ['get', 'kind_detail'], 'service'],
+      minor / 2,
+      ['match', ['get', 'kind'], 'highway', highway, 'major_road', major, minor],
+    ],
+  ];
+  return scaleByZoom({ 9: byClass(0.9, 0.4, 0), 13: byClass(3, 1.8, 0.6), 18: byClass(24, 20, 14) });
+}
+
+export function buildBaseLayers(colors: MapColors): LayerSpecification[] {
+  const isSurfaceStreet: ExpressionSpecification = ['all', IS_STREET, ['!', IS_TUNNEL]];
+  return [
+    createFill('earth', 'earth', colors.land),
+    createFill('parks', 'landuse', colors.park, matchKinds(...GREEN_KINDS)),
+    createFill('water', 'water', colors.water, ['!', matchKinds('swimming_pool', 'fountain')]),
+    createFill('piers', 'landuse', colors.land, matchKinds('pier')),
+    { ...createFill('buildings', 'buildings', colors.building), minzoom: 14 },
+    createRoad('runways', matchKinds('aeroway'), {
+      'line-color': colors.roadCasing,
+      'line-width': scaleByZoom({ 10: 1, 17: 20 }),
+    }),
+    createRoad('tunnels', ['all', IS_STREET, IS_TUNNEL], {
+      'line-color': colors.road,
+      'line-opacity': 0.3,
+      'line-width': getStreetWidth(0),
+    }),
+    {
+      ...createRoad('paths', ['all', matchKinds('path'), ['!', IS_TUNNEL]], {
+        'line-color': colors.road,
+        'line-opacity': 0.7,
+        'line-width': scaleByZoom({ 14: 0.5, 18: 2.5 }),
+      }),
+      minzoom: 14,
+    },
+    {
+      ...createRoad('street-casings', isSurfaceStreet, {
+        'line-color': colors.roadCasing,
+        'line-width': getStreetWidth(1.2),
+      }),
+      minzoom: 12,
+    },
+    createRoad('streets', isSurfaceStreet, {
+      'line-color': colors.road,
+      'line-width': getStreetWidth(0),
+    }),
+    createRoad('railways', ['all', matchKinds('rail'), ['!', IS_TUNNEL], ['!', ['has', 'service']]], {
+      'line-color': colors.railway,
+      'line-width': scaleByZoom({ 11: 0.6, 18: 2 }),
+    }),
+  ];
+}
+
+export function buildBaseLabelLayers({ colors, language }: MapScene): LayerSpecification[] {
+  const nameKey = language === 'zh' ? 'name:zh-Hant' : 'name:en';
+
+  function createLabel(
+    id: string,
+    sourceLayer: string,
+    filter: ExpressionSpecification,
+    color: string,
+    layout: SymbolLayerSpecification['layout'],
+  ): SymbolLayerSpecification {
+    return {
+      id,
+      type: 'symbol',
+      source: 'archive',
+      'source-layer': sourceLayer,
+      filter: ['all', filter, ['>=', ['zoom'], ['-', ['coalesce', ['get', 'min_zoom'], 0], 1]]],
+      layout: {
+        'text-field': ['coalesce', ['get', nameKey], ['get', 'name']],
+        'text-font': FONTS.regular,
+        'text-size': 11,
+        'text-max-width': 7,
+        'text-padding': 8,
+        ...layout,
+      },
+      paint: { 'text-color': color, 'text-halo-color': colors.land, 'text-halo-width': 1.2 },
+    };
+  }
+
+  return [
+    {
+      ...createLabel('street-names', 'roads', IS_STREET, colors.label, {
+        'symbol-placement': 'line',
+        'symbol-spacing': 320,
+        'text-size': scaleByZoom({ 14: 10, 18: 13 }),
+        'text-padding': 4,
+      }),
+      minzoom: 14,
+    },
+    {
+      ...createLabel('park-names', 'pois', matchKinds('park', 'peak'), colors.parkLabel, {}),
+      minzoom: 14,
+    },
+    {
+      ...createLabel('district-names', 'places', matchKinds('locality', 'macrohood'), colors.label, {
+        'symbol-sort-key': ['get', 'min_zoom'],
+        'text-font': FONTS.medium,
+        'text-size': scaleByZoom({ 9: 11, 15: 14 }),
+        'text-padding': 22,
+      }),
+      maxzoom: 15.5,
+    },
+    {
+      ...createLabel('station-names', 'pois', matchKinds('station'), colors.stationLabel, {
+        'text-font': FONTS.medium,
+        'text-size': 12,
+        'text-padding': 16,
+      }),
+      minzoom: 14.5,
+    },
+  ];
+}

@@ -1,0 +1,21 @@
+/** Style expressions that several layers share. */
+import type { ExpressionSpecification } from 'maplibre-gl';
+
+/** Without `glyphs`, MapLibre draws system fonts, at the weight that the first name spells. */
+export const FONTS = {
+  regular: ['Regular', 'system-ui'],
+  medium: ['Medium', 'system-ui'],
+  bold: ['Bold', 'system-ui'],
+};
+
+/** Interpolates between the values at whole zoom levels. */
+export function scaleByZoom(
+  valueByZoom: Record<number, number | ExpressionSpecification>,
+): ExpressionSpecification {
+  const stops = Object.entries(valueByZoom).flatMap(([zoom, value]) => [Number(zoom), value]);
+  return ['interpolate', ['exponential', 1.5], ['zoom'], ...stops];
+}
+
+export function matchKinds(...kinds: string[]): ExpressionSpecification {
+  return ['in', ['get', 'kind'], ['literal', kinds]];
+}

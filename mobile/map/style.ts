@@ -1,0 +1,52 @@
+import type { GeoJSON } from 'geojson';
+import type { StyleSpecification } from 'maplibre-gl';
+
+import type { MapScene } from '../src/components/map/messages';
+import type { Polyline } from '../src/core/geo';
+import { buildBaseLabelLayers, buildBaseLayers } from './baseLayers';
+import { scaleByZoom } from './expressions';
+import { buildOverlayFeatures, convertPolyline } from './overlayFeatures';
+import { buildLineLayers, buildMarkerLayers } from './overlayLayers';
+import { ARCHIVE_URL, WORLD_URL } from './sources';
+
+const NO_FEATURES: GeoJSON = { type: 'FeatureCollection', features: [] };
+
+export interface Backdrop {
+  /** The world outline is costly to prepare, so it waits until the camera leaves the archive. */
+  isWorldShown: boolean;
+  network: Polyline[];
+}
+
+/** The whole map for `scene`. MapLibre applies only what differs from its current style. */
+export function buildStyle(scene: MapScene, backdrop: Backdrop): StyleSpecification {
+  const { colors, hasArchive } = scene;
+  const networkLines = backdrop.network.map(convertPolyline);
+  return {
+    version: 8,
+    transition: { duration: 0 },
+    sources: {
+      ...(hasArchive && { archive: { type: 'vector', url: ARCHIVE_URL } }),
+      world: { type: 'geojson', data: backdrop.isWorldShown ? WORLD_URL : NO_FEATURES },
+      network: { type: 'geojson', data: { type: 'MultiLineString', coordinates: networkLines } },
+      overlay: { type: 'geojson', data: buildOverlayFeatures(scene) },
+    },
+    layers: [
+      {
+        id: 'background',
+        type: 'background',
+        paint: { 'background-color': backdrop.isWorldShown ? colors.water : colors.land },
+      },
+      { id: 'world', type: 'fill', source: 'world', paint: { 'fill-color': colors.land } },
+      {
+        id: 'network',
+        type: 'line',
+        source: 'network',
+        paint: { 'line-color': colors.railway, 'line-width': scaleByZoom({ 10: 1, 17: 4 }) },
+      },
+      ...(hasArchive ? buildBaseLayers(colors) : []),
+      ...buildLineLayers(colors),
+      ...(hasArchive ? buildBaseLabelLayers(scene) : []),
+      ...buildMarkerLayers(colors),
+    ],
+  };
+}
