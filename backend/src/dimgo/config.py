@@ -1,10 +1,10 @@
 """Deployment settings, read from environment variables. `.env.example` describes each."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from pydantic import HttpUrl, PostgresDsn
+from pydantic import Field, HttpUrl, PostgresDsn
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,6 +22,13 @@ class Settings(BaseSettings):
     mtr_eta_url: HttpUrl | None = None
     light_rail_eta_url: HttpUrl | None = None
     mtr_bus_eta_url: HttpUrl | None = None
+
+    # The street view of a place that has no open picture nearby.
+    street_view_url_template: str | None = Field(
+        default=None, pattern=r"^https?://.*(\{lat\}.*\{lon\}|\{lon\}.*\{lat\})"
+    )
+    street_view_kind: Literal["picture", "panorama", "page"] = "page"
+    street_view_credit: str | None = None
 
 
 async def get_settings(request: Request) -> Settings:
