@@ -67,7 +67,7 @@ class TrackGraph:
         from_m = np.linalg.norm(self._point_metres[path] - self._stop_metres[from_index], axis=1)
         to_m = np.linalg.norm(self._point_metres[path] - self._stop_metres[to_index], axis=1)
         is_kept = (from_m > APPROACH_FACTOR * from_m[0]) & (to_m > APPROACH_FACTOR * to_m[-1])
-        return np.take(self._points, path[is_kept], axis=0)
+        return np.asarray(self._points[path[is_kept]])
 
     def _build_graph(self, segments: NDArray[np.intp]) -> csr_array:
         """Nodes are the track points, then a source node per stop, then a target node per stop.

@@ -82,3 +82,13 @@ def test_reads_a_list_with_a_bom_crlf_blank_rows_and_padding_like_a_clean_one(tm
     path.write_text(text, encoding="utf-8-sig", newline="")
 
     assert build_rail_network(files) == expected_network
+
+
+def test_reads_codes_in_any_case(tmp_path):
+    files = write_sources(tmp_path, mtr=SHORT_LINE)
+    expected_network = build_rail_network(files)
+    path = files.mtr_directory / "mtr_lines_and_stations.csv"
+
+    path.write_text(path.read_text().replace("TWL,UT,CEN", "twl,ut,cen"))
+
+    assert build_rail_network(files) == expected_network

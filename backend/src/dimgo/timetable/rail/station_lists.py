@@ -5,6 +5,8 @@ from itertools import groupby
 from pathlib import Path
 from typing import Literal, NamedTuple
 
+import polars as pl
+
 from dimgo.sources.csv_table import read_csv_table
 from dimgo.sources.errors import SourceError
 from dimgo.text import BilingualText
@@ -38,6 +40,7 @@ def read_station_list(path: Path, noun: Literal["Station", "Stop"]) -> dict[str,
         },
     )
     lines: dict[str, LinePaths] = defaultdict(dict)
+    table = table.with_columns(pl.col("Line Code", "Direction", f"{noun} Code").str.to_uppercase())
     rows = table.sort("Line Code", "Direction", "Sequence").rows()
     for (line_code, direction_code), path_rows in groupby(rows, key=lambda row: row[:2]):
         stations = [
@@ -49,7 +52,7 @@ def read_station_list(path: Path, noun: Literal["Station", "Stop"]) -> dict[str,
         if len(stations) < 2:
             cause = f"line {line_code}, direction {direction_code} must have at least 2 stations"
             raise SourceError(path, cause)
-        lines[line_code.upper()][direction_code.upper()] = stations
+        lines[line_code][direction_code] = stations
     return dict(lines)
 
 
@@ -61,4 +64,4 @@ def _build_station(code: str, number: int, name_en: str, listed_name_zh: str) ->
     # MTR writes Lai King and Lai Chi Kok with a variant of 荔 that nobody else uses.
     name_zh = listed_name_zh.replace("茘", "荔")
     aliases = () if name_zh == listed_name_zh else (listed_name_zh,)
-    return Station(code.upper(), number, BilingualText(name_en, name_zh), aliases)
+    return Station(code, number, BilingualText(name_en, name_zh), aliases)
