@@ -1,0 +1,91 @@
+"""Brings `DATA_DIR` up to date. A file is replaced only by a complete download."""
+
+import zlib
+from collections.abc import Sequence
+from functools import partial
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from zipfile import BadZipFile
+
+import httpx
+
+from dimgo.config import Settings
+from dimgo.progress import ProgressCallback, ignore_progress
+from dimgo.sources.downloads.catalogue import Download
+from dimgo.sources.downloads.http import Fetcher, create_download_client
+from dimgo.sources.downloads.validation import validate_download
+from dimgo.sources.errors import SourceError
+
+# The last three are what a reply of an unexpected shape raises.
+_DOWNLOAD_ERRORS = (
+    httpx.HTTPError,
+    OSError,
+    BadZipFile,
+    zlib.error,
+    ValueError,
+    KeyError,
+    TypeError,
+)
+
+
+def download_sources(
+    downloads: Sequence[Download],
+    settings: Settings,
+    *,
+    refresh: bool = False,
+    on_progress: ProgressCallback = ignore_progress,
+) -> list[str]:
+    """Download the missing files, or all with `refresh`, and return a warning for each failure.
+
+    Raise `SourceError` when a required file stays missing. Without `refresh`, a directory that has
+    every required file causes no request and no write.
+    """
+    if not refresh and not any(d.is_required and _is_missing(d) for d in downloads):
+        return []
+    warnings = []
+    with create_download_client() as client:
+        for download in {download.setting_name: download for download in downloads}.values():
+            if not (refresh or _is_missing(download)):
+                continue
+            fetcher = Fetcher(client, partial(on_progress, f"Download {_describe(download).name}"))
+            try:
+                _replace_files(download, settings, fetcher)
+            except SourceError as error:
+                if download.is_required and _is_missing(download):
+                    raise
+                outcome = (
+                    "continuing without it" if _is_missing(download) else "keeping the old one"
+                )
+                warnings.append(f"{error}; {outcome}")
+    return warnings
+
+
+def _replace_files(download: Download, settings: Settings, fetcher: Fetcher) -> None:
+    url = getattr(settings, download.setting_name)
+    if url is None:
+        cause = (
+            f"cannot be downloaded: {download.setting_name.upper()} is not set (see .env.example)"
+        )
+        raise SourceError(_describe(download), cause)
+    directory = download.paths[0].parent
+    try:
+        directory.mkdir(parents=True, exist_ok=True)
+        with TemporaryDirectory(prefix=".download-", dir=directory) as staging_name:
+            staged_paths = [Path(staging_name) / path.name for path in download.paths]
+            download.fetch(fetcher, str(url).rstrip("/"), Path(staging_name))
+            for staged_path in staged_paths:
+                validate_download(staged_path)
+            for staged_path, path in zip(staged_paths, download.paths, strict=True):
+                staged_path.replace(path)
+    except _DOWNLOAD_ERRORS as error:
+        detail = f"{type(error).__name__}: {error}".splitlines()[0]
+        raise SourceError(_describe(download), f"download from {url} failed: {detail}") from error
+
+
+def _is_missing(download: Download) -> bool:
+    return not all(path.exists() for path in download.paths)
+
+
+def _describe(download: Download) -> Path:
+    """Return the download's file, or the directory of its several files."""
+    return download.paths[0] if len(download.paths) == 1 else download.paths[0].parent

@@ -1,0 +1,69 @@
+"""Builds one route from its variants."""
+
+from collections.abc import Mapping, Sequence
+
+from dimgo.text import BilingualText
+from dimgo.timetable.gtfs.directions import assign_directions
+from dimgo.timetable.gtfs.labels import make_label
+from dimgo.timetable.gtfs.source_routes import SourceRoute
+from dimgo.timetable.names.line_names import find_line_name
+from dimgo.timetable.names.route_names import remove_facility, shorten_terminals
+from dimgo.timetable.network import Pattern, Route, Stop
+
+
+def build_route(variants: Sequence[SourceRoute], stops: Mapping[str, Stop]) -> Route:
+    """Build the route whose main variant is the first of `variants`."""
+    main = variants[0]
+    for variant in variants:
+        _assign_terminals(variant)
+    assign_directions(variants, stops)
+    origin, destination = remove_facility(main.name.origin), remove_facility(main.name.destination)
+    line_name = find_line_name(main.id, main.agency_ids[0])
+    regions = [variant.minibus_route.region for variant in variants if variant.minibus_route]
+    return Route(
+        id=main.id,
+        agency_ids=list(dict.fromkeys(id for variant in variants for id in variant.agency_ids)),
+        short_name=main.number,
+        long_name=BilingualText(
+            f"{origin.en} – {destination.en}", f"{origin.zh} – {destination.zh}"
+        ),
+        mode=main.mode,
+        patterns=[
+            pattern
+            for direction in (1, 2)
+            for pattern in _label_patterns(variants, direction, stops)
+        ],
+        line_name=line_name.name if line_name else None,
+        region=regions[0] if regions else None,
+        is_circular=main.is_circular,
+        variant_ids=[variant.id for variant in variants[1:]],
+        aliases=list(line_name.aliases) if line_name else [],
+    )
+
+
+def _assign_terminals(variant: SourceRoute) -> None:
+    """The source names a route by its bound 1. A circular route's destination is its far end."""
+    origin, destination = shorten_terminals(variant.name.origin, variant.name.destination)
+    for pattern in variant.patterns:
+        is_outbound = pattern.direction == 1
+        pattern.origin = origin if is_outbound else destination
+        pattern.destination = destination if is_outbound else origin
+
+
+def _label_patterns(
+    variants: Sequence[SourceRoute], direction: int, stops: Mapping[str, Stop]
+) -> list[Pattern]:
+    """Return the patterns of `direction`: the main one, then the labelled others."""
+    patterns: list[Pattern] = []
+    for variant in variants:
+        for pattern in variant.patterns:
+            if pattern.direction != direction:
+                continue
+            if patterns:
+                used_labels = [other.label for other in patterns if other.label]
+                pattern.kind = "variant"
+                pattern.label = make_label(
+                    pattern, variant.name.remark, patterns[0], used_labels, stops
+                )
+            patterns.append(pattern)
+    return patterns

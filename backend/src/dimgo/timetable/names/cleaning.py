@@ -1,0 +1,109 @@
+"""Rewrites the sources' names as people write them."""
+
+import re
+import unicodedata
+
+from dimgo.text import BilingualText
+from dimgo.timetable.names.vocabulary import (
+    CHINESE_CORRECTIONS,
+    ENGLISH_CORRECTIONS,
+    LOWER_CASE_WORDS,
+    WORD_SPELLINGS,
+)
+
+_WORD = re.compile(r"[A-Za-z0-9]+(?:'[A-Za-z]+)?")
+_ORDINAL = re.compile(r"\d+(ST|ND|RD|TH)")
+_NON_ASCII = r"[^\x00-\x7f]"
+_CHINESE_PUNCTUATION = str.maketrans({"(": "（", ")": "）", ",": "，", "∕": "/", ";": "；"})
+
+
+def clean_name(name: BilingualText) -> BilingualText:
+    return BilingualText(clean_english(name.en), clean_chinese(name.zh))
+
+
+def normalize_text(text: str) -> str:
+    """Return `text` in NFKC, with ASCII dashes and apostrophes and single spaces."""
+    text = unicodedata.normalize("NFKC", text)
+    text = re.sub("[’‘`]", "'", re.sub("[–—─]", "-", text))
+    return " ".join(text.replace("\u200b", "").split())
+
+
+def clean_english(text: str) -> str:
+    text = _balance_parentheses(normalize_text(text))
+    text = re.sub(r"\s*\(\s*", " (", re.sub(r"\s*\)", ")", text))
+    text = re.sub(r"\)(?=\w)", ") ", text)
+    text = re.sub(r"(?:\s*,)+\s*", ", ", text)
+    text = re.sub(r"\s*/\s*", " / ", text)
+    text = re.sub(r"\s+-\s*|\s*-\s+", " – ", text)
+    text = re.sub(r"\b(NOS?|ST|MT)\.(?=\w)", r"\1. ", text, flags=re.IGNORECASE)
+    text = re.sub(r"\b(EAST|WEST|NORTH|SOUTH) BOUND\b", r"\1BOUND", text)
+    text = text.strip(" ,–/")
+    return _convert_to_title_case(text) if _is_mostly_upper_case(text) else text
+
+
+def clean_chinese(text: str) -> str:
+    text = _balance_parentheses(normalize_text(text)).translate(_CHINESE_PUNCTUATION)
+    text = re.sub(rf"(?<={_NON_ASCII}) | (?={_NON_ASCII})", "", text)
+    text = re.sub(r"\s*/\s*", "/", text)
+    text = re.sub(rf"(?<={_NON_ASCII})-|-(?={_NON_ASCII})", "－", text)
+    for source_spelling, spelling in CHINESE_CORRECTIONS.items():
+        text = text.replace(source_spelling, spelling)
+    return re.sub("，+", "，", text).strip(" ，－/")
+
+
+def _balance_parentheses(text: str) -> str:
+    """Close each parenthesis that `text` leaves open, and drop each that closes nothing."""
+    characters, depth = [], 0
+    for character in text:
+        if character == ")" and depth == 0:
+            continue
+        depth += (character == "(") - (character == ")")
+        characters.append(character)
+    return "".join(characters) + ")" * depth
+
+
+def _is_mostly_upper_case(text: str) -> bool:
+    return sum(map(str.isupper, text)) > 2 * sum(map(str.islower, text))
+
+
+def _convert_to_title_case(text: str) -> str:
+    def convert_match(match: re.Match[str]) -> str:
+        return _convert_word(match[0], preceding_text=text[: match.start()])
+
+    return _WORD.sub(convert_match, text)
+
+
+def _convert_word(word: str, preceding_text: str) -> str:
+    word = ENGLISH_CORRECTIONS.get(word, word)
+    if word in WORD_SPELLINGS:
+        return WORD_SPELLINGS[word]
+    if _ORDINAL.fullmatch(word):
+        return word.lower()
+    if not word.isupper() or any(map(str.isdigit, word)):
+        return word
+    if preceding_text and _is_lower_case_word(word, preceding_text):
+        return word.lower()
+    if word[1:2] == "'" and len(word) > 3:
+        return word.title()
+    return word.capitalize()
+
+
+def _is_lower_case_word(word: str, preceding_text: str) -> bool:
+    previous_words = preceding_text.replace("-", " ").split()
+    previous_word = previous_words[-1].lstrip("(") if previous_words else ""
+    # TO and ON are also Cantonese syllables, and THE also starts names such as The Peak.
+    if word == "TO":
+        return previous_word in {"OPPOSITE", "NEXT", "ADJACENT", "ENTRANCE"} or _ends_number(
+            previous_word
+        )
+    if word == "ON":
+        return previous_word in {"BY", "LAYBY", "STOP"}
+    if word == "THE":
+        return previous_word in {"OF", "FOR", "AT", "IN"}
+    if word in {"BY", "OUT", "OFF", "UP"}:
+        return preceding_text.endswith("-")
+    return word in LOWER_CASE_WORDS
+
+
+def _ends_number(word: str) -> bool:
+    return word[-1:].isdigit()

@@ -1,0 +1,97 @@
+"""Splits `ORIGIN - DESTINATION (REMARK)` and shortens terminal names for a destination sign."""
+
+import re
+from typing import NamedTuple
+
+from dimgo.text import BilingualText
+from dimgo.timetable.names.cleaning import (
+    clean_chinese,
+    clean_english,
+    clean_name,
+    normalize_text,
+)
+
+# A parenthesis is a remark when it has one of these words; otherwise it locates the terminal.
+_ENGLISH_REMARK = re.compile(
+    r"(?:\((?=[^()]*(?:\b(?:VIA|OMITS?|DEPART\w*|SERVICES?|SPECIAL|CIRCULAR|ROUTE|TRIPS?|SCHEDULE"
+    r"|TERMINATED?|SEASONS?|HOURS?|ONLY|APPROACH|BOARDING|EXTEND|(?:MORNING|AM|PM) PEAK)\b|\$|经))"
+    r"| (?=VIA ))",
+    re.IGNORECASE,
+)
+_CHINESE_REMARK = re.compile(
+    r"\((?=[^()]*(?:經|班|不停|不入|循環|服務|路線|終點|收費|車費|泊岸|延伸|繁忙|開出))|(?<=\))(?=經)"
+)
+_CIRCULAR = re.compile(r"\(?\s*(?:CIRCULAR(?: ROUTE)?|循環路?[線綫])\s*\)?", re.IGNORECASE)
+_FARE_REMARK = re.compile(r"\$|\bFARE\b")
+# The dash in these names does not separate the origin from the destination.
+_TERMINAL_SEPARATOR = re.compile(r"(?<!BBI)(?<!轉車站) - (?![^(]*\))")
+
+_ENGLISH_FACILITY = re.compile(
+    r"\s+(?:(?:Public )?(?:Transport(?:ation)?|Light Bus|Bus|Minibus|GMB|PLB)"
+    r" (?:Interchange|Terminus)|Terminus|PTI)$",
+    re.IGNORECASE,
+)
+_CHINESE_FACILITY = re.compile(
+    r"(?:公共)?(?:(?:運輸|交通)(?:交[匯滙]處|總站|總匯)|(?:專線|綠色)?(?:小型巴士|小巴|巴士)?總站)$"
+)
+_QUALIFIER = re.compile(r"\s*[(（].*[)）]")
+
+
+class RouteName(NamedTuple):
+    origin: BilingualText
+    destination: BilingualText
+    # Empty strings when the name has no remark.
+    remark: BilingualText
+    is_circular: bool
+
+
+def parse_route_name(long_name: BilingualText) -> RouteName:
+    english = _split_long_name(normalize_text(long_name.en), _ENGLISH_REMARK)
+    chinese = _split_long_name(normalize_text(long_name.zh), _CHINESE_REMARK)
+    origin, destination, remark = map(BilingualText, english, chinese)
+    return RouteName(
+        origin=clean_name(origin),
+        destination=clean_name(destination),
+        remark=_clean_remark(remark),
+        is_circular=bool(_CIRCULAR.search(remark.en)),
+    )
+
+
+def shorten_terminals(
+    origin: BilingualText, destination: BilingualText
+) -> tuple[BilingualText, BilingualText]:
+    """Drop facility words, and qualifiers unless they are what tells the terminals apart."""
+    short_origin = remove_facility(_remove_qualifier(origin))
+    short_destination = remove_facility(_remove_qualifier(destination))
+    if short_origin.en in destination.en or short_destination.en in origin.en:
+        return remove_facility(origin), remove_facility(destination)
+    return short_origin, short_destination
+
+
+def remove_facility(name: BilingualText) -> BilingualText:
+    """Return `name` without a final "Bus Terminus" or "Public Transport Interchange"."""
+    return BilingualText(
+        _ENGLISH_FACILITY.sub("", name.en), _CHINESE_FACILITY.sub("", name.zh) or name.zh
+    )
+
+
+def _remove_qualifier(name: BilingualText) -> BilingualText:
+    return BilingualText(*(_QUALIFIER.sub("", text) or text for text in name))
+
+
+def _split_long_name(long_name: str, remark_start: re.Pattern[str]) -> tuple[str, str, str]:
+    origin, *rest = _TERMINAL_SEPARATOR.split(long_name, maxsplit=1)
+    destination, *remark = remark_start.split(rest[0] if rest else origin, maxsplit=1)
+    return origin, destination, "".join(remark)
+
+
+def _clean_remark(remark: BilingualText) -> BilingualText:
+    """Join the remark's parentheses into one phrase, without "circular" and fare notices."""
+    english, chinese = (
+        [phrase for phrase in re.split(r"[()]", _CIRCULAR.sub("(", text)) if phrase.strip(" ,.")]
+        for text in remark
+    )
+    if not english or not chinese or _FARE_REMARK.search(remark.en):
+        return BilingualText("", "")
+    phrase = clean_english(", ".join(english))
+    return BilingualText(phrase[0].upper() + phrase[1:], clean_chinese(",".join(chinese)))

@@ -1,0 +1,33 @@
+"""The exceptions to title case, and the sources' recurring misspellings."""
+
+_ABBREVIATIONS = """
+    AIA AM APB APM BBI BBQ BP CAD CCB CCC CDW CLP CNEC CSD CUHK DB DCH DHC DHL EKCC ELCHK EMSD FEHD
+    GMB GTC HACTL HAECO HK HKBU HKCEC HKCECE HKDI HKFYG HKIA HKICS HKSKH HKTA HKU HKUST HOS HQ HSBC
+    HSR HZMB IFC II III IIIA ISF IV IVE IX JPC KCR KMB LKWFS LOHAS LR LRT MOKO MTR NOVO OSH PLB PLK
+    PM PRC PTI RTHK SAHK SKH SOGO STFA TKO TVB VI VII VIII VTC WKCD WM YMCA YOHO YWCA
+"""
+
+_MIXED_CASE_WORDS = """
+    AsiaWorld DHL's MacDonnell MacLehose MacPherson McDonald's MegaBox PolyU PopCorn SkyCity TWGHs
+"""
+
+WORD_SPELLINGS = {word.upper(): word for word in (_ABBREVIATIONS + _MIXED_CASE_WORDS).split()}
+
+LOWER_CASE_WORDS = frozenset(
+    {"ADJACENT", "AND", "AT", "BEHIND", "BESIDE", "BETWEEN", "FOR", "FROM", "IN", "INSIDE"}
+    | {"NEAR", "NEXT", "OF", "OPP", "OPPOSITE", "OUTSIDE", "TOWARDS", "UNDER", "VIA", "WITH"}
+)
+
+ENGLISH_CORRECTIONS = {
+    "BUIDLING": "BUILDING",
+    "MORING": "MORNING",
+    "NAER": "NEAR",
+    "NESR": "NEAR",
+    "OTUSIDE": "OUTSIDE",
+    "OUSTIDE": "OUTSIDE",
+    "PUBIC": "PUBLIC",
+    "RAOD": "ROAD",
+    "YEUN": "YUEN",
+}
+
+CHINESE_CORRECTIONS = {"别": "別", "綫": "線"}
