@@ -7,9 +7,11 @@ import uvicorn
 
 from dimgo.config import Settings
 from dimgo.db import create_database_engine, migrate_database
+from dimgo.import_commands import commands as import_commands
 from dimgo.main import create_app
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(import_commands)
 
 
 @cli.command("serve")

@@ -14,6 +14,24 @@ class Settings(BaseSettings):
     database_url: PostgresDsn
     data_dir: Path = Path("data")
 
+    # Where the importer downloads each source file.
+    gtfs_en_url: HttpUrl | None = None
+    gtfs_zh_url: HttpUrl | None = None
+    holidays_url: HttpUrl | None = None
+    mtr_tables_url: HttpUrl | None = None
+    kmb_lists_url: HttpUrl | None = None
+    citybus_lists_url: HttpUrl | None = None
+    nlb_lists_url: HttpUrl | None = None
+    minibus_lists_url: HttpUrl | None = None
+    bus_shapes_url: HttpUrl | None = None
+    minibus_shapes_url: HttpUrl | None = None
+    csdi_files_url: HttpUrl | None = None
+    osm_extract_url: HttpUrl | None = None
+    igeocom_url: HttpUrl | None = None
+    cities_url: HttpUrl | None = None
+    restaurant_licences_url: HttpUrl | None = None
+    map_archive_url: HttpUrl | None = None
+
     # The operators' arrival feeds. An operator without an address has no predictions.
     kmb_eta_url: HttpUrl | None = None
     citybus_eta_url: HttpUrl | None = None
