@@ -12,6 +12,7 @@ from dimgo.config import Settings
 from dimgo.db import migrate_database
 from dimgo.directions.importer import import_streets
 from dimgo.directions.models import HONG_KONG_REGION, StreetRegion
+from dimgo.places.importer import import_places
 from dimgo.progress import ProgressCallback, ignore_progress
 from dimgo.sources.downloads.catalogue import list_geography_downloads, list_timetable_downloads
 from dimgo.sources.downloads.downloader import download_sources
@@ -97,6 +98,7 @@ def _import_parts(
             on_progress("Streets and places", 0, 2)
             import_streets(session, files.osm_extract)
             on_progress("Streets and places", 1, 2)
+            result.place_count = import_places(session, files, limits.min_place_count)
             on_progress("Streets and places", 2, 2)
     if ImportPart.TIMETABLE in parts:
         with Session(engine) as session, session.begin():

@@ -10,6 +10,7 @@ from dimgo.arrivals.operator_lists import read_operator_routes
 from dimgo.directions.piers import add_pier_entrances
 from dimgo.directions.transfers import compute_transfers
 from dimgo.directions.water import load_water_barriers
+from dimgo.geocoding.offline_landmarks import select_offline_landmarks
 from dimgo.progress import ProgressCallback, ignore_progress
 from dimgo.sources.files import SourceFiles
 from dimgo.timetable.feed.ordering import order_network
@@ -83,7 +84,7 @@ def import_timetable(
         holidays=holidays,
         transfers=compute_transfers(session, ordered.stops),
         water=load_water_barriers(session, ordered.stops),
-        landmarks=[],
+        landmarks=select_offline_landmarks(session),
     )
 
     on_progress("Timetable", 4, _STEP_COUNT)

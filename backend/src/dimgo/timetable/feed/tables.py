@@ -4,6 +4,7 @@ from collections.abc import Iterable, Iterator, Sequence
 
 from natsort import natsorted
 
+from dimgo.geocoding.offline_landmarks import OfflineLandmark
 from dimgo.search_key import make_search_key
 from dimgo.timetable.feed.ordering import OrderedNetwork
 
@@ -64,7 +65,7 @@ def list_entrance_rows(ordered: OrderedNetwork) -> Iterator[Row]:
             yield index, entrance.label, *_round_position(entrance.lat, entrance.lon)
 
 
-def list_landmark_rows(landmarks: Sequence["OfflineLandmark"]) -> Iterator[Row]:
+def list_landmark_rows(landmarks: Sequence[OfflineLandmark]) -> Iterator[Row]:
     for landmark in landmarks:
         position = _round_position(landmark.lat, landmark.lon)
         search_keys = join_search_keys(landmark.name, landmark.aliases)

@@ -10,6 +10,7 @@ from pathlib import Path
 
 from dimgo.directions.transfers import Transfers
 from dimgo.directions.water import WaterBarriers
+from dimgo.geocoding.offline_landmarks import OfflineLandmark
 from dimgo.search_key import CHARACTER_FOLDING
 from dimgo.timetable.feed import tables
 from dimgo.timetable.feed.encoding import FeedArrays, encode_array
@@ -36,7 +37,7 @@ class FeedContent:
     # Its indexes are positions in `ordered.stops`.
     transfers: Transfers
     water: WaterBarriers
-    landmarks: Sequence["OfflineLandmark"]
+    landmarks: Sequence[OfflineLandmark]
 
 
 def write_feed(content: FeedContent) -> bytes:
