@@ -1,7 +1,12 @@
-/** The index of the first element of the ascending `values` that is at least `minimum`. */
-export function findFirstIndexAtLeast(values: ArrayLike<number>, minimum: number): number {
-  let low = 0;
-  let high = values.length;
+/** The first index in [`start`, `end`) of the ascending `values` that holds at least `minimum`. */
+export function findFirstIndexAtLeast(
+  values: ArrayLike<number>,
+  minimum: number,
+  start = 0,
+  end = values.length,
+): number {
+  let low = start;
+  let high = end;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (values[middle] < minimum) low = middle + 1;

@@ -39,11 +39,12 @@ export function getPatternWindows({ arrays }: Timetable, pattern: Pattern): Depa
   return windows;
 }
 
-/** The departures of the windows that match `dayMask`: ascending, without duplicates. */
+/** The departures in [`from`, `to`] of the windows matching `dayMask`: ascending and distinct. */
 export function expandDepartures(
   { arrays }: Timetable,
   pattern: Pattern,
   dayMask: number,
+  { from, to } = { from: 0, to: Infinity },
 ): number[] {
   const departures: number[] = [];
   let isAscending = true;
@@ -53,11 +54,13 @@ export function expandDepartures(
     if ((arrays.windowDayMasks[index] & dayMask) === 0) continue;
     const headwaySeconds = arrays.windowHeadways[index];
     let seconds = arrays.windowFirstSeconds[index];
-    for (let count = arrays.windowDepartureCounts[index]; count > 0; count--) {
+    let count = arrays.windowDepartureCounts[index];
+    if (seconds + count * headwaySeconds < from) continue;
+    for (; count > 0 && seconds <= to; count--, seconds += headwaySeconds) {
+      if (seconds < from || seconds === previousSeconds) continue;
       if (seconds < previousSeconds) isAscending = false;
-      if (seconds !== previousSeconds) departures.push(seconds);
+      departures.push(seconds);
       previousSeconds = seconds;
-      seconds += headwaySeconds;
     }
   }
   return isAscending ? departures : [...new Set(departures)].sort((left, right) => left - right);

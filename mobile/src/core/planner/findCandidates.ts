@@ -1,0 +1,95 @@
+/** Runs the searches of one plan and collects their ride sequences. */
+import { UNREACHED } from './departureTable';
+import { getSearchProfiles, type SearchProfile } from './penalties';
+import { getLeadSeconds, type PlanContext } from './planContext';
+import { runSearch, type SearchResult } from './raptor';
+import { MAX_RIDE_COUNT, SEARCH_HORIZON_SECONDS } from './rules';
+import type { Ride, SearchQuery } from './searchState';
+
+/** How many arrivals a search contributes, by the number of rides less one. */
+const CANDIDATE_COUNTS = [8, 5, 3, 2];
+const PROFILE_SLACK_SECONDS = 15 * 60;
+
+/** An alternative may arrive this much later than the earliest arrival. */
+function getCorridorSlackSeconds(elapsedSeconds: number): number {
+  return 20 * 60 + Math.round(0.3 * elapsedSeconds);
+}
+
+/** Yields the candidates of each search, so that the caller can pause between searches. */
+export function* findCandidates(context: PlanContext): Generator<Ride[][], void> {
+  const profiles = getSearchProfiles(context.timetable);
+  const { primary, opposite } = getDirections(context);
+  const startSeconds = context.isArriveBy ? -context.requestSeconds : context.requestSeconds;
+  const search = (profile: SearchProfile, query: Omit<SearchQuery, keyof SearchProfile>) =>
+    runSearch({ ...query, ...excludePatterns(profile, context.excludedPatterns) });
+
+  const exact = search(profiles.exact, {
+    ...primary,
+    startSeconds,
+    costLimit: startSeconds + SEARCH_HORIZON_SECONDS,
+    getSlackSeconds: getCorridorSlackSeconds,
+  });
+  if (exact.arrivals.length === 0) return;
+  const earliestArrivalSeconds = exact.arrivals[0].cost;
+  const primaryBounds = exact.copyBounds();
+  yield takeCandidates(exact);
+
+  // The latest time at each stop that still arrives within the slack. It confines the later
+  // searches to a corridor between the endpoints.
+  const oppositeBounds = search(profiles.exact, {
+    ...opposite,
+    startSeconds: -exact.costLimit,
+    costLimit: -startSeconds + 1,
+    getSlackSeconds: () => UNREACHED,
+    oppositeBounds: primaryBounds,
+  }).copyBounds();
+  yield [];
+
+  const penalised = { costLimit: UNREACHED / 2, getSlackSeconds: () => PROFILE_SLACK_SECONDS };
+  const { balanced, leastWalking, avoidBuses, excludeRail } = profiles;
+  for (const profile of [balanced, leastWalking, avoidBuses, excludeRail]) {
+    yield takeCandidates(
+      search(profile, { ...primary, ...penalised, startSeconds, oppositeBounds }),
+    );
+  }
+
+  // The searches above vary the last ride. This one varies the first, and finds later starts.
+  yield takeCandidates(
+    search(balanced, {
+      ...opposite,
+      ...penalised,
+      startSeconds: -(earliestArrivalSeconds + PROFILE_SLACK_SECONDS / 2),
+      oppositeBounds: primaryBounds,
+    }),
+  );
+}
+
+/** The primary direction runs away from the requested time: backward for `arriveBy`. */
+function getDirections(context: PlanContext) {
+  const origins = Array.from(context.originWalks, ([stopIndex, walk]) => ({
+    stopIndex,
+    seconds: getLeadSeconds(walk),
+  }));
+  const destinations = Array.from(context.destinationWalks, ([stopIndex, { seconds }]) => ({
+    stopIndex,
+    seconds,
+  }));
+  const forward = { network: context.forward, sources: origins, targets: destinations };
+  const backward = { network: context.backward, sources: destinations, targets: origins };
+  return context.isArriveBy
+    ? { primary: backward, opposite: forward }
+    : { primary: forward, opposite: backward };
+}
+
+function excludePatterns(profile: SearchProfile, patterns: Set<number>): SearchProfile {
+  const ridePenalties = profile.ridePenalties.slice();
+  for (const pattern of patterns) ridePenalties[pattern] = UNREACHED;
+  return { ...profile, ridePenalties };
+}
+
+function takeCandidates(result: SearchResult): Ride[][] {
+  const counts = new Array<number>(MAX_RIDE_COUNT).fill(0);
+  return result.arrivals
+    .filter(({ rideCount }) => counts[rideCount - 1]++ < CANDIDATE_COUNTS[rideCount - 1])
+    .map(result.getRides);
+}

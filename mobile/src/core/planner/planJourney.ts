@@ -1,0 +1,113 @@
+/** The journey planner's entry point. `docs/planner.md` describes its steps. */
+import { getDistanceM, isInHongKong } from '../geo';
+import type { Timetable } from '../timetable/types';
+import { getLandPoint } from './accessWalks';
+import { buildItinerary, buildWalkItinerary } from './buildItinerary';
+import { chooseStops } from './chooseStops';
+import { postponeStart, takeEarliestTrips } from './chooseTrips';
+import { findCandidates } from './findCandidates';
+import { createJourney, createWalkJourney, isAcceptable, type Journey } from './journey';
+import { createPlanContext, type PlanContext } from './planContext';
+import { getWalkSeconds, MAX_DIRECT_WALK_M, WALK_ONLY_DISTANCE_M } from './rules';
+import type { Ride } from './searchState';
+import { selectJourneys } from './selectJourneys';
+import { tagItineraries } from './tagItineraries';
+import type { Itinerary, PlanRequest } from './types';
+import { createWalkFinder } from './waterBarriers';
+
+/** The planner yields to the event loop once it has run for this long. */
+const TIME_SLICE_MS = 24;
+/** The best journey's next departure is added to a shorter list, if it is this much later. */
+const SHORT_LIST_LENGTH = 3;
+const MIN_DEPARTURE_GAP_SECONDS = 5 * 60;
+
+export class PlanAbortedError extends Error {
+  constructor() {
+    super('planning was aborted through its signal');
+    this.name = 'AbortError';
+  }
+}
+
+/** Up to five itineraries, best first. Rejects with `PlanAbortedError` once `signal` aborts. */
+export async function planJourney(
+  timetable: Timetable,
+  request: PlanRequest,
+  signal?: AbortSignal,
+): Promise<Itinerary[]> {
+  const yieldIfBusy = createYielder(signal);
+  await yieldIfBusy();
+  if (!isInHongKong(request.from) || !isInHongKong(request.to)) return [];
+
+  const walk = planDirectWalk(timetable, request);
+  if (walk && getDistanceM(request.from, request.to) < WALK_ONLY_DISTANCE_M)
+    return [walk.itinerary];
+
+  const context = createPlanContext(timetable, request);
+  await yieldIfBusy();
+  const candidates: Ride[][] = [];
+  for (const searchCandidates of findCandidates(context)) {
+    candidates.push(...searchCandidates);
+    await yieldIfBusy();
+  }
+
+  const journeys = createJourneys(context, candidates);
+  if (walk) journeys.push(walk.journey);
+  await yieldIfBusy();
+  const selected = addNextDeparture(context, selectJourneys(context, journeys));
+  return tagItineraries(
+    selected.map((journey) =>
+      journey === walk?.journey ? walk.itinerary : buildItinerary(context, journey),
+    ),
+  );
+}
+
+function createYielder(signal: AbortSignal | undefined): () => Promise<void> {
+  let sliceStartMs = Date.now();
+  return async () => {
+    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = Date.now();
+    }
+    if (signal?.aborted) throw new PlanAbortedError();
+  };
+}
+
+function planDirectWalk(timetable: Timetable, { from, to, timeKind, timeMs }: PlanRequest) {
+  if (getDistanceM(from, to) > MAX_DIRECT_WALK_M) return null;
+  const findWalk = createWalkFinder(timetable, getLandPoint(timetable, from), MAX_DIRECT_WALK_M);
+  const path = findWalk(getLandPoint(timetable, to));
+  if (!path) return null;
+  const seconds = getWalkSeconds(path.distanceM);
+  return {
+    journey: createWalkJourney(seconds, path.distanceM),
+    itinerary: buildWalkItinerary(path, timeKind === 'arriveBy' ? timeMs - seconds * 1000 : timeMs),
+  };
+}
+
+/** The acceptable journeys among `candidates`, with their stops and trips chosen. */
+function createJourneys(context: PlanContext, candidates: Ride[][]): Journey[] {
+  const getKey = (rides: Ride[]) =>
+    rides.map((ride) => `${ride.patternIndex}@${ride.tripSeconds}`).join();
+  const distinctCandidates = new Map(candidates.map((rides) => [getKey(rides), rides]));
+  return [...distinctCandidates.values()]
+    .map((rides) => chooseTrips(context, chooseStops(context, rides)))
+    .map((rides) => createJourney(context, rides))
+    .filter((journey) => isAcceptable(context, journey));
+}
+
+function chooseTrips(context: PlanContext, rides: Ride[]): Ride[] {
+  if (context.isArriveBy) return postponeStart(context, rides);
+  return postponeStart(context, takeEarliestTrips(context, rides, context.requestSeconds) ?? rides);
+}
+
+function addNextDeparture(context: PlanContext, journeys: Journey[]): Journey[] {
+  const best = journeys.find((journey) => journey.rides.length > 0);
+  if (!best || journeys.length > SHORT_LIST_LENGTH || context.isArriveBy) return journeys;
+  const rides = takeEarliestTrips(context, best.rides, best.startSeconds + 1);
+  const next = rides && createJourney(context, postponeStart(context, rides));
+  const isUseful =
+    next &&
+    isAcceptable(context, next) &&
+    next.endSeconds - best.endSeconds >= MIN_DEPARTURE_GAP_SECONDS;
+  return isUseful ? [...journeys, next] : journeys;
+}

@@ -1,0 +1,137 @@
+/**
+ * The arrays that a search reads. A position is an index into the pattern stops of all patterns.
+ *
+ * The backward network mirrors the forward one: positions are reversed, times are negated, and
+ * boarding and alighting change roles. An earliest-arrival search on it finds latest departures.
+ */
+import { cachePerTimetable } from '../timetable/cachePerTimetable';
+import { CAN_ALIGHT, CAN_BOARD, type Timetable } from '../timetable/types';
+import { buildDepartureTable, type DepartureTable } from './departureTable';
+import { getWalkSeconds, TRANSFER_BUFFER_SECONDS } from './rules';
+
+export interface SearchNetwork extends DepartureTable {
+  isBackward: boolean;
+  /** By position: the stop index. */
+  positionStops: Uint16Array;
+  /** By position: the seconds to add to a departure. */
+  positionOffsets: Int32Array;
+  /** By position: `boardFlag` and `alightFlag` bits. */
+  positionFlags: Uint8Array;
+  boardFlag: number;
+  alightFlag: number;
+  /** By pattern: the position after its last one. */
+  patternEnds: Uint32Array;
+  /** By stop: its range of visits. */
+  visitStarts: Uint32Array;
+  visitPatterns: Uint16Array;
+  visitPositions: Uint32Array;
+  /** By stop: its range of transfers. */
+  transferStarts: Uint32Array;
+  transferStops: Uint16Array;
+  /** By transfer: walk, platform times and buffers. The same in both directions. */
+  transferSeconds: Uint16Array;
+  /** By stop: the time to change vehicles without leaving it, buffers included. */
+  changeSeconds: Uint16Array;
+}
+
+export interface SearchNetworks {
+  forward: SearchNetwork;
+  backward: SearchNetwork;
+}
+
+/** The networks for the date `dayNumber`. Those of the latest date are cached. */
+export function getSearchNetworks(timetable: Timetable, dayNumber: number): SearchNetworks {
+  const cache = getNetworkCache(timetable);
+  if (cache.networks && cache.dayNumber === dayNumber) return cache.networks;
+
+  const departures = buildDepartureTable(timetable, dayNumber);
+  cache.dayNumber = dayNumber;
+  cache.networks = {
+    forward: { ...cache.forward, ...departures },
+    backward: { ...cache.backward, ...mirrorDepartures(departures) },
+  };
+  return cache.networks;
+}
+
+type Topology = Omit<SearchNetwork, keyof DepartureTable>;
+
+interface NetworkCache {
+  forward: Topology;
+  backward: Topology;
+  dayNumber?: number;
+  networks?: SearchNetworks;
+}
+
+const getNetworkCache = cachePerTimetable((timetable): NetworkCache => {
+  const forward = buildTopology(timetable);
+  return { forward, backward: mirrorTopology(forward, timetable.arrays.patternStopStarts) };
+});
+
+function buildTopology(timetable: Timetable): Topology {
+  const { arrays, stops } = timetable;
+  const { patternStopStarts, stopVisitPatterns, stopVisitPositions } = arrays;
+  const visitPositions = new Uint32Array(stopVisitPositions);
+  for (let visit = 0; visit < stopVisitPositions.length; visit++) {
+    visitPositions[visit] += patternStopStarts[stopVisitPatterns[visit]];
+  }
+  return {
+    isBackward: false,
+    positionStops: arrays.patternStops,
+    positionOffsets: new Int32Array(arrays.patternStopOffsets),
+    positionFlags: arrays.patternStopFlags,
+    boardFlag: CAN_BOARD,
+    alightFlag: CAN_ALIGHT,
+    patternEnds: patternStopStarts.slice(1),
+    visitStarts: arrays.stopVisitStarts,
+    visitPatterns: stopVisitPatterns,
+    visitPositions,
+    transferStarts: arrays.stopTransferStarts,
+    transferStops: arrays.transferStops,
+    transferSeconds: computeTransferSeconds(timetable),
+    changeSeconds: arrays.stopInterchangeSeconds.map(
+      (seconds, stop) => seconds + 2 * TRANSFER_BUFFER_SECONDS[stops[stop].mode],
+    ),
+  };
+}
+
+function computeTransferSeconds({ arrays, stops }: Timetable): Uint16Array {
+  const { stopTransferStarts, transferStops, transferMetres } = arrays;
+  const margins = arrays.stopPlatformSeconds.map(
+    (seconds, stop) => seconds + TRANSFER_BUFFER_SECONDS[stops[stop].mode],
+  );
+  const transferSeconds = new Uint16Array(transferStops.length);
+  for (let stop = 0; stop < stops.length; stop++) {
+    const end = stopTransferStarts[stop + 1];
+    for (let transfer = stopTransferStarts[stop]; transfer < end; transfer++) {
+      transferSeconds[transfer] =
+        margins[stop] + getWalkSeconds(transferMetres[transfer]) + margins[transferStops[transfer]];
+    }
+  }
+  return transferSeconds;
+}
+
+function mirrorTopology(forward: Topology, patternStopStarts: Uint32Array): Topology {
+  const positionCount = forward.positionStops.length;
+  return {
+    ...forward,
+    isBackward: true,
+    positionStops: forward.positionStops.slice().reverse(),
+    positionOffsets: forward.positionOffsets.map((seconds) => -seconds).reverse(),
+    positionFlags: forward.positionFlags.slice().reverse(),
+    boardFlag: CAN_ALIGHT,
+    alightFlag: CAN_BOARD,
+    patternEnds: patternStopStarts.slice(0, -1).map((start) => positionCount - start),
+    visitPositions: forward.visitPositions.map((position) => positionCount - 1 - position),
+  };
+}
+
+function mirrorDepartures({ departureSeconds, departureStarts }: DepartureTable): DepartureTable {
+  const mirrored = new Int32Array(departureSeconds.length);
+  for (let pattern = 0; pattern < departureStarts.length - 1; pattern++) {
+    const end = departureStarts[pattern + 1];
+    for (let index = departureStarts[pattern], source = end - 1; index < end; index++, source--) {
+      mirrored[index] = -departureSeconds[source];
+    }
+  }
+  return { departureSeconds: mirrored, departureStarts };
+}

@@ -1,0 +1,106 @@
+import { locate, type PatternSpec, type RouteSpec } from '../../support/buildTimetable';
+import { getRideLegs } from '../../support/itineraryChecks';
+import { createRoute, createStops, describeRides, listRoutes, planOn } from './planFixture';
+
+const stops = createStops({ A: 0, B: 3000, C: 6000 });
+
+/** A route with one departure, at 10:00 unless `pattern` says otherwise. */
+function createTrip(
+  id: string,
+  stopIds: string[],
+  minutes: number,
+  pattern: Partial<PatternSpec> = {},
+  route: Partial<RouteSpec> = {},
+) {
+  return createRoute(
+    id,
+    stopIds,
+    { offsetsMin: [0, minutes], departures: ['10:00'], ...pattern },
+    route,
+  );
+}
+
+function planWithConnection(directMin: number) {
+  const routes = [
+    createTrip('direct', ['A', 'C'], directMin),
+    createTrip('1', ['A', 'B'], 10),
+    createTrip('2', ['B', 'C'], 8, { departures: ['10:12'] }),
+  ];
+  return planOn({ stops, routes });
+}
+
+describe('alternatives', () => {
+  test('does not spend a transfer to save two minutes', async () => {
+    expect(listRoutes(await planWithConnection(22))).toEqual(['direct']);
+  });
+
+  test('offers both the fastest and the one with the fewest transfers', async () => {
+    expect(listRoutes(await planWithConnection(35))).toEqual(['1+2', 'direct']);
+  });
+
+  test('offers a slower journey that walks much less', async () => {
+    const itineraries = await planOn({
+      stops: [...stops, { id: 'far', ...locate(6000, 700) }],
+      routes: [createTrip('express', ['A', 'far'], 10), createTrip('local', ['A', 'C'], 32)],
+    });
+    expect(listRoutes(itineraries)).toEqual(['express', 'local']);
+  });
+
+  test('offers another mode', async () => {
+    const routes = [
+      createTrip('bus', ['A', 'C'], 15),
+      createTrip('train', ['A', 'C'], 25, {}, { mode: 'rail' }),
+    ];
+    expect(listRoutes(await planOn({ stops, routes }))).toEqual(['bus', 'train']);
+  });
+
+  test('lists routes that serve the same leg on that leg', async () => {
+    const routes = [
+      createTrip('1A', ['A', 'C'], 20),
+      createTrip('6', ['A', 'C'], 21, { departures: ['10:04'] }),
+      createTrip('late', ['A', 'C'], 20, { departures: ['12:00'] }),
+    ];
+    const itineraries = await planOn({ stops, routes });
+    expect(listRoutes(itineraries)).toEqual(['1A']);
+    expect(getRideLegs(itineraries[0])[0].alternativeRoutes.map(({ id }) => id)).toEqual(['6']);
+  });
+
+  test('offers the next departure of a journey, and no more of them', async () => {
+    const itineraries = await planOn({ stops, routes: [createRoute('1', ['A', 'C'])] });
+    expect(itineraries.map(describeRides)).toEqual([['1 A 10:00 C 10:05'], ['1 A 10:10 C 10:15']]);
+  });
+
+  test('walks instead of riding one short hop', async () => {
+    const itineraries = await planOn({
+      stops: createStops({ A: 0, near: 400, C: 6000 }),
+      routes: [
+        createTrip('hop', ['A', 'near'], 2),
+        createTrip('main', ['near', 'C'], 20, { departures: ['10:10'] }),
+      ],
+    });
+    expect(listRoutes(itineraries)).toEqual(['main']);
+  });
+});
+
+describe('tags', () => {
+  test('say what each itinerary is best at', async () => {
+    const itineraries = await planWithConnection(35);
+    expect(itineraries.map(({ tags }) => tags)).toEqual([['fastest'], ['fewestTransfers']]);
+  });
+
+  test('are absent when the itineraries do not differ', async () => {
+    const itineraries = await planOn({ stops, routes: [createRoute('1', ['A', 'C'])] });
+    expect(itineraries.map(({ tags }) => tags)).toEqual([[], []]);
+  });
+
+  test('mark the cheapest', async () => {
+    const routes = [
+      createTrip('express', ['A', 'C'], 15, { fareHkd: 20 }),
+      createTrip('local', ['A', 'C'], 25, { fareHkd: 5 }),
+    ];
+    const itineraries = await planOn({ stops, routes });
+    expect(listRoutes(itineraries.filter(({ tags }) => tags.includes('cheapest')))).toEqual([
+      'local',
+    ]);
+  });
+});
