@@ -39,3 +39,10 @@ def project_to_metres(lat: ArrayLike, lon: ArrayLike, reference_lat: float = 22.
     """Return (east, north) rows in an equirectangular plane that is to scale at `reference_lat`."""
     east = np.radians(lon) * np.cos(np.radians(reference_lat))
     return np.column_stack([east, np.radians(lat)]) * EARTH_RADIUS_M
+
+
+def project_to_sphere(lat: ArrayLike, lon: ArrayLike) -> FloatArray:
+    """Return Earth-centred (x, y, z) rows in metres, for nearest-neighbour searches worldwide."""
+    lat_radians, lon_radians = np.radians(lat), np.radians(lon)
+    x, y = np.cos(lat_radians) * np.cos(lon_radians), np.cos(lat_radians) * np.sin(lon_radians)
+    return np.column_stack([x, y, np.sin(lat_radians)]) * EARTH_RADIUS_M

@@ -1,0 +1,95 @@
+"""The ways in which a query finds entries. Each returns a score by entry id."""
+
+from sqlmodel import Session, col, select, text
+
+from dimgo.geocoding.keys import MAX_KEY_LENGTH, MAX_WEIGHT
+from dimgo.geocoding.models import MIN_FUZZY_PROMINENCE, GeocodeEntry
+from dimgo.places.chains import find_chain
+from dimgo.places.names import split_tokens
+from dimgo.places.parameters import PlaceSearchQuery
+from dimgo.places.search import find_nearest_place_ids
+
+Scores = dict[int, float]
+
+MAX_CANDIDATE_COUNT = 60
+MAX_KEYS_PER_WEIGHT = 20
+EXACT_MATCH_BONUS = 16
+# In proportion to the share of the key that the query covers.
+COVERAGE_BONUS = 8
+MAX_QUALIFIED_TOKEN_COUNT = 12
+MAX_NAMESAKE_COUNT = 1500
+MIN_FUZZY_KEY_LENGTH = 4
+MIN_SIMILARITY = 0.4
+BRANCH_RADIUS_M = 7000
+
+_PREFIX_QUERY = text(f"""
+    SELECT entry_id, max(
+        weight + {EXACT_MATCH_BONUS} * CAST(key = :key AS int)
+        + {COVERAGE_BONUS}.0 * length(:key) / length(key)
+    )::float AS score
+    FROM generate_series(0, {MAX_WEIGHT}) AS weights (value), LATERAL (
+        SELECT * FROM geocode_key
+        WHERE weight = value AND key >= :key AND key < :key || chr(1114111)
+        ORDER BY key LIMIT {MAX_KEYS_PER_WEIGHT}
+    ) AS matches
+    GROUP BY entry_id ORDER BY score DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
+""")
+
+_QUALIFIED_QUERY = text(f"""
+    SELECT entry_id, max(weight) + {EXACT_MATCH_BONUS} AS score
+    FROM unnest(CAST(:names AS text[]), CAST(:qualifiers AS text[])) AS splits (name, qualifier),
+    LATERAL (
+        SELECT weight, entry_id FROM geocode_key
+        WHERE weight = ANY(:weights) AND key = name COLLATE "C" LIMIT {MAX_NAMESAKE_COUNT}
+    ) AS matches
+    WHERE strpos((SELECT context_keys FROM geocode_entry WHERE id = entry_id), ' ' || qualifier) > 0
+    GROUP BY entry_id ORDER BY score DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
+""")
+
+_SET_SIMILARITY_THRESHOLD = text(f"SET LOCAL pg_trgm.similarity_threshold = {MIN_SIMILARITY}")
+_FUZZY_QUERY = text(f"""
+    SELECT id, prominence + 100 * similarity(name_en, :text) AS score
+    FROM geocode_entry WHERE prominence >= {MIN_FUZZY_PROMINENCE} AND name_en % :text
+    ORDER BY score DESC, id LIMIT {MAX_CANDIDATE_COUNT}
+""")
+
+
+def match_prefix(session: Session, key: str) -> Scores:
+    """Match the start of a name, of an alias or of any word of a name."""
+    rows = session.connection().execute(_PREFIX_QUERY, {"key": key[:MAX_KEY_LENGTH]})
+    return dict(rows.tuples().all())
+
+
+def match_qualified_name(session: Session, query_text: str) -> Scores:
+    """Match a name and where it is, in either order: `paris france`, `中環星巴克`."""
+    tokens = split_tokens(query_text)
+    if not 2 <= len(tokens) <= MAX_QUALIFIED_TOKEN_COUNT:
+        return {}
+    heads = ["".join(tokens[:index]) for index in range(1, len(tokens))]
+    tails = ["".join(tokens[index:]) for index in range(1, len(tokens))]
+    parameters = {
+        "names": heads + tails,
+        "qualifiers": tails + heads,
+        "weights": list(range(MAX_WEIGHT + 1)),
+    }
+    return dict(session.connection().execute(_QUALIFIED_QUERY, parameters).tuples().all())
+
+
+def match_misspelling(session: Session, query_text: str) -> Scores:
+    if len(query_text) < MIN_FUZZY_KEY_LENGTH:
+        return {}
+    connection = session.connection()
+    connection.execute(_SET_SIMILARITY_THRESHOLD)
+    return dict(connection.execute(_FUZZY_QUERY, {"text": query_text}).tuples().all())
+
+
+def match_nearest_branches(session: Session, query_text: str, lat: float, lon: float) -> Scores:
+    """A chain has more branches of one weight than `match_prefix` reads."""
+    if find_chain(query_text) is None:
+        return {}
+    query = PlaceSearchQuery(lat=lat, lon=lon, radius_m=BRANCH_RADIUS_M, keyword=query_text)
+    _, place_ids = find_nearest_place_ids(session, query)
+    entry_ids = session.exec(
+        select(GeocodeEntry.id).where(col(GeocodeEntry.place_id).in_(place_ids))
+    )
+    return dict.fromkeys(entry_ids, MAX_WEIGHT)

@@ -1,0 +1,81 @@
+"""Hong Kong's large chains: the English name, the Chinese name, then other spellings.
+
+A keyword that is one of these spellings finds that chain alone, so no common word belongs here.
+"""
+
+from dimgo.places.categories import PlaceCategory
+
+CHAIN_NAMES: dict[PlaceCategory, list[tuple[str, ...]]] = {
+    PlaceCategory.FOOD: [
+        ("McDonald's", "麥當勞", "McDonald", "MacDonald's", "麥記"),
+        ("KFC", "肯德基", "Kentucky Fried Chicken"),
+        ("Café de Coral", "大家樂"),
+        ("Fairwood", "大快活"),
+        ("Maxim's MX", "美心MX", "MX"),
+        ("Maxim's Cakes", "美心西餅", "Maxim's Cake Shop"),
+        ("Saint Honoré", "聖安娜餅屋", "Saint Honore Cake Shop", "聖安娜"),
+        ("Arome Bakery", "東海堂"),
+        ("Kee Wah Bakery", "奇華餅家", "Kee Wah"),
+        ("Yoshinoya", "吉野家"),
+        ("Sukiya", "すき家", "食其家"),
+        ("Jollibee", "快樂蜂"),
+        ("MOS Burger", "摩斯漢堡"),
+        ("Burger King", "漢堡王"),
+        ("Shake Shack", "Shake Shack"),
+        ("Five Guys", "Five Guys"),
+        ("Subway", "Subway", "賽百味"),
+        ("Super Super Congee & Noodles", "一粥麵", "Super Super"),
+        ("Bafang Dumpling", "八方雲集"),
+        ("Hung Fook Tong", "鴻福堂"),
+    ],
+    PlaceCategory.CAFE: [
+        ("Starbucks", "星巴克", "Starbuck", "Starbucks Coffee", "Starbucks Reserve"),
+        ("Pacific Coffee", "太平洋咖啡", "Pacific Coffee Company"),
+        ("Luckin Coffee", "瑞幸咖啡", "Luckin", "瑞幸"),
+        ("Pret A Manger", "Pret A Manger"),
+        ("McCafé", "McCafé"),
+    ],
+    PlaceCategory.RESTAURANT: [
+        ("TamJai Yunnan Mixian", "譚仔雲南米線"),
+        ("TamJai SamGor Mixian", "譚仔三哥米線", "TamJai SamGor", "譚仔三哥"),
+        ("Saizeriya", "薩莉亞", "Saizeriya Italian Restaurant", "薩莉亞意式餐廳"),
+        ("Pizza Hut", "必勝客"),
+        ("Genki Sushi", "元氣壽司"),
+        ("Sushiro", "壽司郎"),
+        ("Sushi Express", "爭鮮", "爭鮮迴轉壽司"),
+        ("Tai Hing", "太興"),
+        ("Tsui Wah", "翠華餐廳", "翠華"),
+        ("Tim Ho Wan", "添好運", "添好運點心專門店"),
+        ("Din Tai Fung", "鼎泰豐"),
+        ("Haidilao", "海底撈", "Haidilao Hot Pot", "海底撈火鍋"),
+    ],
+    PlaceCategory.SUPERMARKET: [
+        ("Wellcome", "惠康"),
+        ("ParknShop", "百佳", "Park and Shop"),
+        ("city'super", "city'super"),
+        ("Don Don Donki", "驚安之殿堂", "Donki"),
+    ],
+    PlaceCategory.SHOP: [
+        ("7-Eleven", "7-Eleven", "7-11", "Seven Eleven", "7-11便利店", "七仔", "七十一"),
+        ("Circle K", "OK便利店"),
+        ("Mannings", "萬寧"),
+        ("Watsons", "屈臣氏"),
+        ("Sa Sa", "莎莎"),
+        ("759 Store", "759阿信屋", "阿信屋"),
+        ("Best Mart 360", "優品360"),
+        ("JHC", "日本城", "Japan Home Centre"),
+        ("Uniqlo", "Uniqlo", "優衣庫"),
+        ("Muji", "無印良品"),
+        ("IKEA", "宜家家居", "宜家"),
+    ],
+    PlaceCategory.BANK: [
+        ("HSBC", "滙豐銀行", "滙豐", "香港上海滙豐銀行"),
+        ("Hang Seng Bank", "恒生銀行"),
+        ("Bank of China", "中國銀行", "BOCHK", "中銀", "中銀香港"),
+        ("Standard Chartered", "渣打銀行", "Standard Chartered Bank", "渣打"),
+        ("Bank of East Asia", "東亞銀行", "The Bank of East Asia", "BEA"),
+        ("Citibank", "花旗銀行"),
+        ("DBS Bank", "星展銀行", "DBS"),
+        ("ICBC", "中國工商銀行", "Industrial and Commercial Bank of China", "工銀亞洲"),
+    ],
+}

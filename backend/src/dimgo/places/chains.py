@@ -1,0 +1,53 @@
+"""Recognises chains, whose branches the sources spell and classify in many ways."""
+
+import re
+from typing import NamedTuple
+
+from dimgo.places.categories import PlaceCategory
+from dimgo.places.chain_table import CHAIN_NAMES
+from dimgo.places.records import LocationRecord
+from dimgo.search_key import make_search_key
+from dimgo.text import BilingualText
+
+_BRANCH_SEPARATOR = re.compile(r"[-–(（@|/,]|$")
+_TRADE_SUFFIX = re.compile(
+    "(restaurants?|fastfood|coffee|company|supermarket|superstore|stores?|express|hongkong|"
+    "limited|ltd|餐厅|快餐店?|咖啡店?|超级市场|超级广场|超市|便利店|香港|有限公司)+$"
+)
+
+
+class Chain(NamedTuple):
+    id: str
+    name: BilingualText
+    category: PlaceCategory
+    spellings: tuple[str, ...]
+
+
+_CHAINS = [
+    Chain(make_search_key(names[0]), BilingualText(names[0], names[1]), category, names)
+    for category, chains in CHAIN_NAMES.items()
+    for names in chains
+]
+_CHAINS_BY_KEY = {
+    make_search_key(spelling): chain for chain in _CHAINS for spelling in chain.spellings
+}
+
+
+def find_chain(name: str) -> Chain | None:
+    """Return the chain that `name` spells, with or without a trade such as `Restaurant`."""
+    key = make_search_key(name)
+    return _CHAINS_BY_KEY.get(key) or _CHAINS_BY_KEY.get(_TRADE_SUFFIX.sub("", key))
+
+
+def find_chain_of_branch(name: str) -> Chain | None:
+    """Like `find_chain`, but `name` may end with a branch: `Circle K-Po Hon Building`."""
+    chains = (find_chain(name[: match.start()]) for match in _BRANCH_SEPARATOR.finditer(name))
+    return next(filter(None, chains), None)
+
+
+def apply_chain(record: LocationRecord) -> None:
+    """Give a branch of a chain the chain's names and category."""
+    chain = next(filter(None, map(find_chain_of_branch, record.list_names())), None)
+    if chain:
+        record.chain_id, record.name, record.category = chain.id, chain.name, chain.category
+        record.aliases = list(chain.spellings[2:])

@@ -1,0 +1,114 @@
+"""Finds the places in a circle: a page of the nearest, or clusters of them all."""
+
+import math
+from typing import NamedTuple
+
+from sqlmodel import Session, col, select, text
+
+from dimgo.geometry import EARTH_RADIUS_M
+from dimgo.places.circle import HAVERSINE_SQL, IN_BOUNDS_SQL, Circle
+from dimgo.places.models import PlaceRow
+from dimgo.places.parameters import PlaceClusterQuery, PlaceFilter, PlaceSearchQuery
+from dimgo.places.presentation import build_place_fields, measure_distance_m
+from dimgo.places.reviews import summarise_ratings
+from dimgo.places.schemas import Place, PlaceCluster, PlacePin, PlaceSearchResult
+from dimgo.places.search_text import list_keyword_patterns
+
+MAX_CLUSTER_COUNT = 400
+DEFAULT_CELLS_PER_RADIUS = 4
+
+
+class MatchQuery(NamedTuple):
+    """Selects the id, lat, lon and haversine of every place that passes a filter."""
+
+    sql: str
+    parameters: dict[str, object]
+
+
+def search_places(session: Session, query: PlaceSearchQuery) -> PlaceSearchResult:
+    total_count, place_ids = find_nearest_place_ids(session, query)
+    rows = session.exec(select(PlaceRow).where(col(PlaceRow.id).in_(place_ids)))
+    rows_by_id = {row.id: row for row in rows}
+    ratings = summarise_ratings(session, place_ids)
+    places = [
+        Place(
+            **build_place_fields(row, ratings[row.id]),
+            distance_m=measure_distance_m(row, query.lat, query.lon),
+        )
+        # An import may commit between the two queries.
+        for row in filter(None, map(rows_by_id.get, place_ids))
+    ]
+    return PlaceSearchResult(total_count=total_count, places=places)
+
+
+def find_nearest_place_ids(session: Session, query: PlaceSearchQuery) -> tuple[int, list[str]]:
+    """Return the number of matches, and the ids of the requested page."""
+    matches = _build_match_query(query)
+    statement = text(f"""
+        WITH matches AS MATERIALIZED ({matches.sql})
+        SELECT
+            (SELECT count(*) FROM matches),
+            ARRAY(SELECT id FROM matches ORDER BY haversine, id LIMIT :limit OFFSET :offset)
+    """)
+    parameters = matches.parameters | {"limit": query.limit, "offset": query.offset}
+    total_count, place_ids = session.connection().execute(statement, parameters).one()
+    return total_count, place_ids
+
+
+def cluster_places(session: Session, query: PlaceClusterQuery) -> list[PlaceCluster]:
+    """Group the matches in the viewport by the cells of a grid; the largest cells come first."""
+    matches = _build_match_query(query)
+    statement = text(f"""
+        SELECT cell.lat, cell.lon, cell.count, place.id, name_en, name_zh, category
+        FROM (
+            SELECT avg(lat) AS lat, avg(lon) AS lon, count(*), min(id COLLATE "C") AS first_id
+            FROM ({matches.sql}) AS matches
+            WHERE lat BETWEEN :view_south AND :view_north AND lon BETWEEN :view_west AND :view_east
+            GROUP BY round((lat - :lat) / :cell_height), round((lon - :lon) * :cos_lat / :cell_height)
+            ORDER BY count DESC, min(haversine)
+            LIMIT {MAX_CLUSTER_COUNT}
+        ) AS cell
+        JOIN place ON place.id = cell.first_id COLLATE "default"
+        ORDER BY cell.count DESC, place.id
+    """)
+    cell_size_m = query.cell_size_m or query.radius_m / DEFAULT_CELLS_PER_RADIUS
+    parameters = matches.parameters | {
+        "cell_height": math.degrees(cell_size_m / EARTH_RADIUS_M),
+        "view_west": query.west,
+        "view_south": query.south,
+        "view_east": query.east,
+        "view_north": query.north,
+    }
+    return [
+        PlaceCluster(
+            lat=cell["lat"],
+            lon=cell["lon"],
+            count=cell["count"],
+            place=PlacePin.model_validate(cell) if cell["count"] == 1 else None,
+        )
+        for cell in session.connection().execute(statement, parameters).mappings()
+    ]
+
+
+def _build_match_query(place_filter: PlaceFilter) -> MatchQuery:
+    circle = Circle(place_filter.lat, place_filter.lon, place_filter.radius_m)
+    conditions, parameters = [IN_BOUNDS_SQL], circle.build_parameters()
+    if place_filter.category:
+        conditions.append("category = :category")
+        parameters["category"] = place_filter.category.value
+    if place_filter.keyword:
+        alternatives = []
+        for patterns in list_keyword_patterns(place_filter.keyword):
+            named_patterns = {f"pattern_{len(parameters) + i}": p for i, p in enumerate(patterns)}
+            alternatives.append(" AND ".join(f"search_text LIKE :{n}" for n in named_patterns))
+            parameters |= named_patterns
+        conditions.append(f"({' OR '.join(alternatives) or 'false'})")
+    # OFFSET 0 stops the planner from inlining the subquery and computing the haversine twice.
+    sql = f"""
+        SELECT * FROM (
+            SELECT id, lat, lon, {HAVERSINE_SQL} AS haversine
+            FROM place WHERE {" AND ".join(conditions)} OFFSET 0
+        ) AS in_bounds
+        WHERE haversine <= :max_haversine
+    """
+    return MatchQuery(sql, parameters)

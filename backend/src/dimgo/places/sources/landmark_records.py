@@ -1,0 +1,75 @@
+"""Converts `landmarks.csv`, the world's landmarks from Wikidata and Wikipedia."""
+
+import hashlib
+import math
+import re
+from pathlib import Path
+from typing import Any
+
+from dimgo.geocoding.countries import find_country_code
+from dimgo.geocoding.kinds import LocationKind
+from dimgo.places.categories import PlaceCategory
+from dimgo.places.names import choose_chinese_name
+from dimgo.places.records import LocationRecord
+from dimgo.sources.csv_table import ColumnType, read_csv_table
+from dimgo.sources.errors import SourceError
+from dimgo.text import BilingualText
+
+LANDMARK_COLUMNS: dict[str, ColumnType] = {
+    "name_en": str,
+    "latitude": float,
+    "longitude": float,
+    "sitelinks": int,
+    "wikidata_id": str,
+    "country": str,
+    "names_zh": str,
+}
+# An article's coordinates can be anywhere on a mountain or a lake.
+LANDMARK_EXTENT_M = 400
+
+# The disambiguation of a Wikipedia title: "Black Hill, Hong Kong", "The Men (statue)".
+_TITLE_QUALIFIER = re.compile(r" \([^()]*\)$|, [^,]+$")
+
+
+def read_landmark_records(path: Path) -> list[LocationRecord]:
+    table = read_csv_table(path, LANDMARK_COLUMNS, optional=["wikidata_id", "country", "names_zh"])
+    records: dict[str, LocationRecord] = {}
+    for row in table.iter_rows(named=True):
+        if abs(row["latitude"]) > 90 or abs(row["longitude"]) > 180:
+            position = f"{row['latitude']}, {row['longitude']}"
+            raise SourceError(path, f"position of {row['name_en']!r} is out of range: {position}")
+        record = _convert_landmark(row)
+        records.setdefault(record.source_ids[0], record)
+    return list(records.values())
+
+
+def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
+    title = " ".join(row["name_en"].split())
+    chinese_names = [name.strip() for name in (row["names_zh"] or "").split("|") if name.strip()]
+    wikidata_id = (row["wikidata_id"] or "").upper()
+    if not re.fullmatch(r"Q\d+", wikidata_id):
+        wikidata_id = ""
+    return LocationRecord(
+        source_ids=[f"wd-{wikidata_id}" if wikidata_id else _make_title_id(title, row)],
+        name=BilingualText(_TITLE_QUALIFIER.sub("", title), choose_chinese_name(chinese_names)),
+        lat=row["latitude"],
+        lon=row["longitude"],
+        kind=LocationKind.LANDMARK,
+        prominence=_compute_prominence(row["sitelinks"]),
+        category=PlaceCategory.ATTRACTION,
+        extent_m=LANDMARK_EXTENT_M,
+        aliases=chinese_names,
+        wikidata_id=wikidata_id,
+        country_code=find_country_code(row["country"] or ""),
+    )
+
+
+def _make_title_id(title: str, row: dict[str, Any]) -> str:
+    """Whole degrees separate namesakes, and survive a correction of the coordinates."""
+    identity = f"{title} {row['latitude']:.0f} {row['longitude']:.0f}"
+    return f"wp-{hashlib.sha256(identity.encode()).hexdigest()[:12]}"
+
+
+def _compute_prominence(sitelink_count: int) -> int:
+    """32 for an article in 10 languages, and 67 for one in 177, such as the Eiffel Tower."""
+    return round(4 + 12.2 * math.log(max(sitelink_count, 1)))
