@@ -9,6 +9,7 @@ from dimgo.config import Settings
 from dimgo.db import create_database_engine, migrate_database
 from dimgo.import_commands import commands as import_commands
 from dimgo.main import create_app
+from dimgo.operations.logs import configure_logging
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(import_commands)
@@ -17,7 +18,19 @@ cli.add_typer(import_commands)
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Start the API."""
-    uvicorn.run("dimgo.main:create_app", factory=True, host=host, port=port, workers=workers)
+    configure_logging()
+    uvicorn.run(
+        "dimgo.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        log_level="info",
+        # The app reads the forwarding headers itself, according to TRUSTED_PROXIES.
+        proxy_headers=False,
+        server_header=False,
+    )
 
 
 @cli.command("migrate")

@@ -13,6 +13,8 @@ class Settings(BaseSettings):
 
     database_url: PostgresDsn
     data_dir: Path = Path("data")
+    # Comma-separated addresses and networks whose X-Forwarded-For header is believed.
+    trusted_proxies: str = ""
 
     # Where the importer downloads each source file.
     gtfs_en_url: HttpUrl | None = None

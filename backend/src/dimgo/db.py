@@ -1,21 +1,36 @@
 """The database engine, request sessions and migrations."""
 
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
 from typing import Annotated
 
 from alembic import command
 from alembic.config import Config
-from fastapi import Depends, Request
+from fastapi import Depends, FastAPI, Request
 from sqlalchemy import Engine, make_url
 from sqlmodel import Session, create_engine
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
 
+POOL_SIZE = 10
+# For short queries outside a request's session.
+POOL_OVERFLOW = 5
+WAIT_TIMEOUT_SECONDS = 10
+
 
 def create_database_engine(database_url: str) -> Engine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    return create_engine(url, pool_pre_ping=True, pool_size=10, max_overflow=30)
+    return create_engine(
+        url,
+        pool_pre_ping=True,
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
+        pool_timeout=WAIT_TIMEOUT_SECONDS,
+        hide_parameters=True,
+        connect_args={"connect_timeout": WAIT_TIMEOUT_SECONDS},
+    )
 
 
 def migrate_database(engine: Engine) -> None:
@@ -25,9 +40,29 @@ def migrate_database(engine: Engine) -> None:
         command.upgrade(config, "head")
 
 
-def open_session(request: Request) -> Iterator[Session]:
-    with Session(request.app.state.engine) as session:
+@asynccontextmanager
+async def manage_database(app: FastAPI) -> AsyncIterator[None]:
+    engine = app.state.engine = create_database_engine(str(app.state.settings.database_url))
+    app.state.snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
+    app.state.session_slots = asyncio.Semaphore(POOL_SIZE)
+    yield
+    engine.dispose()
+
+
+async def open_session(request: Request) -> AsyncIterator[Session]:
+    """A GET reads one snapshot, so an import that commits between two queries stays invisible.
+
+    A request waits for its slot here. If it waited for a connection in a worker thread, the
+    waiting requests could occupy every thread, and those with a connection could never finish.
+    """
+    state = request.app.state
+    await asyncio.wait_for(state.session_slots.acquire(), WAIT_TIMEOUT_SECONDS)
+    session = Session(state.snapshot_engine if request.method == "GET" else state.engine)
+    try:
         yield session
+    finally:
+        state.session_slots.release()
+        await asyncio.to_thread(session.close)
 
 
-SessionDependency = Annotated[Session, Depends(open_session)]
+SessionDependency = Annotated[Session, Depends(open_session, scope="function")]

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from fastapi import HTTPException, Request
-from sqlalchemy import Connection, case, delete, func
+from sqlalchemy import Connection, Engine, case, delete, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -74,7 +74,7 @@ def count_request(
     return row[0], row[1]
 
 
-def delete_expired_counters(connection: Connection) -> None:
-    connection.execute(
-        delete(RateLimitCounter).where(col(RateLimitCounter.expires_at) <= func.now())
-    )
+def delete_expired_counters(engine: Engine) -> None:
+    is_expired = col(RateLimitCounter.expires_at) <= func.now()
+    with engine.begin() as connection:
+        connection.execute(delete(RateLimitCounter).where(is_expired))
