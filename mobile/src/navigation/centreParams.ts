@@ -1,7 +1,12 @@
 /** A search centre in a link: `to=22.277,114.161&toName=…&toNameZh=…&toStop=…`. */
 import { z } from 'zod';
 
-import { formatPointLabel, latitudeSchema, longitudeSchema, type SearchCentre } from '@/core/searchCentre';
+import {
+  formatPointLabel,
+  latitudeSchema,
+  longitudeSchema,
+  type SearchCentre,
+} from '@/core/searchCentre';
 
 type ParamName = 'from' | 'to' | 'near';
 export type LinkParams = Record<string, string | string[] | undefined>;
@@ -29,8 +34,7 @@ export function parseCentreParams(name: ParamName, params: LinkParams): SearchCe
     return null;
   }
   const [lat, lon] = coordinate.data;
-  const en =
-    optionalTextSchema.parse(params[`${name}Name`]) ?? formatPointLabel({ lat, lon });
+  const en = optionalTextSchema.parse(params[`${name}Name`]) ?? formatPointLabel({ lat, lon });
   const zh = optionalTextSchema.parse(params[`${name}NameZh`]) ?? en;
   return { label: { en, zh }, lat, lon, stopId: optionalTextSchema.parse(params[`${name}Stop`]) };
 }

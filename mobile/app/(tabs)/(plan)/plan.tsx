@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/NotFoundScreen';
+export { PlanScreen as default } from '@/screens/PlanScreen';

@@ -16,16 +16,16 @@ export const plan = {
     onDate: '{{date}}, {{time}}',
   },
   missing: {
-  to: {
-    title: 'Where to?',
-    message: 'Choose a stop, station or landmark. Planning works without a connection.',
-    action: 'Choose a destination',
-  },
-  from: {
-    title: 'Where are you starting from?',
-    message: 'Search for a stop, station or landmark, or pick a spot on the map.',
-    action: 'Choose a starting point',
-  },
+    to: {
+      title: 'Where to?',
+      message: 'Choose a stop, station or landmark. Planning works without a connection.',
+      action: 'Choose a destination',
+    },
+    from: {
+      title: 'Where are you starting from?',
+      message: 'Search for a stop, station or landmark, or pick a spot on the map.',
+      action: 'Choose a starting point',
+    },
   },
   noResult: {
     title: 'No transit route found; try a later time.',
@@ -58,7 +58,6 @@ export const plan = {
     exit: 'Exit {{label}}',
     entrance: 'entrance {{label}}',
     towards: 'to {{name}}',
-    boardAt: 'Board at {{name}}',
     alightAt: 'Get off at {{name}}',
     stops_one: '{{count}} stop',
     stops_other: '{{count}} stops',
@@ -75,7 +74,6 @@ export const plan = {
     shareImage: 'Share the picture only',
   },
   share: {
-    title: '{{from}} → {{to}}',
     times: 'Depart {{start}}, arrive {{end}} (Hong Kong time)',
     ride: '{{route}} to {{destination}}: {{from}} → {{to}}, {{stops}}',
     map: 'Map: {{url}}',

@@ -19,16 +19,16 @@ export const plan: Translation<typeof en> = {
     onDate: '{{date}} {{time}}',
   },
   missing: {
-  to: {
-    title: '想去哪裏？',
-    message: '選擇車站或地標，沒有網絡也能規劃行程。',
-    action: '選擇目的地',
-  },
-  from: {
-    title: '從哪裏出發？',
-    message: '搜尋車站或地標，或在地圖上選擇。',
-    action: '選擇起點',
-  },
+    to: {
+      title: '想去哪裏？',
+      message: '選擇車站或地標，沒有網絡也能規劃行程。',
+      action: '選擇目的地',
+    },
+    from: {
+      title: '從哪裏出發？',
+      message: '搜尋車站或地標，或在地圖上選擇。',
+      action: '選擇起點',
+    },
   },
   noResult: {
     title: '找不到公共交通路線，請嘗試較晚的時間。',
@@ -60,7 +60,6 @@ export const plan: Translation<typeof en> = {
     exit: '{{label}} 出口',
     entrance: '{{label}} 入口',
     towards: '往{{name}}',
-    boardAt: '於{{name}}登乘',
     alightAt: '於{{name}}下車',
     stops_other: '{{count}} 個站',
     stations_other: '{{count}} 個站',
@@ -74,7 +73,6 @@ export const plan: Translation<typeof en> = {
     shareImage: '只分享圖片',
   },
   share: {
-    title: '{{from}} → {{to}}',
     times: '{{start}} 出發，{{end}} 到達（香港時間）',
     ride: '{{route}} 往{{destination}}：{{from}} → {{to}}，{{stops}}',
     map: '地圖：{{url}}',

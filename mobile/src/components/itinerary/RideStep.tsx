@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Notice } from '@/components/common/Notice';
+import { Touchable } from '@/components/common/Touchable';
+import { formatLegFare, formatStopCount, getLegRouteNames } from '@/components/plan/legText';
+import { RideChip } from '@/components/plan/RideChip';
+import { GetOffReminderButton } from '@/components/reminder/GetOffReminderButton';
+import { getLegMinutes } from '@/core/journey';
+import type { RideLeg } from '@/core/planner/types';
+import { useLanguage } from '@/hooks/useLanguage';
+import { openRoute } from '@/navigation/navigate';
+import { useColors } from '@/theme/theme';
+import { formatDuration } from '@/translations/format';
+
+import { TimelineStep } from './TimelineStep';
+
+interface RideStepProps {
+  leg: RideLeg;
+  /** The live arrival and the operator's alerts. */
+  liveStatus: ReactNode;
+}
+
+/** A ride from its boarding stop to its alighting stop. It expands to the stops between. */
+export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const color = colors.mode[leg.mode];
+  const [routeName, ...alternativeNames] = getLegRouteNames(leg, language);
+  const towards = t('plan.itinerary.towards', { name: leg.pattern.destination[language] });
+  const duration = formatDuration(t, getLegMinutes(leg));
+  const summary = [formatStopCount(t, leg), duration, formatLegFare(t, leg)].join(' · ');
+  const passedStopTimes = leg.stopTimes.slice(1, -1);
+
+  function showRoute(): void {
+    openRoute({ routeId: leg.route.id, direction: leg.pattern.direction, stopId: leg.fromStop.id });
+  }
+
+  return (
+    <>
+      <TimelineStep timeMs={leg.startMs} color={color} line="solid">
+        <AppText variant="row">{leg.fromStop.name[language]}</AppText>
+        <Touchable
+          aria-label={`${routeName} ${towards}`}
+          accessibilityHint={t('plan.itinerary.showRoute')}
+          onPress={showRoute}
+          style={styles.route}
+        >
+          <RideChip route={leg.route} label={routeName} />
+          <AppText style={styles.text}>{towards}</AppText>
+        </Touchable>
+        {alternativeNames.length > 0 && (
+          <AppText variant="secondary">
+            {t('plan.itinerary.alsoServedBy', { routes: alternativeNames.join(', ') })}
+          </AppText>
+        )}
+        {liveStatus}
+        {leg.isLastDeparture && (
+          <Notice severity="warning" icon="moon" message={t('plan.itinerary.lastDeparture')} />
+        )}
+        <View style={styles.summaryRow}>
+          {passedStopTimes.length > 0 ? (
+            <Touchable
+              aria-label={summary}
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+              style={styles.summary}
+            >
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+              <AppText variant="secondary" style={styles.text}>
+                {summary}
+              </AppText>
+            </Touchable>
+          ) : (
+            <AppText variant="secondary" style={styles.summary}>
+              {summary}
+            </AppText>
+          )}
+          <GetOffReminderButton
+            pattern={leg.pattern}
+            fromSeq={leg.fromSeq}
+            toSeq={leg.toSeq}
+            boardingTimeMs={leg.startMs}
+          />
+        </View>
+      </TimelineStep>
+      {isExpanded &&
+        passedStopTimes.map(({ stop, timeMs }) => (
+          <TimelineStep key={timeMs} timeMs={timeMs} color={color} line="solid" isMinor>
+            <AppText variant="secondary">{stop.name[language]}</AppText>
+          </TimelineStep>
+        ))}
+      <TimelineStep timeMs={leg.endMs} color={color} line="none">
+        <AppText variant="row">
+          {t('plan.itinerary.alightAt', { name: leg.toStop.name[language] })}
+        </AppText>
+      </TimelineStep>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  route: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: 6,
+  },
+  summaryRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+
+import { formatDateAndTime } from '@/components/plan/journeyTimeText';
+import {
+  formatItinerarySummary,
+  formatStopCount,
+  formatWalk,
+  formatWalkDetails,
+  getLegRouteNames,
+} from '@/components/plan/legText';
+import { isRideLeg, type Journey } from '@/core/journey';
+import type { Language } from '@/core/language';
+import { createDirectionsLink } from '@/core/mapLinks';
+import type { Itinerary, Leg } from '@/core/planner/types';
+import { formatClockTime } from '@/core/time';
+import { formatDuration } from '@/translations/format';
+
+export interface ItineraryMessage {
+  title: string;
+  /** The times and the totals. */
+  summaryLines: string[];
+  legLines: string[];
+  /** All of the above, and the map link. */
+  text: string;
+}
+
+export function createItineraryMessage(
+  t: TFunction,
+  journey: Journey,
+  itinerary: Itinerary,
+  language: Language,
+): ItineraryMessage {
+  function formatLeg(leg: Leg): string {
+    if (!isRideLeg(leg)) {
+      return `${formatWalk(t, leg)} · ${formatWalkDetails(t, leg, journey, language)}`;
+    }
+    const routeNames = getLegRouteNames(leg, language).join(' / ');
+    return t('plan.share.ride', {
+      route: leg.mode === 'bus' ? `${t('common.modes.bus')} ${routeNames}` : routeNames,
+      destination: leg.pattern.destination[language],
+      from: leg.fromStop.name[language],
+      to: leg.toStop.name[language],
+      stops: formatStopCount(t, leg),
+    });
+  }
+
+  const title = `${journey.from.label[language]} → ${journey.to.label[language]}`;
+  const summaryLines = [
+    t('plan.share.times', {
+      start: formatDateAndTime(t, itinerary.startMs, language),
+      end: formatClockTime(itinerary.endMs),
+    }),
+    `${formatDuration(t, itinerary.durationMin)} · ${formatItinerarySummary(t, itinerary)}`,
+  ];
+  const legLines = itinerary.legs.map((leg) => `${formatClockTime(leg.startMs)} ${formatLeg(leg)}`);
+  const linkLine = t('plan.share.map', { url: createDirectionsLink(journey.from, journey.to) });
+  const text = [title, ...summaryLines, '', ...legLines, '', linkLine].join('\n');
+  return { title, summaryLines, legLines, text };
+}

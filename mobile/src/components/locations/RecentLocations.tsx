@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowsCard } from '@/components/common/Card';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import type { SearchCentre } from '@/core/searchCentre';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLocationsStore } from '@/stores/locationsStore';
+import { useColors } from '@/theme/theme';
+
+import { LocationRow } from './LocationRow';
+
+export function RecentLocations({
+  onSelect,
+}: {
+  onSelect: (centre: SearchCentre) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const recents = useLocationsStore((state) => state.recents);
+
+  if (recents.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>{t('locations.recent')}</SectionTitle>
+      <RowsCard>
+        {recents.map((centre) => (
+          <LocationRow
+            key={`${centre.lat},${centre.lon}`}
+            icon="time"
+            color={colors.secondaryText}
+            title={centre.label[language]}
+            onPress={() => onSelect(centre)}
+          />
+        ))}
+      </RowsCard>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { Touchable } from '@/components/common/Touchable';
+import { hasLastDeparture } from '@/core/journey';
+import type { Itinerary } from '@/core/planner/types';
+import { formatClockTime } from '@/core/time';
+import { useLanguage } from '@/hooks/useLanguage';
+import { metrics } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/theme';
+import { formatDuration } from '@/translations/format';
+
+import { DurationText } from './DurationText';
+import { LegChips } from './LegChips';
+import { formatItinerarySummary, formatLegBriefly } from './legText';
+
+export const ITINERARY_CARD_HEIGHT = 110;
+
+interface ItineraryCardProps {
+  itinerary: Itinerary;
+  onPress: () => void;
+}
+
+export function ItineraryCard({ itinerary, onPress }: ItineraryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const language = useLanguage();
+  const start = formatClockTime(itinerary.startMs);
+  const end = formatClockTime(itinerary.endMs);
+  const summary = formatItinerarySummary(t, itinerary);
+  const tags = itinerary.tags.map((tag) => t(`plan.tags.${tag}`));
+  const warnings = hasLastDeparture(itinerary) ? [t('plan.lastDeparture')] : [];
+  const label = t('plan.cardLabel', {
+    start,
+    end,
+    duration: formatDuration(t, itinerary.durationMin),
+    legs: itinerary.legs.map((leg) => formatLegBriefly(t, leg, language)).join(', '),
+    summary: [summary, ...tags, ...warnings].join('. '),
+  });
+
+  return (
+    <Card>
+      <Touchable aria-label={label} onPress={onPress} style={styles.content}>
+        <View style={styles.header}>
+          <View style={styles.timesAndTags}>
+            <AppText variant="row" style={styles.times}>
+              {start} – {end}
+            </AppText>
+            {tags.map((tag) => (
+              <AppText key={tag} variant="caption" color={colors.brand} style={styles.tag}>
+                {tag}
+              </AppText>
+            ))}
+          </View>
+          <DurationText minutes={itinerary.durationMin} />
+        </View>
+        <LegChips legs={itinerary.legs} />
+        <AppText variant="secondary">{summary}</AppText>
+        {warnings.map((warning) => (
+          <Notice key={warning} severity="warning" icon="moon" message={warning} />
+        ))}
+      </Touchable>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: 8, paddingHorizontal: metrics.margin, paddingVertical: 12 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  timesAndTags: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 3,
+  },
+  times: { fontWeight: '700' },
+  tag: {
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 10,
+    backgroundColor: colors.tint,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { getLegMinutes, isRideLeg } from '@/core/journey';
+import type { Leg, RideLeg } from '@/core/planner/types';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { getLegRouteNames, isPlatformChange } from './legText';
+import { RideChip } from './RideChip';
+
+/** The legs of an itinerary in one wrapping line. */
+export function LegChips({ legs }: { legs: Leg[] }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  function formatRideLabel(leg: RideLeg): string {
+    const [first, second] = getLegRouteNames(leg, language);
+    return second && leg.route.shortName ? t('plan.routeChoices', { first, second }) : first;
+  }
+
+  return (
+    <View style={styles.line}>
+      {legs
+        .filter((leg) => isRideLeg(leg) || !isPlatformChange(leg))
+        .map((leg, index) => (
+          <View key={index} style={styles.leg}>
+            {index > 0 && <Icon name="chevron-forward" size={12} />}
+            {isRideLeg(leg) ? (
+              <RideChip route={leg.route} label={formatRideLabel(leg)} />
+            ) : (
+              <View style={styles.walk}>
+                <Icon name="walk" size={17} />
+                <AppText variant="secondary">{getLegMinutes(leg)}</AppText>
+              </View>
+            )}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 3, rowGap: 6 },
+  leg: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 3 },
+  walk: { flexDirection: 'row', alignItems: 'center' },
+});

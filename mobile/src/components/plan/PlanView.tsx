@@ -1,0 +1,143 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
+
+import { PillButton } from '@/components/common/PillButton';
+import { BandLayout } from '@/components/layout/BandLayout';
+import { BandMenuButton } from '@/components/layout/BandMenuButton';
+import { LocationList } from '@/components/locations/LocationList';
+import type { LocationChoice } from '@/core/searchCentre';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLocationSuggestions } from '@/hooks/useLocationSuggestions';
+import { useNowMs } from '@/hooks/useNowMs';
+import { usePlanForm, type EndpointName } from '@/hooks/usePlanForm';
+import type { JourneyDraft } from '@/navigation/journeyParams';
+import { addRecentLocation } from '@/stores/locationsStore';
+import { metrics } from '@/theme/metrics';
+
+import { EndpointsCard, type EndpointEdit } from './EndpointsCard';
+import { JourneyTimeSheet } from './JourneyTimeSheet';
+import { formatJourneyTime } from './journeyTimeText';
+import { PlanResults } from './PlanResults';
+import { PlanStart } from './PlanStart';
+
+/** The Plan tab, starting from `draft`. */
+export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const nowMs = useNowMs();
+  const form = usePlanForm(draft);
+  const [edit, setEdit] = useState<EndpointEdit | null>(null);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const search = useLocationSuggestions(edit?.inputText ?? '', 'hongKong');
+  const fromInputRef = useRef<TextInput>(null);
+  const toInputRef = useRef<TextInput>(null);
+  const missingEndpoint = (['from', 'to'] as const).find((name) => form[name] === null);
+
+  function startEditing(name: EndpointName): void {
+    setEdit({ name, inputText: '' });
+    (name === 'from' ? fromInputRef : toInputRef).current?.focus();
+  }
+
+  function stopEditing(): void {
+    Keyboard.dismiss();
+    setEdit(null);
+  }
+
+  function selectEndpoint(name: EndpointName, choice: LocationChoice): void {
+    if (choice !== 'current') {
+      addRecentLocation(choice);
+    }
+    form.submit({ [name]: choice });
+    stopEditing();
+  }
+
+  /** Takes the first suggestion for text that the rider typed but did not pick from. */
+  function submitForm(): void {
+    if (edit && search.suggestions.length > 0) {
+      selectEndpoint(edit.name, search.suggestions[0].centre);
+    } else if (search.searchText !== '') {
+      Keyboard.dismiss();
+    } else if (missingEndpoint) {
+      startEditing(missingEndpoint);
+    } else {
+      form.submit();
+      stopEditing();
+    }
+  }
+
+  function swapEndpoints(): void {
+    form.submit({ from: form.to, to: form.from });
+    stopEditing();
+  }
+
+  useHardwareBack(edit ? stopEditing : null);
+
+  return (
+    <BandLayout
+      hasBackButton={edit !== null}
+      onBack={stopEditing}
+      title={
+        <BandMenuButton
+          icon="time-outline"
+          label={formatJourneyTime(t, form.time, nowMs, language)}
+          accessibilityHint={t('plan.time.hint')}
+          onPress={() => setIsTimeSheetOpen(true)}
+        />
+      }
+      bandContent={
+        <>
+          <EndpointsCard
+            form={form}
+            edit={edit}
+            inputRefs={{ from: fromInputRef, to: toInputRef }}
+            onEdit={setEdit}
+            onSubmitEdit={submitForm}
+            onSwap={swapEndpoints}
+          />
+          {!edit && (
+            <PillButton variant="callToAction" label={t('plan.submit')} onPress={submitForm} />
+          )}
+        </>
+      }
+    >
+      {edit ? (
+        <LocationList
+          search={search}
+          hasCurrentLocation={form.canUseLocation}
+          onSelect={(choice) => selectEndpoint(edit.name, choice)}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.content}>
+          {missingEndpoint ? (
+            <PlanStart
+              missingEndpoint={missingEndpoint}
+              onSelect={(centre) => selectEndpoint(missingEndpoint, centre)}
+              onSearch={() => startEditing(missingEndpoint)}
+            />
+          ) : (
+            <PlanResults
+              journey={form.journey}
+              isDepartingNow={form.time.timeKind === 'now'}
+              onRefresh={() => form.submit()}
+              onChangeTime={() => setIsTimeSheetOpen(true)}
+              onChangeEndpoint={startEditing}
+            />
+          )}
+        </ScrollView>
+      )}
+      {isTimeSheetOpen && (
+        <JourneyTimeSheet
+          time={form.time}
+          onChange={(time) => form.submit({ time })}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
+    </BandLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: metrics.margin },
+});

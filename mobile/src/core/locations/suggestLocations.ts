@@ -1,0 +1,103 @@
+/** Offline autocomplete for the ends of a journey. */
+import { getDistanceM } from '../geo';
+import type { BilingualText } from '../language';
+import { hasExactKey, makeSearchKey } from '../search/searchKey';
+import { findStopsByName } from '../search/stopSearch';
+import { createStopCentre, type SearchCentre } from '../searchCentre';
+import { cachePerTimetable } from '../timetable/cachePerTimetable';
+import type { Landmark, Mode, Stop, Timetable } from '../timetable/types';
+
+export interface LocationSuggestion {
+  centre: SearchCentre;
+  /** A `LocationKind` of the API. */
+  kind: string;
+  /** Set for a stop of the timetable. */
+  stopMode?: Mode;
+  /** The area or country, which tells equal names apart. */
+  context?: BilingualText;
+}
+
+const MAX_LOCAL_COUNT = 8;
+const MAX_MERGED_COUNT = 15;
+const MAX_STOP_CANDIDATE_COUNT = 30;
+const DUPLICATE_DISTANCE_M = 500;
+const MAX_CONTEXT_DISTANCE_M = 2500;
+
+/** Street stops are many and share names with what they serve, so they rank one step lower. */
+const STREET_STOP_PENALTY = 1.5;
+
+const getMtrStations = cachePerTimetable(({ stops }) =>
+  stops.filter((stop) => stop.id.startsWith('MTR-')),
+);
+
+/** 0 for a whole name, 1 for its start, 2 for any other part. */
+function rankMatch(searchKeys: string, key: string): number {
+  if (hasExactKey(searchKeys, key)) return 0;
+  return `|${searchKeys}`.includes(`|${key}`) ? 1 : 2;
+}
+
+function isStreetStop({ mode }: Stop): boolean {
+  return mode === 'bus' || mode === 'tram';
+}
+
+function suggestStop(stop: Stop): LocationSuggestion {
+  return { centre: createStopCentre(stop), kind: 'station', stopMode: stop.mode };
+}
+
+function suggestLandmark({ name, kind, lat, lon }: Landmark): LocationSuggestion {
+  return { centre: { label: name, lat, lon }, kind };
+}
+
+/** The name of the nearest MTR station, by which people in Hong Kong name an area. */
+function findArea(timetable: Timetable, centre: SearchCentre): BilingualText | undefined {
+  let area: BilingualText | undefined;
+  let areaDistanceM = MAX_CONTEXT_DISTANCE_M;
+  for (const station of getMtrStations(timetable)) {
+    const distanceM = getDistanceM(station, centre);
+    if (distanceM < areaDistanceM) {
+      [area, areaDistanceM] = [station.name, distanceM];
+    }
+  }
+  return area?.en === centre.label.en ? undefined : area;
+}
+
+/** Stations, landmarks and stops that match `searchText`, best first. */
+export function suggestLocations(timetable: Timetable, searchText: string): LocationSuggestion[] {
+  const key = makeSearchKey(timetable, searchText);
+  if (key === '') return [];
+
+  const stops = findStopsByName(timetable, searchText, [], MAX_STOP_CANDIDATE_COUNT).map(
+    (stop) => ({
+      suggestion: suggestStop(stop),
+      rank: rankMatch(stop.searchKeys, key) + (isStreetStop(stop) ? STREET_STOP_PENALTY : 0),
+    }),
+  );
+  const landmarks = timetable.landmarks
+    .filter((landmark) => landmark.searchKeys.includes(key))
+    .map((landmark) => ({
+      suggestion: suggestLandmark(landmark),
+      rank: rankMatch(landmark.searchKeys, key),
+    }));
+  const ranked = [...stops, ...landmarks].sort((left, right) => left.rank - right.rank);
+
+  return mergeSuggestions(ranked.map(({ suggestion }) => suggestion))
+    .slice(0, MAX_LOCAL_COUNT)
+    .map((suggestion) => ({ ...suggestion, context: findArea(timetable, suggestion.centre) }));
+}
+
+function isDuplicate(first: SearchCentre, second: SearchCentre): boolean {
+  const hasSameName = first.label.en === second.label.en || first.label.zh === second.label.zh;
+  return hasSameName && getDistanceM(first, second) < DUPLICATE_DISTANCE_M;
+}
+
+/** Joins the lists in order, and keeps the first of the suggestions that name the same spot. */
+export function mergeSuggestions(...lists: LocationSuggestion[][]): LocationSuggestion[] {
+  const merged: LocationSuggestion[] = [];
+  for (const suggestion of lists.flat()) {
+    if (merged.length === MAX_MERGED_COUNT) break;
+    if (!merged.some(({ centre }) => isDuplicate(centre, suggestion.centre))) {
+      merged.push(suggestion);
+    }
+  }
+  return merged;
+}

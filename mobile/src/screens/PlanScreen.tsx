@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PlanView } from '@/components/plan/PlanView';
+import { parseJourneyDraftParams } from '@/navigation/journeyParams';
+
+import { NotFoundScreen } from './NotFoundScreen';
+
+export function PlanScreen(): ReactNode {
+  const params = useLocalSearchParams();
+  const draft = parseJourneyDraftParams(params);
+  if (!draft) {
+    return <NotFoundScreen />;
+  }
+  // A new link starts a new form.
+  return <PlanView key={JSON.stringify(params)} draft={draft} />;
+}
