@@ -4,7 +4,7 @@ from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
 from email.utils import format_datetime
 
-from dimgo.arrivals.adapters.wire import HONG_KONG_TIME
+from dimgo.time_zone import HONG_KONG_TIME
 
 Clock = Callable[[], datetime]
 

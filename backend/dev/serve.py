@@ -12,8 +12,11 @@ from sqlalchemy import Engine
 
 from dev.clock import Clock, create_clock, format_http_date
 from dev.fake_feeds.transport import FAKE_FEED_URLS, FakeFeedTransport
+from dev.picture_server import PictureUrlMiddleware
+from dev.picture_server import router as picture_router
+from dev.prepare_database import prepare_database
 from dimgo.config import Settings
-from dimgo.db import create_database_engine, migrate_database
+from dimgo.db import create_database_engine
 from dimgo.main import create_app
 
 
@@ -21,8 +24,10 @@ def create_dev_app(
     engine: Engine, clock: Clock, disrupted_route_ids: Collection[str] = ()
 ) -> FastAPI:
     database_url = engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
-    settings = Settings(database_url=database_url, **FAKE_FEED_URLS)
+    settings = Settings.model_validate({"database_url": database_url, **FAKE_FEED_URLS})
     app = create_app(settings, FakeFeedTransport(engine, clock, disrupted_route_ids))
+    app.include_router(picture_router)
+    app.add_middleware(PictureUrlMiddleware)
 
     @app.middleware("http")
     async def add_date_header(
@@ -59,7 +64,7 @@ def serve_dev_api(
     ] = None,
 ) -> None:
     engine = create_database_engine(str(Settings().database_url))
-    migrate_database(engine)
+    prepare_database(engine)
     app = create_dev_app(engine, create_clock(now), disrupt or ())
     uvicorn.run(app, host=host, port=port, date_header=False, access_log=False)
 

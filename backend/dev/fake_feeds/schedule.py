@@ -9,8 +9,8 @@ from typing import NamedTuple
 
 import numpy as np
 
-from dimgo.arrivals.adapters.wire import HONG_KONG_TIME
 from dimgo.arrivals.models import StopLink
+from dimgo.time_zone import HONG_KONG_TIME
 from dimgo.timetable.network import HOLIDAY
 
 ARRAY_TYPES = {

@@ -5,7 +5,6 @@ from typing import NamedTuple
 
 from dimgo.arrivals.alignment import StopMatch
 from dimgo.arrivals.operator_lists import Operator
-from dimgo.text import BilingualText
 from dimgo.timetable.network import Network, Pattern, Route
 
 
@@ -20,7 +19,7 @@ class FeedAddress(NamedTuple):
     operator_seq: int
     operator_variant: str = ""
     other_operator_seqs: Sequence[int] = ()
-    onward_stops: Mapping[str, BilingualText] = {}
+    onward_stops: Mapping[str, Sequence[str]] = {}
 
 
 def list_feed_addresses(
@@ -78,10 +77,10 @@ def _address_rail_stops(
 ) -> Iterator[FeedAddress]:
     """Rail ids are the feed's own behind a prefix: `MTR-TWL`, `MTR-TST`, `LRT-505`, `LRT-920`."""
     prefix = f"{operator}-"
+    stops = [network.stops[stop_id] for stop_id in pattern.stop_ids]
     for seq, stop_id in enumerate(pattern.stop_ids, start=1):
         onward_stops = {
-            onward_id.removeprefix(prefix): network.stops[onward_id].name
-            for onward_id in pattern.stop_ids[seq:]
+            stop.id.removeprefix(prefix): [*stop.name, *stop.aliases] for stop in stops[seq:]
         }
         yield FeedAddress(
             pattern_seq=seq,

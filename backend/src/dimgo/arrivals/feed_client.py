@@ -2,7 +2,7 @@
 
 import asyncio
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from email.utils import parsedate_to_datetime
 from typing import Any, Generic, TypeVar
 
@@ -12,6 +12,7 @@ from async_lru import alru_cache
 from pydantic import BaseModel, ValidationError
 
 from dimgo.arrivals.backoff import Backoff
+from dimgo.time_zone import HONG_KONG_TIME
 
 CACHE_SECONDS = 15
 CACHE_SIZE = 4096
@@ -102,6 +103,6 @@ def _describe(error: Exception) -> str:
 
 def _get_sent_at(response: httpx.Response) -> datetime:
     try:
-        return parsedate_to_datetime(response.headers.get("Date", "")).astimezone(UTC)
+        return parsedate_to_datetime(response.headers.get("Date", "")).astimezone(HONG_KONG_TIME)
     except ValueError:
-        return datetime.now(UTC)
+        return datetime.now(HONG_KONG_TIME)

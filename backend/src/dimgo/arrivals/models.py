@@ -34,5 +34,5 @@ class StopLink(SQLModel, table=True):
     operator_seq: int
     # The other positions at which the operator's list calls at the same stop in the same bound.
     other_operator_seqs: list[int] = Field(sa_column=Column(ARRAY(Integer), nullable=False))
-    # Rail only: the English and Chinese names of the later stops, by operator stop id.
+    # Rail only: each later stop's English name, Chinese name and aliases, by operator stop id.
     onward_stops: dict[str, list[str]] = Field(sa_column=Column(JSONB, nullable=False))

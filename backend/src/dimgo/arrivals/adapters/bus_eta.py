@@ -16,6 +16,9 @@ from dimgo.arrivals.adapters.wire import (
 )
 from dimgo.arrivals.models import StopLink
 from dimgo.arrivals.readings import Departure, Reading, classify_notice
+from dimgo.search_key import make_search_key
+from dimgo.text import BilingualText
+from dimgo.timetable.names.cleaning import clean_name
 
 
 class EtaRow(WireModel):
@@ -38,6 +41,13 @@ class EtaRow(WireModel):
             and is_linked_visit(link, self.seq)
         )
 
+    def find_other_destination(self, link: StopLink) -> BilingualText | None:
+        """Return the row's destination, unless it is the pattern's own in the operator's words."""
+        name = pair_texts(self.dest_en, self.dest_tc)
+        if name is None or make_search_key(link.destination_zh) in make_search_key(name.zh):
+            return None
+        return clean_name(name)
+
 
 class EtaReply(WireModel):
     data: list[OnErrorOmit[EtaRow]]
@@ -53,7 +63,7 @@ def read_eta_rows(rows: Iterable[EtaRow], link: StopLink, sent_at: datetime) -> 
         if row.eta is None:
             notice = notice or classify_notice(remark, row.data_timestamp)
         else:
-            destination = pair_texts(row.dest_en, row.dest_tc)
+            destination = row.find_other_destination(link)
             departures.append(
                 Departure(row.eta, row.data_timestamp, is_scheduled, destination, remark=remark)
             )

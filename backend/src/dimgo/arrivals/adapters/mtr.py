@@ -66,7 +66,7 @@ async def read_mtr_station(feed: FeedClient, link: StopLink) -> Reading:
     # Branches share one list, so each link keeps the trains that end on its own pattern.
     termini = UNLISTED_STATIONS | link.onward_stops
     departures = [
-        _describe_train(train, BilingualText(*termini[train.dest]), generated_at)
+        _describe_train(train, BilingualText(*termini[train.dest][:2]), generated_at)
         for train in trains
         if train.valid and train.dest in termini
     ]

@@ -3,7 +3,7 @@
 import html
 import re
 from collections.abc import Awaitable
-from datetime import datetime, timedelta, timezone
+from datetime import datetime
 from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict
@@ -11,8 +11,7 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict
 from dimgo.arrivals.feed_client import FeedUnavailableError, Reply
 from dimgo.arrivals.models import StopLink
 from dimgo.text import BilingualText
-
-HONG_KONG_TIME = timezone(timedelta(hours=8))
+from dimgo.time_zone import HONG_KONG_TIME
 
 Body = TypeVar("Body", bound=BaseModel)
 

@@ -1,0 +1,143 @@
+import asyncio
+
+import httpx
+import pytest
+
+from dimgo.arrivals import feed_client
+from dimgo.arrivals.adapters.bus_eta import EtaReply
+from dimgo.arrivals.backoff import FAILURE_COUNT_THRESHOLD, FIRST_PAUSE_SECONDS, Backoff
+from dimgo.arrivals.feed_client import MAX_CONCURRENT_REQUESTS, FeedClient, FeedUnavailableError
+
+pytestmark = pytest.mark.anyio
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"
+
+
+class StubFeed:
+    def __init__(self, status_code=200, content=b'{"data": []}'):
+        self.status_code, self.content = status_code, content
+        self.request_count = self.in_flight_count = self.max_in_flight_count = 0
+        http_client = httpx.AsyncClient(transport=httpx.MockTransport(self.respond))
+        self.client = FeedClient(http_client, "https://feed.invalid")
+
+    async def respond(self, request):
+        self.request_count += 1
+        self.in_flight_count += 1
+        self.max_in_flight_count = max(self.max_in_flight_count, self.in_flight_count)
+        await asyncio.sleep(0.001)
+        self.in_flight_count -= 1
+        return httpx.Response(self.status_code, content=self.content)
+
+    async def get_together(self, paths):
+        requests = (self.client.get(EtaReply, path) for path in paths)
+        return await asyncio.gather(*requests, return_exceptions=True)
+
+    async def get_in_turn(self, paths):
+        for path in paths:
+            await self.get_together([path])
+
+
+def make_paths(count):
+    return [f"/{index}" for index in range(count)]
+
+
+async def test_coalesces_concurrent_requests_for_one_url():
+    feed = StubFeed()
+
+    await feed.get_together(["/a"] * 50)
+
+    assert feed.request_count == 1
+
+
+async def test_requests_again_when_the_cache_has_expired(monkeypatch):
+    monkeypatch.setattr(feed_client, "CACHE_SECONDS", 0.01)
+    feed = StubFeed()
+
+    await feed.get_in_turn(["/a"])
+    await asyncio.sleep(0.03)
+    await feed.get_in_turn(["/a"])
+
+    assert feed.request_count == 2
+
+
+async def test_bounds_the_requests_in_flight():
+    feed = StubFeed()
+
+    await feed.get_together(make_paths(50))
+
+    assert (feed.request_count, feed.max_in_flight_count) == (50, MAX_CONCURRENT_REQUESTS)
+
+
+@pytest.mark.parametrize("content", [b"", b"<html>Forbidden</html>", b'{"data": 1}', b"\xff\xfe"])
+async def test_reports_a_malformed_reply_as_unavailable(content):
+    with pytest.raises(FeedUnavailableError):
+        await StubFeed(content=content).client.get(EtaReply, "/a")
+
+
+async def test_reads_a_reply_with_a_byte_order_mark():
+    reply = await StubFeed(content=b'\xef\xbb\xbf{"data": []}').client.get(EtaReply, "/a")
+
+    assert reply.body.data == []
+
+
+async def test_does_not_retry_a_failed_url_on_every_poll():
+    feed = StubFeed(status_code=500)
+
+    await feed.get_in_turn(["/a"] * 3)
+
+    assert feed.request_count == 1
+
+
+async def test_pauses_the_whole_feed_after_one_429():
+    feed = StubFeed(status_code=429)
+
+    await feed.get_in_turn(make_paths(3))
+
+    assert feed.request_count == 1
+
+
+async def test_pauses_the_whole_feed_after_repeated_server_errors():
+    feed = StubFeed(status_code=503)
+
+    await feed.get_in_turn(make_paths(20))
+
+    assert feed.request_count == FAILURE_COUNT_THRESHOLD
+
+
+class StubClock:
+    seconds = 0
+
+    def __call__(self):
+        return self.seconds
+
+
+def measure_pause(backoff, clock, min_seconds=0):
+    started_at = clock.seconds
+    backoff.start_pause(min_seconds)
+    while backoff.is_paused:
+        clock.seconds += 1
+    return clock.seconds - started_at
+
+
+def test_doubles_each_pause_up_to_two_minutes():
+    backoff = Backoff(clock := StubClock())
+
+    assert [measure_pause(backoff, clock) for _ in range(7)] == [5, 10, 20, 40, 80, 120, 120]
+
+
+def test_pauses_as_long_as_retry_after_asks():
+    backoff = Backoff(clock := StubClock())
+
+    assert measure_pause(backoff, clock, min_seconds=45) == 45
+
+
+def test_returns_to_the_first_pause_after_a_success():
+    backoff = Backoff(clock := StubClock())
+    measure_pause(backoff, clock)
+
+    backoff.record_success()
+
+    assert measure_pause(backoff, clock) == FIRST_PAUSE_SECONDS

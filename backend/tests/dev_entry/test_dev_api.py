@@ -1,0 +1,106 @@
+"""The dev entry on the dev sample: real importers, fake feeds and the real adapters."""
+
+from datetime import datetime, timedelta
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.prepare_database import prepare_database
+from dev.serve import create_dev_app
+from dev.temporary_database import create_temporary_database
+from dimgo.db import create_database_engine
+from dimgo.places.categories import PlaceCategory
+
+WEDNESDAY_MORNING = datetime.fromisoformat("2027-01-13T09:41:00+08:00")
+TSIM_SHA_TSUI = {"lat": 22.2975, "lon": 114.1722}
+
+
+@pytest.fixture(scope="module")
+def sample_engine():
+    with create_temporary_database() as database_url:
+        engine = create_database_engine(database_url)
+        prepare_database(engine)
+        yield engine
+        engine.dispose()
+
+
+@pytest.fixture(scope="module")
+def api(sample_engine):
+    with TestClient(create_dev_app(sample_engine, lambda: WEDNESDAY_MORNING)) as client:
+        yield client
+
+
+def get_json_at(engine, now, url, disrupted_route_ids=()):
+    with TestClient(create_dev_app(engine, lambda: now, disrupted_route_ids)) as client:
+        return client.get(url).json()
+
+
+@pytest.mark.parametrize(
+    "route_id", ["1001", "1480", "1500", "1720", "1800", "1870", "2006408", "MTR-TWL", "LRT-751"]
+)
+@pytest.mark.parametrize("direction", [1, 2])
+def test_every_operator_has_live_predictions(api, route_id, direction):
+    rows = api.get("/arrivals", params={"routeId": route_id, "direction": direction}).json()
+
+    assert "realtime" in {row["source"] for row in rows}
+
+
+def test_trams_stay_scheduled(api):
+    assert api.get("/arrivals?routeId=4005&direction=1").json() == []
+
+
+def test_a_bus_keeps_its_time_from_one_poll_to_the_next(sample_engine):
+    url = "/arrivals?stopId=4006"
+
+    earlier = get_json_at(sample_engine, WEDNESDAY_MORNING, url)
+    later = get_json_at(sample_engine, WEDNESDAY_MORNING + timedelta(seconds=30), url)
+
+    assert earlier[-1]["etaAt"] in {row["etaAt"] for row in later}
+
+
+def test_marks_the_last_bus(sample_engine):
+    now = WEDNESDAY_MORNING.replace(hour=23, minute=38)
+
+    rows = get_json_at(sample_engine, now, "/arrivals?stopId=4001")
+
+    assert [(row["etaAt"][11:16], row["isLastDeparture"]) for row in rows] == [("23:40", True)]
+
+
+def test_reports_the_end_of_service_after_the_last_bus(sample_engine):
+    now = WEDNESDAY_MORNING.replace(hour=23, minute=50)
+
+    alerts = get_json_at(sample_engine, now, "/alerts?stopId=4001")
+
+    assert [alert["kind"] for alert in alerts] == ["serviceEnded"]
+
+
+def test_suspends_a_disrupted_route(sample_engine):
+    alerts = get_json_at(sample_engine, WEDNESDAY_MORNING, "/alerts?stopId=4001", ["1001"])
+
+    assert [alert["kind"] for alert in alerts] == ["suspension"]
+
+
+def test_lets_the_browser_preview_read_the_shifted_clock(api):
+    headers = api.get("/timetable/version", headers={"Origin": "http://localhost:8082"}).headers
+
+    assert headers["Date"] == "Wed, 13 Jan 2027 01:41:00 GMT"
+    assert "Date" in headers["Access-Control-Expose-Headers"]
+
+
+def test_has_places_in_every_category(api):
+    def count_places(category):
+        params = TSIM_SHA_TSUI | {"radiusM": 7000, "category": category.value}
+        return api.get("/places/search", params=params).json()["totalCount"]
+
+    counts = [count_places(category) for category in PlaceCategory]
+
+    assert min(counts) >= 1
+    assert sum(counts) >= 150
+
+
+def test_serves_a_places_photos_and_panorama(api):
+    place = api.get("/places/osm-n1").json()
+
+    urls = [*place["photoUrls"], place["streetViewUrl"]]
+
+    assert [api.get(url).headers["Content-Type"] for url in urls] == ["image/jpeg"] * 4
