@@ -1,5 +1,6 @@
 """The CSV reader of every importer."""
 
+import re
 from collections.abc import Collection, Mapping
 from pathlib import Path
 
@@ -11,6 +12,8 @@ from dimgo.sources.source_bytes import describe_source, read_source_text
 ColumnType = type[str] | type[int] | type[float]
 
 _ROW_NUMBER = "__row_number"
+_LEADING_BLANK_ROWS = re.compile(r"\A(?:[ \t,]*\n)+")
+_PADDED_QUOTED_CELL = re.compile(r'(^|,)[ \t]*("(?:[^"]|"")*")[ \t]*(?=,|$)', re.MULTILINE)
 
 
 def read_csv_table(
@@ -37,8 +40,11 @@ def read_csv_table(
 
 def _parse_cells(source: str, text: str) -> pl.DataFrame:
     """Return every non-blank row as trimmed text, with its 1-based row number in the file."""
-    content = text.replace("\r\n", "\n").replace("\r", "\n").lstrip("\n\t ,")
-    skipped_row_count = text[: len(text) - len(text.lstrip("\r\n\t ,"))].count("\n")
+    text = text.replace("\r\n", "\n").replace("\r", "\n")
+    content = _LEADING_BLANK_ROWS.sub("", text)
+    skipped_row_count = text.count("\n", 0, len(text) - len(content))
+    if '"' in content:
+        content = _PADDED_QUOTED_CELL.sub(r"\1\2", content)
     if not content:
         raise SourceError(source, "file is empty")
     try:

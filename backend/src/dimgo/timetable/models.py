@@ -16,7 +16,7 @@ class PublishedFeed(SQLModel, table=True):
     byte_size: int
     format_version: int
     feed_date: date
-    imported_at: datetime = Field(sa_type=DateTime(timezone=True))  # type: ignore[call-overload]
+    imported_at: datetime = Field(sa_type=DateTime(timezone=True))
     gzip_content: bytes
 
 

@@ -40,4 +40,4 @@ def compute_owner_starts(owner_indexes: NDArray[Any], owner_count: int) -> NDArr
 
 
 def scale_coordinates(degrees: ArrayLike) -> NDArray[np.int64]:
-    return np.rint(np.asarray(degrees, dtype=float) * COORDINATE_SCALE).astype(np.int64)
+    return np.asarray(np.rint(np.multiply(degrees, COORDINATE_SCALE)), dtype=np.int64)

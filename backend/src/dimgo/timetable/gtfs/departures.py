@@ -15,6 +15,9 @@ from dimgo.timetable.report import ImportReport
 FREQUENCIES = "frequencies.txt"
 
 _HOUR_SECONDS = 3600
+_NOON_SECONDS = 12 * _HOUR_SECONDS
+_DAY_SECONDS = 24 * _HOUR_SECONDS
+_EARLIEST_DAY_START_SECONDS = 4 * _HOUR_SECONDS
 # Night routes end by 07:00 of the next day.
 _LATEST_END_SECONDS = 31 * _HOUR_SECONDS
 # Departures further apart than this are single trips, not a service at that headway.
@@ -44,12 +47,30 @@ def read_windows(
 
 def build_windows(times_by_day_mask: dict[int, set[int]]) -> list[DepartureWindow]:
     """Return windows that hold each departure of each day exactly once."""
+    times_by_day = [
+        set().union(*(times for mask, times in times_by_day_mask.items() if mask & day_bit))
+        for day_bit in _DAY_BITS
+    ]
     day_masks: dict[tuple[int, int, int], int] = defaultdict(int)
-    for day_bit in _DAY_BITS:
-        times = set().union(*(times for mask, times in times_by_day_mask.items() if mask & day_bit))
+    for day_bit, times in zip(_DAY_BITS, _move_night_departures(times_by_day), strict=True):
         for run in _split_even_runs(sorted(times)):
             day_masks[run] |= day_bit
     return [DepartureWindow(day_mask, *run) for run, day_mask in sorted(day_masks.items())]
+
+
+def _move_night_departures(times_by_day: list[set[int]]) -> list[set[int]]:
+    """Write a daily 00:30 that continues the evening's service as 24:30: it is last, not first.
+
+    The source uses both encodings. Only for a daily departure do they mean the same dates.
+    """
+    all_times = set().union(*times_by_day)
+    if max(all_times, default=0) < _NOON_SECONDS:
+        return times_by_day
+    runs_in_morning = any(_LATEST_END_SECONDS - _DAY_SECONDS < t < _NOON_SECONDS for t in all_times)
+    day_start = _EARLIEST_DAY_START_SECONDS if runs_in_morning else _NOON_SECONDS
+    night_times = {time for time in set.intersection(*times_by_day) if time < day_start}
+    moved_times = {time + _DAY_SECONDS for time in night_times}
+    return [(times - night_times) | moved_times for times in times_by_day]
 
 
 def _split_even_runs(times: list[int]) -> Iterable[tuple[int, int, int]]:

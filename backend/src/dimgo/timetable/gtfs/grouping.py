@@ -50,4 +50,4 @@ def _collect_stop_ids(route: SourceRoute) -> set[str]:
 def _rank_variant(route: SourceRoute) -> tuple[float, str]:
     """Rank by departures. A variant with a remark needs three times as many to be the main one."""
     departure_count = sum(map(count_weekly_departures, route.patterns))
-    return -departure_count / (3 if route.name.remark.en else 1), route.id
+    return -departure_count / (3 if route.name.is_special else 1), route.id

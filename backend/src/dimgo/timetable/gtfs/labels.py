@@ -1,24 +1,25 @@
-"""Words what tells a variant from the main pattern of its direction."""
+"""Describes what tells a variant from the main pattern of its direction."""
 
 import re
 from collections.abc import Iterator, Mapping
 
 from dimgo.text import BilingualText
+from dimgo.timetable.names.remarks import NO_REMARK
 from dimgo.timetable.names.route_names import remove_facility
 from dimgo.timetable.network import Pattern, Stop
 
-# A remark made of these words alone says only that the variant is not the main one.
-_GENERIC_REMARK = re.compile(
-    r"(?:\b(?:special|supplementary|additional|short|shortworking|working|services?|routes?"
-    r"|departures?|trips?)\b|\W)*",
-    re.IGNORECASE,
-)
 _SPECIAL_DEPARTURE = BilingualText("Special departure", "特別班次")
 _FROM = BilingualText("From {}", "{}開出")
 _TO = BilingualText("To {}", "往{}")
 _VIA = BilingualText("Via {}", "經{}")
 _OMITS = BilingualText("Omits {}", "不經{}")
 _FIRST_DEPARTURE = BilingualText("First at {}", "首班{}")
+
+_ORIGIN_REMARK = re.compile(r"\b(?:from|boarding at|terminus at)\b", re.IGNORECASE)
+_DESTINATION_REMARK = re.compile(r"\b(?:terminates|extend)\b", re.IGNORECASE)
+# The text after these only locates the stop more exactly.
+_ENGLISH_DETAIL = re.compile(r",| \(| (?:near|outside|opposite) ")
+_CHINESE_DETAIL = re.compile(r"[，（]|(?<=[街道路])近")
 
 
 def make_label(
@@ -29,50 +30,30 @@ def make_label(
     stops: Mapping[str, Stop],
 ) -> BilingualText:
     """Return the shortest label for `variant` that differs from `used_labels` in both languages."""
-    phrases = _describe_terminals(variant, main, stops)
-    if not _GENERIC_REMARK.fullmatch(remark.en):
+    variant_names, main_names = _list_stop_names(variant, stops), _list_stop_names(main, stops)
+    phrases = []
+    if variant_names[0] != main_names[0] and not _ORIGIN_REMARK.search(remark.en):
+        origin = variant.origin if variant.origin != main.origin else variant_names[0]
+        phrases.append(_fill_template(_FROM, origin))
+    if variant.destination != main.destination and not _DESTINATION_REMARK.search(remark.en):
+        phrases.append(_fill_template(_TO, variant.destination))
+    if remark != NO_REMARK:
         phrases.append(remark)
-    for detail in _list_details(variant, main, stops):
+    for detail in _list_details(variant, variant_names, main_names):
         if phrases and not _is_used(_join_phrases(phrases), used_labels):
             break
         phrases.append(detail)
     return _join_phrases(phrases)
 
 
-def _describe_terminals(
-    variant: Pattern, main: Pattern, stops: Mapping[str, Stop]
-) -> list[BilingualText]:
-    phrases = []
-    if _find_stop_name(variant, 0, stops) != _find_stop_name(main, 0, stops):
-        phrases.append(_name_terminal(_FROM, variant.origin, main.origin, variant, 0, stops))
-    if variant.destination != main.destination:
-        phrases.append(_fill_template(_TO, variant.destination))
-    return phrases
-
-
-def _name_terminal(
-    template: BilingualText,
-    name: BilingualText,
-    main_name: BilingualText,
-    variant: Pattern,
-    position: int,
-    stops: Mapping[str, Stop],
-) -> BilingualText:
-    return _fill_template(
-        template, name if name != main_name else _find_stop_name(variant, position, stops)
-    )
-
-
 def _list_details(
-    variant: Pattern, main: Pattern, stops: Mapping[str, Stop]
+    variant: Pattern, variant_names: list[BilingualText], main_names: list[BilingualText]
 ) -> Iterator[BilingualText]:
     """Yield further differences, the most useful first."""
-    variant_names, main_names = (
-        [_find_stop_name(pattern, position, stops) for position in range(len(pattern.stop_ids))]
-        for pattern in (variant, main)
-    )
     added_names = [name for name in variant_names[1:-1] if name not in main_names]
     omitted_names = [name for name in main_names[1:-1] if name not in variant_names]
+    if variant_names[-1] not in (main_names[-1], variant.destination):
+        yield _fill_template(_TO, variant_names[-1])
     if added_names:
         yield _fill_template(_VIA, added_names[len(added_names) // 2])
     elif omitted_names:
@@ -84,10 +65,12 @@ def _list_details(
     yield _fill_template(_FIRST_DEPARTURE, BilingualText(clock_time, clock_time))
 
 
-def _find_stop_name(pattern: Pattern, position: int, stops: Mapping[str, Stop]) -> BilingualText:
-    """Return the stop's name up to its first comma."""
-    name = stops[pattern.stop_ids[position]].name
-    return remove_facility(BilingualText(*(re.split(r"[,，]", text)[0] for text in name)))
+def _list_stop_names(pattern: Pattern, stops: Mapping[str, Stop]) -> list[BilingualText]:
+    names = (stops[stop_id].name for stop_id in pattern.stop_ids)
+    return [
+        remove_facility(BilingualText(_ENGLISH_DETAIL.split(en)[0], _CHINESE_DETAIL.split(zh)[0]))
+        for en, zh in names
+    ]
 
 
 def _fill_template(template: BilingualText, value: BilingualText) -> BilingualText:

@@ -21,8 +21,9 @@ def read_patterns(
     """Return the patterns of each source route, with its bound as their direction."""
     trips = read_trips(path, route_ids, report)
     windows, fares = read_windows(path, trips, report), read_fares(path, report)
-    _report_unknown_stops(path, trips["stop_ids"].explode().unique().to_list(), stops, report)
     first_trips = trips.sort("trip_id").unique(["route_id", "bound"], keep="first")
+    stop_ids = {stop_id for stop_ids in first_trips["stop_ids"].to_list() for stop_id in stop_ids}
+    _report_unknown_stops(path, stop_ids, stops, report)
     patterns = defaultdict(list)
     for trip in first_trips.sort("route_id", "bound").iter_rows(named=True):
         key = (trip["route_id"], trip["bound"])
@@ -40,9 +41,9 @@ def read_patterns(
 
 
 def _report_unknown_stops(
-    path: Path, stop_ids: list[str], stops: Mapping[str, Stop], report: ImportReport
+    path: Path, stop_ids: set[str], stops: Mapping[str, Stop], report: ImportReport
 ) -> None:
-    unknown_ids = sorted(set(stop_ids) - stops.keys())
+    unknown_ids = sorted(stop_ids - stops.keys())
     reason = "stop_id is not a valid stop of stops.txt"
     check_invalid_row_count(unknown_ids, len(stop_ids), describe_source(path, STOP_TIMES), reason)
     report.repair_rows(STOP_TIMES, f"{reason} and was left out of its routes", unknown_ids)

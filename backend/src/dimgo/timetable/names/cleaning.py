@@ -7,7 +7,7 @@ from dimgo.text import BilingualText
 from dimgo.timetable.names.vocabulary import (
     CHINESE_CORRECTIONS,
     ENGLISH_CORRECTIONS,
-    LOWER_CASE_WORDS,
+    LOWER_CASE_WORD,
     WORD_SPELLINGS,
 )
 
@@ -33,7 +33,7 @@ def clean_english(text: str) -> str:
     text = re.sub(r"\s*\(\s*", " (", re.sub(r"\s*\)", ")", text))
     text = re.sub(r"\)(?=\w)", ") ", text)
     text = re.sub(r"(?:\s*,)+\s*", ", ", text)
-    text = re.sub(r"\s*/\s*", " / ", text)
+    text = re.sub(r"(?<!\b[A-Z])\s*/\s*", " / ", text)
     text = re.sub(r"\s+-\s*|\s*-\s+", " – ", text)
     text = re.sub(r"\b(NOS?|ST|MT)\.(?=\w)", r"\1. ", text, flags=re.IGNORECASE)
     text = re.sub(r"\b(EAST|WEST|NORTH|SOUTH) BOUND\b", r"\1BOUND", text)
@@ -67,13 +67,11 @@ def _is_mostly_upper_case(text: str) -> bool:
 
 
 def _convert_to_title_case(text: str) -> str:
-    def convert_match(match: re.Match[str]) -> str:
-        return _convert_word(match[0], preceding_text=text[: match.start()])
-
-    return _WORD.sub(convert_match, text)
+    text = _WORD.sub(lambda match: _convert_word(match[0]), text)
+    return LOWER_CASE_WORD.sub(lambda match: match[0].lower(), text)
 
 
-def _convert_word(word: str, preceding_text: str) -> str:
+def _convert_word(word: str) -> str:
     word = ENGLISH_CORRECTIONS.get(word, word)
     if word in WORD_SPELLINGS:
         return WORD_SPELLINGS[word]
@@ -81,29 +79,5 @@ def _convert_word(word: str, preceding_text: str) -> str:
         return word.lower()
     if not word.isupper() or any(map(str.isdigit, word)):
         return word
-    if preceding_text and _is_lower_case_word(word, preceding_text):
-        return word.lower()
-    if word[1:2] == "'" and len(word) > 3:
-        return word.title()
-    return word.capitalize()
-
-
-def _is_lower_case_word(word: str, preceding_text: str) -> bool:
-    previous_words = preceding_text.replace("-", " ").split()
-    previous_word = previous_words[-1].lstrip("(") if previous_words else ""
-    # TO and ON are also Cantonese syllables, and THE also starts names such as The Peak.
-    if word == "TO":
-        return previous_word in {"OPPOSITE", "NEXT", "ADJACENT", "ENTRANCE"} or _ends_number(
-            previous_word
-        )
-    if word == "ON":
-        return previous_word in {"BY", "LAYBY", "STOP"}
-    if word == "THE":
-        return previous_word in {"OF", "FOR", "AT", "IN"}
-    if word in {"BY", "OUT", "OFF", "UP"}:
-        return preceding_text.endswith("-")
-    return word in LOWER_CASE_WORDS
-
-
-def _ends_number(word: str) -> bool:
-    return word[-1:].isdigit()
+    is_elided_prefix = word[1:2] == "'" and len(word) > 3
+    return word.title() if is_elided_prefix else word.capitalize()

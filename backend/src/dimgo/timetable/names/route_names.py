@@ -4,12 +4,8 @@ import re
 from typing import NamedTuple
 
 from dimgo.text import BilingualText
-from dimgo.timetable.names.cleaning import (
-    clean_chinese,
-    clean_english,
-    clean_name,
-    normalize_text,
-)
+from dimgo.timetable.names.cleaning import clean_name, normalize_text
+from dimgo.timetable.names.remarks import clean_remark
 
 # A parenthesis is a remark when it has one of these words; otherwise it locates the terminal.
 _ENGLISH_REMARK = re.compile(
@@ -21,14 +17,13 @@ _ENGLISH_REMARK = re.compile(
 _CHINESE_REMARK = re.compile(
     r"\((?=[^()]*(?:經|班|不停|不入|循環|服務|路線|終點|收費|車費|泊岸|延伸|繁忙|開出))|(?<=\))(?=經)"
 )
-_CIRCULAR = re.compile(r"\(?\s*(?:CIRCULAR(?: ROUTE)?|循環路?[線綫])\s*\)?", re.IGNORECASE)
-_FARE_REMARK = re.compile(r"\$|\bFARE\b")
-# The dash in these names does not separate the origin from the destination.
-_TERMINAL_SEPARATOR = re.compile(r"(?<!BBI)(?<!轉車站) - (?![^(]*\))")
+_TERMINAL_SEPARATOR = re.compile(r" - (?![^(]*\))")
+# The stops of an interchange are named "CHOI HUNG BBI - PIK HOI HOUSE".
+_INTERCHANGE_SUFFIXES = ("BBI", "轉車站")
 
 _ENGLISH_FACILITY = re.compile(
     r"\s+(?:(?:Public )?(?:Transport(?:ation)?|Light Bus|Bus|Minibus|GMB|PLB)"
-    r" (?:Interchange|Terminus)|Terminus|PTI)$",
+    r" (?:Interchange|Terminus)|Public Interchange|Terminus|PTI)$",
     re.IGNORECASE,
 )
 _CHINESE_FACILITY = re.compile(
@@ -40,9 +35,11 @@ _QUALIFIER = re.compile(r"\s*[(（].*[)）]")
 class RouteName(NamedTuple):
     origin: BilingualText
     destination: BilingualText
-    # Empty strings when the name has no remark.
+    # NO_REMARK when the name has none that is worth showing.
     remark: BilingualText
     is_circular: bool
+    # Whether any remark, even a generic one, marks this as other than the normal service.
+    is_special: bool
 
 
 def parse_route_name(long_name: BilingualText) -> RouteName:
@@ -52,8 +49,9 @@ def parse_route_name(long_name: BilingualText) -> RouteName:
     return RouteName(
         origin=clean_name(origin),
         destination=clean_name(destination),
-        remark=_clean_remark(remark),
-        is_circular=bool(_CIRCULAR.search(remark.en)),
+        remark=clean_remark(remark),
+        is_circular="CIRCULAR" in remark.en.upper(),
+        is_special=bool(re.search(r"[A-Z]", remark.en.upper().replace("CIRCULAR", ""))),
     )
 
 
@@ -71,7 +69,8 @@ def shorten_terminals(
 def remove_facility(name: BilingualText) -> BilingualText:
     """Return `name` without a final "Bus Terminus" or "Public Transport Interchange"."""
     return BilingualText(
-        _ENGLISH_FACILITY.sub("", name.en), _CHINESE_FACILITY.sub("", name.zh) or name.zh
+        _ENGLISH_FACILITY.sub("", name.en).replace("MTR Station", "Station"),
+        _CHINESE_FACILITY.sub("", name.zh).replace("港鐵站", "站") or name.zh,
     )
 
 
@@ -80,18 +79,8 @@ def _remove_qualifier(name: BilingualText) -> BilingualText:
 
 
 def _split_long_name(long_name: str, remark_start: re.Pattern[str]) -> tuple[str, str, str]:
-    origin, *rest = _TERMINAL_SEPARATOR.split(long_name, maxsplit=1)
-    destination, *remark = remark_start.split(rest[0] if rest else origin, maxsplit=1)
-    return origin, destination, "".join(remark)
-
-
-def _clean_remark(remark: BilingualText) -> BilingualText:
-    """Join the remark's parentheses into one phrase, without "circular" and fare notices."""
-    english, chinese = (
-        [phrase for phrase in re.split(r"[()]", _CIRCULAR.sub("(", text)) if phrase.strip(" ,.")]
-        for text in remark
-    )
-    if not english or not chinese or _FARE_REMARK.search(remark.en):
-        return BilingualText("", "")
-    phrase = clean_english(", ".join(english))
-    return BilingualText(phrase[0].upper() + phrase[1:], clean_chinese(",".join(chinese)))
+    parts = _TERMINAL_SEPARATOR.split(long_name)
+    origin_part_count = 2 if len(parts) > 2 and parts[0].endswith(_INTERCHANGE_SUFFIXES) else 1
+    origin, rest = " - ".join(parts[:origin_part_count]), " - ".join(parts[origin_part_count:])
+    destination, *remark = remark_start.split(rest or origin, maxsplit=1)
+    return origin if rest else destination, destination, "".join(remark)

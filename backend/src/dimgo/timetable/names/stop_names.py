@@ -27,12 +27,22 @@ def parse_stop_names(source_name: BilingualText) -> StopNames:
     )
     best_rank = _rank_agency(part_pairs[0][0])
     candidates = Counter(
-        clean_name(BilingualText(_split_lines(english)[0], _split_lines(chinese)[0]))
+        _remove_repeated_street(
+            clean_name(BilingualText(_split_lines(english)[0], _split_lines(chinese)[0]))
+        )
         for english, chinese in part_pairs
         if _rank_agency(english) == best_rank
     )
     aliases = [line for part in english_parts + chinese_parts for line in _split_lines(part)]
     return StopNames(candidates.most_common(1)[0][0], list(dict.fromkeys(aliases)))
+
+
+def _remove_repeated_street(name: BilingualText) -> BilingualText:
+    """Shorten "90 Repulse Bay Road, Repulse Bay Road"."""
+    location_en, _, street_en = name.en.rpartition(", ")
+    location_zh, _, street_zh = name.zh.rpartition("，")
+    is_repeated = street_en in location_en and street_zh in location_zh
+    return BilingualText(location_en, location_zh) if is_repeated else name
 
 
 def _rank_agency(part: str) -> int:
