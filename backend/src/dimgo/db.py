@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from pathlib import Path
 from typing import Annotated
 
@@ -56,13 +56,12 @@ async def open_session(request: Request) -> AsyncIterator[Session]:
     waiting requests could occupy every thread, and those with a connection could never finish.
     """
     state = request.app.state
-    await asyncio.wait_for(state.session_slots.acquire(), WAIT_TIMEOUT_SECONDS)
     session = Session(state.snapshot_engine if request.method == "GET" else state.engine)
-    try:
+    await asyncio.wait_for(state.session_slots.acquire(), WAIT_TIMEOUT_SECONDS)
+    async with AsyncExitStack() as cleanup:
+        cleanup.callback(state.session_slots.release)
+        cleanup.push_async_callback(asyncio.to_thread, session.close)
         yield session
-    finally:
-        state.session_slots.release()
-        await asyncio.to_thread(session.close)
 
 
 SessionDependency = Annotated[Session, Depends(open_session, scope="function")]
