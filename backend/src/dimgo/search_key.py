@@ -17,6 +17,8 @@ _WORD = re.compile(r"[^\W_]+")
 
 def split_search_words(text: str) -> list[str]:
     """Return the folded runs of letters and digits in `text`."""
+    if text.isascii():
+        return _WORD.findall(text.lower())
     decomposed = unicodedata.normalize("NFD", unicodedata.normalize("NFKC", text).lower())
     composed = unicodedata.normalize("NFC", _COMBINING_DIACRITICS.sub("", decomposed))
     return _WORD.findall(composed.translate(_TRANSLATION_TABLE))

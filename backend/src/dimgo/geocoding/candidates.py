@@ -17,7 +17,9 @@ EXACT_MATCH_BONUS = 16
 # In proportion to the share of the key that the query covers.
 COVERAGE_BONUS = 8
 MAX_QUALIFIED_TOKEN_COUNT = 12
-MAX_NAMESAKE_COUNT = 1500
+MAX_QUALIFIED_KEY_COUNT = 3000
+MIN_QUALIFIED_NAME_BYTES = 3
+QUALIFIED_EXACT_BONUS = 6
 MIN_FUZZY_KEY_LENGTH = 4
 MIN_SIMILARITY = 0.4
 BRANCH_RADIUS_M = 7000
@@ -36,13 +38,16 @@ _PREFIX_QUERY = text(f"""
 """)
 
 _QUALIFIED_QUERY = text(f"""
-    SELECT entry_id, max(weight) + {EXACT_MATCH_BONUS} AS score
+    SELECT entry_id, max(weight + {QUALIFIED_EXACT_BONUS} * CAST(key = name AS int)) AS score
     FROM unnest(CAST(:names AS text[]), CAST(:qualifiers AS text[])) AS splits (name, qualifier),
     LATERAL (
-        SELECT weight, entry_id FROM geocode_key
-        WHERE weight = ANY(:weights) AND key = name COLLATE "C" LIMIT {MAX_NAMESAKE_COUNT}
+        SELECT keys.* FROM generate_series({MAX_WEIGHT}, 0, -1) AS weights (value), LATERAL (
+            SELECT * FROM geocode_key
+            WHERE weight = value AND key >= name AND key < name || chr(1114111) OFFSET 0
+        ) AS keys
+        LIMIT :keys_per_split
     ) AS matches
-    WHERE strpos((SELECT context_keys FROM geocode_entry WHERE id = entry_id), ' ' || qualifier) > 0
+    WHERE strpos((SELECT context_keys FROM geocode_entry WHERE id = entry_id), qualifier) > 0
     GROUP BY entry_id ORDER BY score DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
 """)
 
@@ -61,16 +66,21 @@ def match_prefix(session: Session, key: str) -> Scores:
 
 
 def match_qualified_name(session: Session, query_text: str) -> Scores:
-    """Match a name and where it is, in either order: `paris france`, `中環星巴克`."""
-    tokens = split_tokens(query_text)
-    if not 2 <= len(tokens) <= MAX_QUALIFIED_TOKEN_COUNT:
+    """Match part of a name and a qualifier, in either order: `paris france`, `中環星巴克`."""
+    tokens = split_tokens(query_text)[:MAX_QUALIFIED_TOKEN_COUNT]
+    halves = [("".join(tokens[:index]), "".join(tokens[index:])) for index in range(1, len(tokens))]
+    splits = [
+        (name, qualifier)
+        for head, tail in halves
+        for name, qualifier in ((head, tail), (tail, head))
+        if len(name.encode()) >= MIN_QUALIFIED_NAME_BYTES
+    ]
+    if not splits:
         return {}
-    heads = ["".join(tokens[:index]) for index in range(1, len(tokens))]
-    tails = ["".join(tokens[index:]) for index in range(1, len(tokens))]
     parameters = {
-        "names": heads + tails,
-        "qualifiers": tails + heads,
-        "weights": list(range(MAX_WEIGHT + 1)),
+        "names": [name for name, _ in splits],
+        "qualifiers": [f" {qualifier}" for _, qualifier in splits],
+        "keys_per_split": MAX_QUALIFIED_KEY_COUNT // len(splits),
     }
     return dict(session.connection().execute(_QUALIFIED_QUERY, parameters).tuples().all())
 

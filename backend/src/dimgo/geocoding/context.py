@@ -14,6 +14,8 @@ from dimgo.sources.igeocom import IGeoComRecord
 from dimgo.text import BilingualText
 
 HONG_KONG_TIME_ZONE = "Asia/Hong_Kong"
+# A larger area, such as Kowloon, spans several districts.
+MAX_AREA_EXTENT_M = 1500
 NEIGHBOUR_CITY_COUNT = 40
 # A record belongs to the most prominent city within this distance.
 CITY_DISTANCE_M = 8_000
@@ -50,10 +52,13 @@ def add_hong_kong_context(
         area = tidy_bilingual_text(
             entry.area.en.replace("Central District", "Central"), entry.area.zh
         )
-        record.context_aliases = [*entry.district, *territory]
+        record.context_aliases = list(territory)
         if record.kind is not LocationKind.DISTRICT:
             record.context = area
-        elif record.extent_m < 1500 and record.name.zh != entry.district.zh:
+        elif record.extent_m < MAX_AREA_EXTENT_M and record.name.zh not in (
+            entry.district.zh,
+            territory.zh,
+        ):
             record.context = entry.district
 
 

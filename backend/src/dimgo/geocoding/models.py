@@ -31,7 +31,7 @@ class GeocodeEntry(SQLModel, table=True):
     aliases: list[str] = Field(sa_type=ARRAY(String))
     context_en: str | None
     context_zh: str | None
-    # The search keys of the context and its aliases, each preceded by a space.
+    # Each key is preceded by a space. See `build_context_keys`.
     context_keys: str
     country_code: str | None
     place_id: str | None

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from dimgo.db import SessionDependency
 from dimgo.geocoding.schemas import GeocodeQuery, SearchCentre
@@ -11,7 +11,8 @@ router = APIRouter(tags=["geocoding"])
 
 @router.get("/geocode")
 def geocode_text(
-    query: Annotated[GeocodeQuery, Query()], session: SessionDependency
+    query: Annotated[GeocodeQuery, Query()], session: SessionDependency, response: Response
 ) -> list[SearchCentre]:
     """Hong Kong's locations and the world's cities and landmarks, best first."""
+    response.headers["Cache-Control"] = "private, max-age=3600"
     return find_search_centres(session, query)

@@ -1,6 +1,7 @@
 """Ranks the entries that match a query."""
 
 import math
+import re
 from collections.abc import Iterable, Iterator
 from itertools import islice
 
@@ -30,15 +31,16 @@ def find_search_centres(session: Session, query: GeocodeQuery) -> list[SearchCen
 
 
 def _score_candidates(session: Session, query: GeocodeQuery) -> candidates.Scores:
-    key = make_search_key(query.q)
+    query_text = re.sub(r"(?i)^hk\s", "Hong Kong ", query.q)
+    key = make_search_key(query_text)
     if not key:
         return {}
     scores = candidates.match_prefix(session, key)
     if query.position:
-        scores |= candidates.match_nearest_branches(session, query.q, *query.position)
+        scores |= candidates.match_nearest_branches(session, query_text, *query.position)
     if len(scores) < query.limit:
-        scores = candidates.match_qualified_name(session, query.q) | scores
-    return scores or candidates.match_misspelling(session, query.q)
+        scores = candidates.match_qualified_name(session, query_text) | scores
+    return scores or candidates.match_misspelling(session, query_text)
 
 
 def _compute_proximity_bonus(entry: GeocodeEntry, query: GeocodeQuery) -> float:

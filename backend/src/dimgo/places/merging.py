@@ -28,15 +28,16 @@ _GROUPS = {
     Kind.STATION: "station",
 }
 # How far apart two records of the same name may be, in addition to the larger one's extent.
-_SAME_NAME_DISTANCES_M = {"outlet": 120, "site": 250, "station": 500, "area": 1200}
+_SAME_NAME_DISTANCES_M = {"outlet": 180, "site": 250, "station": 500, "area": 1200}
 # A name that only contains the other needs the same kind, and this distance at most.
 SIMILAR_NAME_DISTANCE_M = 50
-# A source lists each outlet once, so its two records are two branches unless they coincide.
-COINCIDENT_DISTANCE_M = 12
+# A source lists an outlet once, so two of its records that are further apart are two branches.
+SAME_SOURCE_DISTANCE_M = 60
+SAME_SOURCE_CHAIN_DISTANCE_M = 12
 MIN_CONTAINED_NAME_BYTES = 5
 
 _GENERIC_WORDS = re.compile(
-    "^the|hongkong|香港|restaurant|limited|ltd|有限公司|茶?餐厅|cafe|coffee|咖啡|hotel|酒店|"
+    "hongkong|香港|restaurant|estate|guesthouse|宾馆|茶?餐厅|cafe|coffee|咖啡|hotel|酒店|"
     "kindergarten|幼稚园|(shopping|commercial)(centre|arcade|complex|mall)|商场"
 )
 
@@ -57,9 +58,7 @@ def merge_records(records: Sequence[LocationRecord]) -> list[LocationRecord]:
 
     groups = DisjointSet(range(len(records)))
     for is_partial_match, distance_m, first, second in sorted(candidates):
-        may_be_distinct = is_partial_match or (
-            records[first].kind in OUTLET_KINDS and distance_m > COINCIDENT_DISTANCE_M
-        )
+        may_be_distinct = is_partial_match or _may_be_two_branches(records[first], distance_m)
         first_sources, second_sources = (
             _list_sources(records[index] for index in groups.subset(member))
             for member in (first, second)
@@ -72,12 +71,21 @@ def merge_records(records: Sequence[LocationRecord]) -> list[LocationRecord]:
     ]
 
 
+def _may_be_two_branches(record: LocationRecord, distance_m: float) -> bool:
+    limit_m = SAME_SOURCE_CHAIN_DISTANCE_M if record.chain_id else SAME_SOURCE_DISTANCE_M
+    return record.kind in OUTLET_KINDS and distance_m > limit_m
+
+
+def _make_name_key(name: str) -> str:
+    return make_search_key(name.replace("&", "and")).removeprefix("the")
+
+
 def _pair_same_names(
     records: Sequence[LocationRecord], positions: list[list[float]]
 ) -> Iterator[_Candidate]:
     indexes_by_identity = defaultdict(list)
     for index, record in enumerate(records):
-        identities = {make_search_key(name).removeprefix("the") for name in record.name}
+        identities = {_make_name_key(name) for name in record.name}
         for identity in (identities | {record.wikidata_id}) - {""}:
             indexes_by_identity[_GROUPS.get(record.kind, "site"), identity].append(index)
 
@@ -110,7 +118,7 @@ def _list_distinctive_keys(record: LocationRecord) -> set[str]:
     """Five bytes are five letters or two Chinese characters."""
     if record.category is None:
         return set()
-    keys = (_GENERIC_WORDS.sub("", make_search_key(name)) for name in record.list_names())
+    keys = (_GENERIC_WORDS.sub("", _make_name_key(name)) for name in record.list_names())
     return {key for key in keys if len(key.encode()) >= MIN_CONTAINED_NAME_BYTES}
 
 

@@ -2,10 +2,10 @@
 
 import re
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 
 from dimgo.places.records import LocationRecord
-from dimgo.search_key import CHARACTER_FOLDING, make_search_key, split_search_words
+from dimgo.search_key import make_search_key, split_search_words
 from dimgo.text import BilingualText
 from dimgo.timetable.names.cleaning import clean_english
 
@@ -17,9 +17,11 @@ MAX_ABBREVIATION_LENGTH = 4
 _AFTER_ACCENTED_CAPITAL = re.compile(r"(?<=[A-Za-z])[À-Þ][A-Za-z]*|(?<=[À-Þ])[A-Z]")
 # Words without a vowel, other than the surname Ng and abbreviations that are written as words.
 _ABBREVIATION = re.compile(
-    r"\b(?!(Ng|St|Mrs?|Ms|Dr|Mt|Ltd|Rd|Bldg|Blk|Ctr)\b)([B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]+|Hk\w+)\b"
-    r"|\b(Ymca|Ywca|Ifc|Aeon|Cuhk|[LU]g(?=\d?/F))\b"
+    r"\b(?!(Ng|St|Mrs?|Ms|Dr|Mt|Ltd|Rd|Bldg|Blk|Ctr)\b)"
+    r"([B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]+|Hk\w+|Aeon|[LU]g(?=\d?/F))\b"
 )
+_UNSPACED_COMMA = re.compile(r"(?<=[A-Za-z]),(?=\S)")
+_COMPANY_SUFFIX = re.compile(r"(?i)(,? (co\.?|company))?,? (limited|ltd\.?)$|有限公司$")
 _TOKEN = re.compile(f"[{HAN_RANGES}]|[^{HAN_RANGES}]+")
 _FULL_WIDTH_ALPHANUMERICS = str.maketrans(
     {code: code - 0xFEE0 for code in range(0xFF10, 0xFF5B) if chr(code).isalnum()}
@@ -40,7 +42,7 @@ def tidy_bilingual_text(en: str, zh: str) -> BilingualText:
         en, zh = split_by_script(en).en, zh if zh and zh != en else split_by_script(en).zh
     elif not HAN_CHARACTER.search(zh):
         en, zh = en or zh, ""
-    return BilingualText(_fix_capitals(en), zh)
+    return BilingualText(_fix_capitals(_UNSPACED_COMMA.sub(", ", en)), zh)
 
 
 def _fix_capitals(text: str) -> str:
@@ -52,17 +54,9 @@ def _fix_capitals(text: str) -> str:
     return _ABBREVIATION.sub(lambda match: match[0].upper(), cleaned)
 
 
-def choose_chinese_name(candidates: Sequence[str]) -> str:
-    """Return the Traditional spelling of the name that `candidates` has in the most spellings."""
-    spelling_counts = Counter(make_search_key(name) for name in candidates)
-    return max(
-        candidates,
-        key=lambda name: (
-            spelling_counts[make_search_key(name)],
-            any(character in CHARACTER_FOLDING for character in name),
-        ),
-        default="",
-    )
+def strip_company_suffix(name: BilingualText) -> BilingualText:
+    """Licences name the company, which the shop sign does not."""
+    return BilingualText(*(_COMPANY_SUFFIX.sub("", text) for text in name))
 
 
 def borrow_translations(records: Iterable[LocationRecord]) -> None:

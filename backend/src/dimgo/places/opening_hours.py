@@ -17,11 +17,16 @@ _RULE = re.compile(
 )
 # A comma between a time and a day starts a rule that adds to the earlier rules.
 _ADDITIONAL_RULE_SEPARATOR = re.compile(rf"(?:(?<=\d)|(?<=off)),(?={_DAY})")
-_SINGLE_DATE_RULE = re.compile(r"(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\d+(off|closed)")
+# Rules for single dates and holidays, which a regular week does not have.
+_EXCEPTION_RULE = re.compile(
+    r"(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\d\d(?!-[a-z])|easter|[ps]h(?!,)"
+)
+_COMMENT = '"[^"]*"'
 
 
 def split_opening_rules(opening_hours: str) -> list[str]:
-    return [rule.strip() for rule in opening_hours.split(";") if rule.strip()]
+    rules = re.findall(f"(?:{_COMMENT}|[^;])+", opening_hours)
+    return [rule.strip() for rule in rules if rule.strip()]
 
 
 @lru_cache(maxsize=4096)
@@ -31,8 +36,9 @@ def parse_weekly_intervals(opening_hours: str) -> tuple[Interval, ...] | None:
     Return None for seasons, free text and anything else that one week cannot represent.
     """
     intervals_by_day: dict[int, list[Interval]] = {}
-    for rule in split_opening_rules(re.sub(r"\s", "", opening_hours.lower())):
-        if _SINGLE_DATE_RULE.fullmatch(rule):
+    text = re.sub(rf"{_COMMENT}|(?<=\d) open\b|\s", "", opening_hours.lower().replace("–", "-"))
+    for rule in split_opening_rules(text):
+        if _EXCEPTION_RULE.match(rule):
             continue
         for index, part in enumerate(_ADDITIONAL_RULE_SEPARATOR.split(rule)):
             match = _RULE.fullmatch(part)

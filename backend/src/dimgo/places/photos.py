@@ -19,6 +19,8 @@ MAX_PHOTO_COUNT = 8
 PHOTO_WIDTH = 960
 COMMONS_WIKI_URL = "https://commons.wikimedia.org/wiki"
 
+WIKIDATA_ID = re.compile(r"Q\d+")
+
 WebUrl = Annotated[str, Field(pattern=r"^https?://")]
 
 _PICTURE_FILE = re.compile(r"[^/|]+\.(jpe?g|png|webp)", re.IGNORECASE)

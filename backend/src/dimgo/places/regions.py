@@ -16,17 +16,21 @@ from dimgo.places.chains import apply_chain
 from dimgo.places.merging import OUTLET_KINDS, merge_records
 from dimgo.places.names import borrow_translations
 from dimgo.places.records import LocationRecord
-from dimgo.places.sources.igeocom_records import convert_igeocom_record
+from dimgo.places.sources.igeocom_records import IGEOCOM_ID_PREFIX, convert_igeocom_record
 from dimgo.places.sources.licence_records import read_licence_records
 from dimgo.places.sources.osm_records import convert_osm_feature, read_named_features
 from dimgo.places.sources.street_records import read_street_records
+from dimgo.sources.errors import SourceError
 from dimgo.sources.files import SourceFiles
 from dimgo.sources.igeocom import read_igeocom
 from dimgo.sources.osm import OsmFeature
 
 HONG_KONG_BOUNDARY_ID = "relation/20044132"
+# Hong Kong ranks first among equals.
+HONG_KONG_BONUS = 5
+OTHER_EXTRACT_PENALTY = 5
 # A landmark of Hong Kong ranks with foreign ones that have several times its articles.
-HONG_KONG_LANDMARK_BONUS = 24
+HONG_KONG_LANDMARK_BONUS = 20
 # A landmark belongs to an extract that has a feature within this distance.
 EXTRACT_LANDMARK_DISTANCE_M = 1000
 # A landmark with the name of a city within this distance is that city.
@@ -53,7 +57,11 @@ def build_hong_kong_records(
         ),
     )
     records += keep_inside(read_street_records(files.osm_extract))
+    # The gazetteer has every public station. The others are in a theme park or behind security.
+    records = [r for r in records if r.kind is not LocationKind.STATION or _is_in_gazetteer(r)]
     add_hong_kong_context(records, gazetteer)
+    for record in records:
+        record.prominence += HONG_KONG_BONUS
     return records
 
 
@@ -61,6 +69,8 @@ def build_extract_records(
     osm_path: Path, landmarks: Sequence[LocationRecord], cities: Sequence[LocationRecord]
 ) -> list[LocationRecord]:
     osm_records = _convert_features(read_named_features(osm_path))
+    if not osm_records:
+        raise SourceError(osm_path, "has no named place or area")
     distances_m, _ = KDTree(project_records(osm_records)).query(project_records(landmarks))
     local_landmarks = [
         replace(landmark)
@@ -70,8 +80,7 @@ def build_extract_records(
     records = _merge_sources(*osm_records, *local_landmarks) + read_street_records(osm_path)
     add_world_context(records, cities)
     for record in records:
-        # The OpenStreetMap scale is made for Hong Kong, which ranks first.
-        record.prominence -= 10
+        record.prominence -= OTHER_EXTRACT_PENALTY
     return records
 
 
@@ -95,6 +104,10 @@ def build_world_records(
     )
     add_world_context(records, cities)
     return records + [city for city in cities if city.country_code != HONG_KONG_CODE]
+
+
+def _is_in_gazetteer(record: LocationRecord) -> bool:
+    return any(source_id.startswith(IGEOCOM_ID_PREFIX) for source_id in record.source_ids)
 
 
 def _convert_features(features: Sequence[OsmFeature]) -> list[LocationRecord]:

@@ -32,11 +32,10 @@ def search_places(session: Session, query: PlaceSearchQuery) -> PlaceSearchResul
     ratings = summarise_ratings(session, place_ids)
     places = [
         Place(
-            **build_place_fields(row, ratings[row.id]),
-            distance_m=measure_distance_m(row, query.lat, query.lon),
+            **build_place_fields(rows_by_id[place_id], ratings[place_id]),
+            distance_m=measure_distance_m(rows_by_id[place_id], query.lat, query.lon),
         )
-        # An import may commit between the two queries.
-        for row in filter(None, map(rows_by_id.get, place_ids))
+        for place_id in place_ids
     ]
     return PlaceSearchResult(total_count=total_count, places=places)
 
@@ -64,7 +63,8 @@ def cluster_places(session: Session, query: PlaceClusterQuery) -> list[PlaceClus
             SELECT avg(lat) AS lat, avg(lon) AS lon, count(*), min(id COLLATE "C") AS first_id
             FROM ({matches.sql}) AS matches
             WHERE lat BETWEEN :view_south AND :view_north AND lon BETWEEN :view_west AND :view_east
-            GROUP BY round((lat - :lat) / :cell_height), round((lon - :lon) * :cos_lat / :cell_height)
+            GROUP BY
+                round((lat - :lat) / :cell_height), round((lon - :lon) * :cos_lat / :cell_height)
             ORDER BY count DESC, min(haversine)
             LIMIT {MAX_CLUSTER_COUNT}
         ) AS cell

@@ -6,7 +6,8 @@ from pathlib import Path
 
 from dimgo.geocoding.countries import get_country_name
 from dimgo.geocoding.kinds import LocationKind
-from dimgo.places.names import HAN_RANGES, choose_chinese_name
+from dimgo.places.chinese_names import choose_chinese_name
+from dimgo.places.names import HAN_RANGES
 from dimgo.places.records import LocationRecord
 from dimgo.sources.errors import SourceError
 from dimgo.sources.source_bytes import read_source_text
@@ -38,6 +39,8 @@ def read_city_records(path: Path) -> list[LocationRecord]:
             raise SourceError(path, f"line {line_number}: {error}") from error
         if cells[7] not in FORMER_SETTLEMENT_CODES:
             records.append(record)
+    if not records:
+        raise SourceError(path, "has no cities")
     return records
 
 

@@ -5,7 +5,7 @@ import re
 from dimgo.geocoding.kinds import LocationKind as Kind
 from dimgo.places.categories import PlaceCategory as Category
 from dimgo.places.chains import find_chain
-from dimgo.places.names import tidy_bilingual_text
+from dimgo.places.names import strip_company_suffix, tidy_bilingual_text
 from dimgo.places.records import LocationRecord
 from dimgo.places.sources.osm_classes import ATTRACTION, LocationClass
 from dimgo.places.sources.station_names import (
@@ -16,6 +16,8 @@ from dimgo.places.sources.station_names import (
 from dimgo.places.websites import normalise_website
 from dimgo.sources.igeocom import IGeoComRecord
 from dimgo.text import BilingualText
+
+IGEOCOM_ID_PREFIX = "lands-"
 
 # The publisher's TYPE or SUBCAT codes, their class, and a word by which riders may search.
 _RULES: list[tuple[str, LocationClass, str]] = [
@@ -55,18 +57,23 @@ _RULES: list[tuple[str, LocationClass, str]] = [
 _RULES_BY_CODE = {code: rule[1:] for rule in _RULES for code in rule[0].split()}
 _MOBILE_LIBRARY_CODE = "MOBILE"
 
+_GENERIC_NAMES = ("Temple", "Church", "Chapel", "Monastery", "Market", "Park", "Swimming Pool")
+_SCHOOL_SECTION = re.compile(r"(?i) ?[(（]((primary|secondary) section|[中小]學部)[)）]")
 _OPERATOR_PREFIX = re.compile(r"^(Mass Transit Railway |LR ?- ?|(香港鐵路|港鐵|輕鐵) ?[-－]? ?)")
 
 
 def convert_igeocom_record(entry: IGeoComRecord) -> LocationRecord | None:
     """Return None for an entry that riders would not look for, such as a substation."""
     rule = _RULES_BY_CODE.get(entry.subcategory_code) or _RULES_BY_CODE.get(entry.type_code)
-    name = tidy_bilingual_text(*entry.name)
-    if rule is None or not any(name) or entry.subcategory_code == _MOBILE_LIBRARY_CODE:
+    name = strip_company_suffix(
+        tidy_bilingual_text(*(_SCHOOL_SECTION.sub("", text) for text in entry.name))
+    )
+    is_anonymous = not any(name) or name.en in _GENERIC_NAMES
+    if rule is None or is_anonymous or entry.subcategory_code == _MOBILE_LIBRARY_CODE:
         return None
     location_class, descriptor = rule
     record = LocationRecord(
-        source_ids=[f"lands-{entry.id}"],
+        source_ids=[f"{IGEOCOM_ID_PREFIX}{entry.id}"],
         name=name,
         lat=entry.lat,
         lon=entry.lon,

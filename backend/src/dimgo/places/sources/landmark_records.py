@@ -9,7 +9,8 @@ from typing import Any
 from dimgo.geocoding.countries import find_country_code
 from dimgo.geocoding.kinds import LocationKind
 from dimgo.places.categories import PlaceCategory
-from dimgo.places.names import choose_chinese_name
+from dimgo.places.chinese_names import choose_chinese_name
+from dimgo.places.photos import WIKIDATA_ID
 from dimgo.places.records import LocationRecord
 from dimgo.sources.csv_table import ColumnType, read_csv_table
 from dimgo.sources.errors import SourceError
@@ -26,6 +27,7 @@ LANDMARK_COLUMNS: dict[str, ColumnType] = {
 }
 # An article's coordinates can be anywhere on a mountain or a lake.
 LANDMARK_EXTENT_M = 400
+MIN_DISTINCTIVE_SITELINK_COUNT = 25
 
 # The disambiguation of a Wikipedia title: "Black Hill, Hong Kong", "The Men (statue)".
 _TITLE_QUALIFIER = re.compile(r" \([^()]*\)$|, [^,]+$")
@@ -34,20 +36,31 @@ _TITLE_QUALIFIER = re.compile(r" \([^()]*\)$|, [^,]+$")
 def read_landmark_records(path: Path) -> list[LocationRecord]:
     table = read_csv_table(path, LANDMARK_COLUMNS, optional=["wikidata_id", "country", "names_zh"])
     records: dict[str, LocationRecord] = {}
+    records_by_article: dict[tuple[object, ...], LocationRecord] = {}
     for row in table.iter_rows(named=True):
         if abs(row["latitude"]) > 90 or abs(row["longitude"]) > 180:
             position = f"{row['latitude']}, {row['longitude']}"
             raise SourceError(path, f"position of {row['name_en']!r} is out of range: {position}")
         record = _convert_landmark(row)
-        records.setdefault(record.source_ids[0], record)
+        twin = records_by_article.setdefault(_identify_article(row), record)
+        if twin is record:
+            records.setdefault(record.source_ids[0], record)
+        else:
+            twin.aliases += record.list_names()
     return list(records.values())
+
+
+def _identify_article(row: dict[str, Any]) -> tuple[object, ...]:
+    """Two titles with one position and one large sitelink count are an article renamed."""
+    title = row["name_en"] if row["sitelinks"] < MIN_DISTINCTIVE_SITELINK_COUNT else None
+    return round(row["latitude"], 3), round(row["longitude"], 3), row["sitelinks"], title
 
 
 def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
     title = " ".join(row["name_en"].split())
     chinese_names = [name.strip() for name in (row["names_zh"] or "").split("|") if name.strip()]
     wikidata_id = (row["wikidata_id"] or "").upper()
-    if not re.fullmatch(r"Q\d+", wikidata_id):
+    if not WIKIDATA_ID.fullmatch(wikidata_id):
         wikidata_id = ""
     return LocationRecord(
         source_ids=[f"wd-{wikidata_id}" if wikidata_id else _make_title_id(title, row)],

@@ -8,7 +8,7 @@ from pydantic import BaseModel
 from dimgo.geocoding.kinds import LocationKind
 from dimgo.geometry import HONG_KONG_BOUNDS
 from dimgo.places.categories import PlaceCategory
-from dimgo.places.names import tidy_bilingual_text
+from dimgo.places.names import strip_company_suffix, tidy_bilingual_text
 from dimgo.places.records import LocationRecord
 from dimgo.sources.json_file import read_json_file
 from dimgo.text import BilingualText
@@ -83,7 +83,7 @@ def _convert_licence(licence: _Licence) -> LocationRecord | None:
     )
     return LocationRecord(
         source_ids=[f"fehd-{fields.SEARCH02_EN}"],
-        name=name,
+        name=strip_company_suffix(name),
         lat=lat,
         lon=lon,
         kind=LocationKind.RESTAURANT,

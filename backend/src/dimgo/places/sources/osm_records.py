@@ -4,6 +4,7 @@ import math
 import re
 from pathlib import Path
 
+from shapely import Point
 from shapely.geometry.base import BaseGeometry
 
 from dimgo.geocoding.kinds import LocationKind
@@ -99,11 +100,14 @@ def _read_name(tags: Tags, category: PlaceCategory | None) -> BilingualText:
 def _is_private_station(tags: Tags) -> bool:
     """Theme park railways and airport people movers are of no use to someone outside."""
     return "railway" in tags and (
-        tags.get("usage") == "tourism" or tags.get("access") in ("private", "customers", "no")
+        tags.get("usage") == "tourism"
+        or tags.get("access") in ("private", "permit", "customers", "no")
     )
 
 
 def _find_label_point(geometry: BaseGeometry) -> BaseGeometry:
+    if isinstance(geometry, Point):
+        return geometry
     centroid = geometry.centroid
     if geometry.is_valid and not geometry.intersects(centroid):
         return geometry.representative_point()
