@@ -10,9 +10,11 @@ from dimgo.db import create_database_engine, migrate_database
 from dimgo.import_commands import commands as import_commands
 from dimgo.main import create_app
 from dimgo.operations.logs import configure_logging
+from dimgo.places.commands import commands as place_commands
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(import_commands)
+cli.add_typer(place_commands)
 
 
 @cli.command("serve")
