@@ -37,6 +37,7 @@ class Settings(BaseSettings):
     # The operators' arrival feeds. An operator without an address has no predictions.
     kmb_eta_url: HttpUrl | None = None
     citybus_eta_url: HttpUrl | None = None
+    citybus_batch_eta_url: HttpUrl | None = None
     nlb_eta_url: HttpUrl | None = None
     minibus_eta_url: HttpUrl | None = None
     mtr_eta_url: HttpUrl | None = None
