@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { ArrivalsSource } from './arrivals';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FeedStore } from './feedStore';
 import type { LocationService } from './location';
@@ -14,6 +15,7 @@ import type { WebPageHostProps } from './webPage';
 /** What the app needs from the device and the server. Each entry point supplies its own set. */
 export interface AppServices {
   api: AxiosInstance;
+  arrivals: ArrivalsSource;
   location: LocationService;
   speech: SpeechInput;
   share: ShareService;

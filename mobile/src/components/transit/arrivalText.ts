@@ -1,0 +1,116 @@
+/** The wording of an arrival board. */
+import type { TFunction } from 'i18next';
+
+import type { ServiceBoard } from '@/core/arrivals/boardOrder';
+import type { Arrival, BoardStatus } from '@/core/arrivals/types';
+import type { Language } from '@/core/language';
+import { formatClockTime, formatIsoTime, getDayNumber, getWeekdayIndex } from '@/core/time';
+import type { Mode } from '@/core/timetable/types';
+
+import { joinDetails } from './routeText';
+
+type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+export function formatWeekday(t: TFunction, weekdayIndex: number): string {
+  return t(`transit.weekdays.${weekdayIndex as WeekdayIndex}`);
+}
+
+/** A future time, with its day unless that is today. */
+export function formatDayAndTime(t: TFunction, timeMs: number, nowMs: number): string {
+  const dayNumber = getDayNumber(timeMs);
+  const dayCount = dayNumber - getDayNumber(nowMs);
+  const time = formatClockTime(timeMs);
+  if (dayCount === 0) {
+    return time;
+  }
+  if (dayCount === 1) {
+    return `${t('transit.tomorrow')} ${time}`;
+  }
+  if (dayCount < 7) {
+    return `${formatWeekday(t, getWeekdayIndex(dayNumber))} ${time}`;
+  }
+  const [, month, day] = formatIsoTime(timeMs).slice(0, 10).split('-').map(Number);
+  return `${t('transit.dayAndMonth', { day, month })} ${time}`;
+}
+
+/** Why no vehicle is coming. Empty while the service runs. */
+export function formatStatus(t: TFunction, status: BoardStatus, mode: Mode): string {
+  switch (status.kind) {
+    case 'running':
+      return '';
+    case 'startsLater':
+      return t('transit.arrivals.startsAt', { time: formatClockTime(status.nextDepartureMs) });
+    case 'ended':
+      return t(`transit.arrivals.ended.${mode}`);
+    default:
+      return t(`transit.arrivals.${status.kind}`);
+  }
+}
+
+/** When a service that has ended for the day next runs. Empty for any other. */
+export function formatNextRun(t: TFunction, status: BoardStatus, nowMs: number): string {
+  const isClosed = status.kind === 'ended' || status.kind === 'notRunningToday';
+  return isClosed && status.nextDepartureMs !== null
+    ? t('transit.arrivals.nextAt', { time: formatDayAndTime(t, status.nextDepartureMs, nowMs) })
+    : '';
+}
+
+/** For example `9, 17 min`, `09:58, 10:07` or `9 min, 10:07 scheduled`. */
+export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]): string {
+  return later
+    .map((arrival, index) => {
+      if (arrival.source === 'realtime') {
+        const isUnitShared = later[index + 1]?.source === 'realtime';
+        return isUnitShared ? arrival.minutes : t('common.minutes', { count: arrival.minutes });
+      }
+      const time = formatClockTime(arrival.etaMs);
+      const isLabelled = first.source === 'scheduled' || later[index + 1]?.source === 'scheduled';
+      return isLabelled ? time : t('transit.arrivals.scheduledAt', { time });
+    })
+    .join(', ');
+}
+
+/** What sets the next vehicle apart: its platform, a remark, the data's age. */
+export function formatArrivalNotes(
+  t: TFunction,
+  language: Language,
+  { service, board }: ServiceBoard,
+): string {
+  const arrival = board.arrivals.at(0);
+  if (!arrival) {
+    return '';
+  }
+  const { platform, remark, isLastDeparture, staleMinutes } = arrival;
+  return joinDetails(
+    platform && t('transit.arrivals.platform', { platform }),
+    isLastDeparture ? t(`transit.arrivals.last.${service.route.mode}`) : remark?.[language],
+    staleMinutes !== null && t('transit.arrivals.updated', { count: staleMinutes }),
+  );
+}
+
+/** The board as a phrase for screen readers. */
+export function describeBoard(
+  t: TFunction,
+  { service, board }: ServiceBoard,
+  nowMs: number,
+): string {
+  const { status, arrivals } = board;
+  const times = arrivals.length > 1 && formatLaterArrivals(t, arrivals);
+  const phrases =
+    arrivals.length === 0
+      ? [formatStatus(t, status, service.route.mode), formatNextRun(t, status, nowMs)]
+      : [describeArrival(t, arrivals[0]), times && t('transit.arrivals.then', { times })];
+  return phrases.filter(Boolean).join(', ');
+}
+
+function describeArrival(t: TFunction, arrival: Arrival): string {
+  if (arrival.hasDeparted) {
+    return t('transit.arrivals.departed');
+  }
+  if (arrival.source === 'scheduled') {
+    return t('transit.arrivals.scheduledAt', { time: formatClockTime(arrival.etaMs) });
+  }
+  return arrival.minutes === 0
+    ? t('transit.arrivals.due')
+    : t('transit.arrivals.liveIn', { count: arrival.minutes });
+}
