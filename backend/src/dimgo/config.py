@@ -33,6 +33,9 @@ class Settings(BaseSettings):
     cities_url: HttpUrl | None = None
     restaurant_licences_url: HttpUrl | None = None
     map_archive_url: HttpUrl | None = None
+    wikidata_url: HttpUrl | None = None
+    commons_url: HttpUrl | None = None
+    panoramax_url: HttpUrl | None = None
 
     # The operators' arrival feeds. An operator without an address has no predictions.
     kmb_eta_url: HttpUrl | None = None
