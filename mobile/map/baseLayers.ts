@@ -58,7 +58,11 @@ function getStreetWidth(casingPx: number): ExpressionSpecification {
       ['match', ['get', 'kind'], 'highway', highway, 'major_road', major, minor],
     ],
   ];
-  return scaleByZoom({ 9: byClass(0.9, 0.4, 0), 13: byClass(3, 1.8, 0.6), 18: byClass(24, 20, 14) });
+  return scaleByZoom({
+    9: byClass(0.9, 0.4, 0),
+    13: byClass(3, 1.8, 0.6),
+    18: byClass(24, 20, 14),
+  });
 }
 
 export function buildBaseLayers(colors: MapColors): LayerSpecification[] {
@@ -97,10 +101,14 @@ export function buildBaseLayers(colors: MapColors): LayerSpecification[] {
       'line-color': colors.road,
       'line-width': getStreetWidth(0),
     }),
-    createRoad('railways', ['all', matchKinds('rail'), ['!', IS_TUNNEL], ['!', ['has', 'service']]], {
-      'line-color': colors.railway,
-      'line-width': scaleByZoom({ 11: 0.6, 18: 2 }),
-    }),
+    createRoad(
+      'railways',
+      ['all', matchKinds('rail'), ['!', IS_TUNNEL], ['!', ['has', 'service']]],
+      {
+        'line-color': colors.railway,
+        'line-width': scaleByZoom({ 11: 0.6, 18: 2 }),
+      },
+    ),
   ];
 }
 
@@ -147,12 +155,18 @@ export function buildBaseLabelLayers({ colors, language }: MapScene): LayerSpeci
       minzoom: 14,
     },
     {
-      ...createLabel('district-names', 'places', matchKinds('locality', 'macrohood'), colors.label, {
-        'symbol-sort-key': ['get', 'min_zoom'],
-        'text-font': FONTS.medium,
-        'text-size': scaleByZoom({ 9: 11, 15: 14 }),
-        'text-padding': 22,
-      }),
+      ...createLabel(
+        'district-names',
+        'places',
+        matchKinds('locality', 'macrohood'),
+        colors.label,
+        {
+          'symbol-sort-key': ['get', 'min_zoom'],
+          'text-font': FONTS.medium,
+          'text-size': scaleByZoom({ 9: 11, 15: 14 }),
+          'text-padding': 22,
+        },
+      ),
       maxzoom: 15.5,
     },
     {

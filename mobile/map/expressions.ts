@@ -1,11 +1,11 @@
 /** Style expressions that several layers share. */
 import type { ExpressionSpecification } from 'maplibre-gl';
 
-/** Without `glyphs`, MapLibre draws system fonts, at the weight that the first name spells. */
+/** Without `glyphs`, MapLibre draws local fonts, at the weight that the first name spells. */
 export const FONTS = {
-  regular: ['Regular', 'system-ui'],
-  medium: ['Medium', 'system-ui'],
-  bold: ['Bold', 'system-ui'],
+  regular: ['Regular', 'Inter', 'system-ui'],
+  medium: ['Medium', 'Inter', 'system-ui'],
+  bold: ['Bold', 'Inter', 'system-ui'],
 };
 
 /** Interpolates between the values at whole zoom levels. */

@@ -23,7 +23,6 @@ function createCircleLayer(
   return { id, type: 'circle', source, filter: matchKinds(kind), paint };
 }
 
-/** Drawn under the street names. */
 export function buildLineLayers(colors: MapColors): LayerSpecification[] {
   return [
     {
@@ -92,7 +91,11 @@ export function buildMarkerLayers(colors: MapColors): LayerSpecification[] {
       'circle-radius': 6.5,
       ...casing,
     }),
-    createCircleLayer('dots', 'dot', { 'circle-color': FEATURE_COLOR, 'circle-radius': 7, ...casing }),
+    createCircleLayer('dots', 'dot', {
+      'circle-color': FEATURE_COLOR,
+      'circle-radius': 7,
+      ...casing,
+    }),
     createCircleLayer('clusters', 'cluster', {
       'circle-color': FEATURE_COLOR,
       'circle-radius': ['+', 10, ['*', 2.5, ['length', ['get', 'label']]]],

@@ -43,9 +43,8 @@ export function buildStyle(scene: MapScene, backdrop: Backdrop): StyleSpecificat
         source: 'network',
         paint: { 'line-color': colors.railway, 'line-width': scaleByZoom({ 10: 1, 17: 4 }) },
       },
-      ...(hasArchive ? buildBaseLayers(colors) : []),
+      ...(hasArchive ? [...buildBaseLayers(colors), ...buildBaseLabelLayers(scene)] : []),
       ...buildLineLayers(colors),
-      ...(hasArchive ? buildBaseLabelLayers(scene) : []),
       ...buildMarkerLayers(colors),
     ],
   };

@@ -2,10 +2,12 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentType } from 'react';
 
 import type { AppServices } from '@/services/appServices';
+import { listenToRideTracker } from '@/services/getOffReminder';
 import { ServicesContext } from '@/services/ServicesContext';
 
 /** The root component. The production and dev entries differ only in `services`. */
 export function createApp(services: AppServices): ComponentType {
+  listenToRideTracker(services);
   return function App() {
     return (
       <ServicesContext value={services}>

@@ -1,24 +1,42 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ToastHost } from '@/components/layout/ToastHost';
 import { AppProviders } from '@/providers/AppProviders';
+import { TimetableProvider } from '@/providers/TimetableProvider';
+import { openInstalledFeed, type InstalledFeed } from '@/services/feedInstaller';
+import { useServices } from '@/services/ServicesContext';
 import { loadRiderData } from '@/stores/riderData';
 
+import { FirstLaunchScreen } from './FirstLaunchScreen';
 import { StackLayout } from './StackLayout';
 
+/** Holds the splash screen until the rider's data and the installed timetable are in memory. */
 export function RootLayout(): ReactNode {
-  const [isRiderDataLoaded, setIsRiderDataLoaded] = useState(false);
+  const { feedStore } = useServices();
+  const [startup, setStartup] = useState<{ feed: InstalledFeed | null }>();
 
   useEffect(() => {
-    void loadRiderData().finally(() => setIsRiderDataLoaded(true));
-  }, []);
+    // Unreadable storage leaves the defaults, and first launch reports it if the download fails too.
+    void Promise.allSettled([openInstalledFeed(feedStore), loadRiderData()]).then(([feed]) =>
+      setStartup({ feed: feed.status === 'fulfilled' ? feed.value : null }),
+    );
+  }, [feedStore]);
 
-  if (!isRiderDataLoaded) {
+  useEffect(() => {
+    if (startup) {
+      SplashScreen.hide();
+    }
+  }, [startup]);
+
+  if (!startup) {
     return null;
   }
   return (
     <AppProviders>
-      <StackLayout />
+      <TimetableProvider initialFeed={startup.feed} fallback={<FirstLaunchScreen />}>
+        <StackLayout />
+      </TimetableProvider>
       <ToastHost />
     </AppProviders>
   );

@@ -1,8 +1,10 @@
 /** Everything that the rider has stored on the device. */
+import { useFeedCheckStore } from './feedCheckStore';
 import { useLocationsStore } from './locationsStore';
+import { useReminderStore } from './reminderStore';
 import { useSettingsStore } from './settingsStore';
 
-const persistedStores = [useSettingsStore, useLocationsStore];
+const persistedStores = [useSettingsStore, useFeedCheckStore, useReminderStore, useLocationsStore];
 
 export async function loadRiderData(): Promise<void> {
   await Promise.all(persistedStores.map((store) => store.load()));

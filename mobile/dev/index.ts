@@ -1,0 +1,12 @@
+/** The browser preview: the app, with stand-ins for the parts that only a phone has. */
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/createApp';
+
+import { loadFonts } from './loadFonts';
+import { createPreviewServices } from './services';
+
+loadFonts();
+registerRootComponent(createApp(createPreviewServices()));

@@ -1,0 +1,29 @@
+import { createApiClient } from '@/api/client';
+import type { AppServices } from '@/services/appServices';
+import { createArrivalsSource } from '@/services/arrivals';
+
+import { DateTimeInput } from './DateTimeInput';
+import { browserFeedStore } from './feedStore';
+import { IframeHost } from './IframeHost';
+import { browserLocation, createBrowserRideTracker } from './location';
+import { openBrowserMapArchive } from './mapArchive';
+import { createDialogNotifications } from './notifications';
+import { dialogShare } from './share';
+import { cannedSpeech } from './speech';
+
+export function createPreviewServices(): AppServices {
+  const api = createApiClient(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000');
+  return {
+    api,
+    arrivals: createArrivalsSource(api),
+    location: browserLocation,
+    speech: cannedSpeech,
+    share: dialogShare,
+    feedStore: browserFeedStore,
+    mapArchive: openBrowserMapArchive(),
+    notifications: createDialogNotifications(),
+    rideTracker: createBrowserRideTracker(),
+    DateTimePicker: DateTimeInput,
+    WebPageHost: IframeHost,
+  };
+}

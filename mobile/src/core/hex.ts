@@ -1,0 +1,4 @@
+/** Two lower-case hexadecimal digits for each byte. */
+export function formatHex(buffer: ArrayBuffer): string {
+  return Array.from(new Uint8Array(buffer), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
