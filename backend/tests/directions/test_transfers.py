@@ -65,6 +65,12 @@ def test_connects_an_isolated_pier_to_a_stop_beyond_400_m(find_walks):
     assert find_walks(STRAIT, [build_stop((0, 60), "ferry"), build_stop((600, -20))])[1, 0] == 600
 
 
+def test_only_piers_and_stations_connect_beyond_400_m(find_walks):
+    pier, station = build_stop((0, 60), "ferry"), build_stop((700, -20), "rail", "MTR-HOK")
+    walks = find_walks(STRAIT, [pier, station, build_stop((50, -20))])
+    assert (walks[0, 1], (1, 2) in walks) == (700, False)
+
+
 def test_gives_a_pier_an_entrance_on_land_and_the_time_to_its_berth(session, import_ways):
     import_ways(STRAIT)
     pier = build_stop((0, 60), "ferry")

@@ -19,8 +19,8 @@ from dimgo.timetable.network import Stop
 from dimgo.timetable.rail.links import LINKED_STATION_METRES
 
 MAX_TRANSFER_M = 400
-# For a pier whose ferries no bus or train would otherwise reach.
-MAX_ISOLATED_PIER_TRANSFER_M = 800
+# Between piers and MTR stations, and from a pier that no bus or train would otherwise reach.
+MAX_LONG_TRANSFER_M = 800
 # OpenStreetMap lacks many crossings and most indoor termini. A walk on land is therefore taken
 # to be at most this multiple of its straight line, which connects all stops within 100 m.
 MAX_DETOUR_FACTOR = 4
@@ -52,9 +52,7 @@ def compute_transfers(session: Session, stops: Sequence[Stop]) -> Transfers:
         find_direct_walks(streets, points.positions),
         *find_street_walks(graph, all_points, MAX_TRANSFER_M),
     ]
-    is_ferry_point = np.array([stops[index].mode == "ferry" for index in points.stop_indexes])
-    isolated_piers = find_isolated_piers(concatenate_walks(walks), is_ferry_point)
-    walks += find_street_walks(graph, isolated_piers, MAX_ISOLATED_PIER_TRANSFER_M)
+    walks += find_long_walks(graph, [stops[index] for index in points.stop_indexes], walks)
 
     pairs = group_by_stop_pair(concatenate_walks(walks), points.stop_indexes)
     pairs = pl.concat([pairs, list_station_links(stops)]).group_by("low", "high").max()
@@ -65,6 +63,19 @@ def compute_transfers(session: Session, stops: Sequence[Stop]) -> Transfers:
 
 def concatenate_walks(walks: list[PointWalks]) -> PointWalks:
     return PointWalks(*(np.concatenate(arrays) for arrays in zip(*walks, strict=True)))
+
+
+def find_long_walks(
+    graph: StopGraph, point_stops: list[Stop], short_walks: list[PointWalks]
+) -> list[PointWalks]:
+    is_ferry_point = np.array([stop.mode == "ferry" for stop in point_stops])
+    is_hub_point = is_ferry_point | [stop.id.startswith("MTR-") for stop in point_stops]
+    isolated_piers = find_isolated_piers(concatenate_walks(short_walks), is_ferry_point)
+    long_walks = []
+    for walks in find_street_walks(graph, np.flatnonzero(is_hub_point), MAX_LONG_TRANSFER_M):
+        is_kept = is_hub_point[walks.to_points] | np.isin(walks.from_points, isolated_piers)
+        long_walks.append(PointWalks(*(array[is_kept] for array in walks)))
+    return long_walks
 
 
 def find_isolated_piers(walks: PointWalks, is_ferry_point: BoolArray) -> IntArray:

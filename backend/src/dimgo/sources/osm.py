@@ -2,6 +2,7 @@
 
 import json
 import tempfile
+import warnings
 from collections.abc import Sequence
 from pathlib import Path
 from typing import Literal, NamedTuple
@@ -38,12 +39,14 @@ def read_osm_features(path: Path, layer: OsmLayer, filters: Sequence[str]) -> li
     # GDAL spills its node index into the working directory by default.
     pyogrio.set_gdal_config_options({"CPL_TMPDIR": tempfile.gettempdir()})
     try:
-        metadata, _, geometries, columns = pyogrio.raw.read(
-            path,
-            layer=layer,
-            where=" OR ".join(build_tag_condition(tag_filter) for tag_filter in filters),
-            CONFIG_FILE=str(LAYER_CONFIG_PATH),
-        )
+        # GDAL warns about each area that the extract's border cuts open.
+        with warnings.catch_warnings(action="ignore", category=RuntimeWarning):
+            metadata, _, geometries, columns = pyogrio.raw.read(
+                path,
+                layer=layer,
+                where=" OR ".join(build_tag_condition(tag_filter) for tag_filter in filters),
+                CONFIG_FILE=str(LAYER_CONFIG_PATH),
+            )
     except (DataSourceError, DataLayerError) as error:
         raise SourceError(path, f"not a complete OpenStreetMap extract: {error}") from error
 
