@@ -36,6 +36,7 @@ class Settings(BaseSettings):
     wikidata_url: HttpUrl | None = None
     commons_url: HttpUrl | None = None
     panoramax_url: HttpUrl | None = None
+    download_contact: str = ""
 
     # The operators' arrival feeds. An operator without an address has no predictions.
     kmb_eta_url: HttpUrl | None = None
