@@ -66,7 +66,7 @@ def update_data(
     if ImportPart.TIMETABLE in parts:
         downloads += list_timetable_downloads(files, settings)
     if ImportPart.GEOGRAPHY in parts:
-        downloads += list_geography_downloads(files)
+        downloads += list_geography_downloads(files, settings)
     with hold_import_lock(engine):
         migrate_database(engine)
         warnings = download_sources(downloads, settings, refresh=refresh, on_progress=on_progress)

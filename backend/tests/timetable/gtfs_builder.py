@@ -20,8 +20,14 @@ HEADERS = {
     "stops": ["stop_id", "stop_name", "stop_lat", "stop_lon"],
     "routes": ["route_id", "agency_id", "route_short_name", "route_long_name", "route_type"],
     "trips": ["route_id", "service_id", "trip_id"],
-    "stop_times": ["trip_id", "departure_time", "stop_id", "stop_sequence"]
-    + ["pickup_type", "drop_off_type"],
+    "stop_times": [
+        "trip_id",
+        "departure_time",
+        "stop_id",
+        "stop_sequence",
+        "pickup_type",
+        "drop_off_type",
+    ],
     "frequencies": ["trip_id", "start_time", "end_time", "headway_secs"],
     "fare_attributes": ["fare_id", "price"],
     "calendar": ["service_id", *DAY_NAMES],

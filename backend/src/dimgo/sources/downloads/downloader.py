@@ -1,5 +1,6 @@
 """Brings `DATA_DIR` up to date. A file is replaced only by a complete download."""
 
+import shutil
 import zlib
 from collections.abc import Sequence
 from functools import partial
@@ -11,11 +12,12 @@ import httpx
 
 from dimgo.config import Settings
 from dimgo.progress import ProgressCallback, ignore_progress
-from dimgo.sources.downloads.catalogue import Download
+from dimgo.sources.downloads.catalogue import Download, require_url
 from dimgo.sources.downloads.http import Fetcher, create_download_client
 from dimgo.sources.downloads.validation import validate_download
 from dimgo.sources.errors import SourceError
 
+_STAGING_PREFIX = ".download-"
 # The last three are what a reply of an unexpected shape raises.
 _DOWNLOAD_ERRORS = (
     httpx.HTTPError,
@@ -43,7 +45,7 @@ def download_sources(
     if not refresh and not any(d.is_required and _is_missing(d) for d in downloads):
         return []
     warnings = []
-    with create_download_client() as client:
+    with create_download_client(settings.download_contact) as client:
         for download in {download.setting_name: download for download in downloads}.values():
             if not (refresh or _is_missing(download)):
                 continue
@@ -61,25 +63,30 @@ def download_sources(
 
 
 def _replace_files(download: Download, settings: Settings, fetcher: Fetcher) -> None:
-    url = getattr(settings, download.setting_name)
-    if url is None:
-        cause = (
-            f"cannot be downloaded: {download.setting_name.upper()} is not set (see .env.example)"
-        )
-        raise SourceError(_describe(download), cause)
     directory = download.paths[0].parent
     try:
+        url = require_url(settings, download.setting_name)
         directory.mkdir(parents=True, exist_ok=True)
-        with TemporaryDirectory(prefix=".download-", dir=directory) as staging_name:
+        # A killed import leaves its staging directory.
+        for stale_directory in directory.glob(f"{_STAGING_PREFIX}*"):
+            shutil.rmtree(stale_directory)
+        with TemporaryDirectory(prefix=_STAGING_PREFIX, dir=directory) as staging_name:
             staged_paths = [Path(staging_name) / path.name for path in download.paths]
-            download.fetch(fetcher, str(url).rstrip("/"), Path(staging_name))
+            download.fetch(fetcher, url, Path(staging_name))
             for staged_path in staged_paths:
                 validate_download(staged_path)
             for staged_path, path in zip(staged_paths, download.paths, strict=True):
                 staged_path.replace(path)
     except _DOWNLOAD_ERRORS as error:
-        detail = f"{type(error).__name__}: {error}".splitlines()[0]
-        raise SourceError(_describe(download), f"download from {url} failed: {detail}") from error
+        raise SourceError(_describe(download), f"download failed: {_explain(error)}") from error
+
+
+def _explain(error: Exception) -> str:
+    if isinstance(error, KeyError | TypeError):
+        return f"the reply has an unexpected structure: {error!r}"
+    if isinstance(error, httpx.TransportError):
+        return f"{error.request.url}: {error!r}"
+    return str(error).splitlines()[0]
 
 
 def _is_missing(download: Download) -> bool:

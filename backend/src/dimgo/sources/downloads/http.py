@@ -8,16 +8,17 @@ from pathlib import Path
 from typing import Any
 
 import httpx
-from tenacity import retry, retry_if_exception, stop_after_attempt, wait_exponential
+from tenacity import RetryCallState, retry, retry_if_exception, stop_after_attempt, wait_exponential
 
-USER_AGENT = "DimGo/1.0 (Hong Kong Transit Guide importer)"
 MAX_CONCURRENT_REQUEST_COUNT = 8
+MAX_RETRY_DELAY_SECONDS = 300
 
 _TRANSIENT_STATUS_CODES = {403, 429, 500, 502, 503, 504}
 
 
-def create_download_client() -> httpx.Client:
-    return httpx.Client(headers={"User-Agent": USER_AGENT}, follow_redirects=True, timeout=90)
+def create_download_client(contact: str) -> httpx.Client:
+    user_agent = f"DimGo/1.0 (Hong Kong Transit Guide importer) {contact}".strip()
+    return httpx.Client(headers={"User-Agent": user_agent}, follow_redirects=True, timeout=90)
 
 
 def _is_transient(error: BaseException) -> bool:
@@ -26,10 +27,21 @@ def _is_transient(error: BaseException) -> bool:
     return isinstance(error, httpx.TransportError)
 
 
+def _compute_retry_delay(state: RetryCallState) -> float:
+    """Back off exponentially, and for no less than `Retry-After`, as Wikidata requires."""
+    error = state.outcome.exception() if state.outcome else None
+    headers = (
+        error.response.headers if isinstance(error, httpx.HTTPStatusError) else httpx.Headers()
+    )
+    retry_after = headers.get("Retry-After", "")
+    requested_seconds = int(retry_after) if retry_after.isdecimal() else 0
+    return min(max(wait_exponential()(state), requested_seconds), MAX_RETRY_DELAY_SECONDS)
+
+
 _retry_transient_errors = retry(
     retry=retry_if_exception(_is_transient),
     stop=stop_after_attempt(4),
-    wait=wait_exponential(),
+    wait=_compute_retry_delay,
     reraise=True,
 )
 
