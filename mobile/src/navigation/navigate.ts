@@ -20,6 +20,10 @@ export function openRoutesTab(): void {
   router.replace('/');
 }
 
+export function openNearbyTab(): void {
+  router.navigate('/nearby');
+}
+
 export function openSettings(): void {
   router.push('/settings');
 }
@@ -31,6 +35,10 @@ export function openRoute(params: {
   stopId?: string;
 }): void {
   router.push({ pathname: '/route/[routeId]', params });
+}
+
+export function openTimetable(params: { routeId: string; direction: Direction }): void {
+  router.push({ pathname: '/timetable/[routeId]', params });
 }
 
 export function openStop(stopId: string): void {

@@ -1,10 +1,17 @@
 /** Everything that the rider has stored on the device. */
 import { useFeedCheckStore } from './feedCheckStore';
+import { useFrequentStore } from './frequentStore';
 import { useLocationsStore } from './locationsStore';
 import { useReminderStore } from './reminderStore';
 import { useSettingsStore } from './settingsStore';
 
-const persistedStores = [useSettingsStore, useFeedCheckStore, useReminderStore, useLocationsStore];
+const persistedStores = [
+  useSettingsStore,
+  useFrequentStore,
+  useFeedCheckStore,
+  useReminderStore,
+  useLocationsStore,
+];
 
 export async function loadRiderData(): Promise<void> {
   await Promise.all(persistedStores.map((store) => store.load()));

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/NotFoundScreen';
+export { NearbyScreen as default } from '@/screens/NearbyScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/NotFoundScreen';
+export { RoutesScreen as default } from '@/screens/RoutesScreen';

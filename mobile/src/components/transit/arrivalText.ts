@@ -3,16 +3,16 @@ import type { TFunction } from 'i18next';
 
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import type { Arrival, BoardStatus } from '@/core/arrivals/types';
-import type { Language } from '@/core/language';
+import type { BilingualText, Language } from '@/core/language';
 import { formatClockTime, formatIsoTime, getDayNumber, getWeekdayIndex } from '@/core/time';
 import type { Mode } from '@/core/timetable/types';
 
-import { joinDetails } from './routeText';
+import { joinDetails, joinPhrases } from './routeText';
 
-type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 export function formatWeekday(t: TFunction, weekdayIndex: number): string {
-  return t(`transit.weekdays.${weekdayIndex as WeekdayIndex}`);
+  return t(`transit.weekdays.${WEEKDAYS[weekdayIndex]}`);
 }
 
 /** A future time, with its day unless that is today. */
@@ -70,6 +70,24 @@ export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]):
     .join(', ');
 }
 
+/** The next vehicle's own terminus, which on a branching line need not be the usual one. */
+export function getNextDestination({ service, board }: ServiceBoard): BilingualText {
+  return board.arrivals.at(0)?.destination ?? service.pattern.destination;
+}
+
+/** For a list that already names the usual destination: the next vehicle's, if it is another. */
+export function formatOtherDestination(
+  t: TFunction,
+  language: Language,
+  serviceBoard: ServiceBoard,
+  usualDestination: BilingualText,
+): string {
+  const destination = getNextDestination(serviceBoard)[language];
+  return destination === usualDestination[language]
+    ? ''
+    : t('transit.toDestination', { destination });
+}
+
 /** What sets the next vehicle apart: its platform, a remark, the data's age. */
 export function formatArrivalNotes(
   t: TFunction,
@@ -100,7 +118,7 @@ export function describeBoard(
     arrivals.length === 0
       ? [formatStatus(t, status, service.route.mode), formatNextRun(t, status, nowMs)]
       : [describeArrival(t, arrivals[0]), times && t('transit.arrivals.then', { times })];
-  return phrases.filter(Boolean).join(', ');
+  return joinPhrases(...phrases);
 }
 
 function describeArrival(t: TFunction, arrival: Arrival): string {

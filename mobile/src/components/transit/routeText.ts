@@ -2,6 +2,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@/core/language';
+import type { HeadwayRange } from '@/core/timetable/servicePeriods';
 import type { Route, Timetable } from '@/core/timetable/types';
 
 type OptionalText = string | false | null | undefined;
@@ -35,4 +36,10 @@ export function formatOperator(
     .filter(({ id }) => route.agencyIds.includes(id))
     .map(({ name }) => name[language]);
   return joinDetails(names.join(' + '), route.region && t(`transit.regions.${route.region}`));
+}
+
+/** For example `every 8–10 min`. */
+export function formatHeadway(t: TFunction, { minMinutes, maxMinutes }: HeadwayRange): string {
+  const minutes = minMinutes === maxMinutes ? `${minMinutes}` : `${minMinutes}–${maxMinutes}`;
+  return t('transit.timetable.every', { minutes });
 }

@@ -16,10 +16,10 @@ const getStopsByKey = cachePerTimetable((timetable) =>
   indexStops(timetable, (stop) => stop.searchKeys.split('|')),
 );
 const getStopsByCode = cachePerTimetable((timetable) =>
-  indexStops(timetable, (stop) => [stop.id, ...stop.codes].map((code) => code.toUpperCase())),
+  indexStops(timetable, (stop) => stop.codes.map((code) => code.toUpperCase())),
 );
 
-/** The stops that have `searchText` as a code or as their id, ignoring case. */
+/** The stops that have `searchText` as one of their codes, ignoring case. */
 export function findStopsByCode(
   timetable: Timetable,
   searchText: string,

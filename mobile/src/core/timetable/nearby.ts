@@ -1,8 +1,8 @@
 import type { Coordinate } from '../geo';
 import { createKeywordMatcher } from '../search/keyword';
-import { getStopRoutes } from './stopServices';
+import { getStopRoutes, getStopServices, type StopService } from './stopServices';
 import { findStopsWithin, type StopWithDistance } from './stopsWithin';
-import type { Mode, Timetable } from './types';
+import type { Mode, Stop, Timetable } from './types';
 
 export const NEARBY_RADIUS_M = 500;
 export const WIDE_NEARBY_RADIUS_M = 1000;
@@ -41,4 +41,15 @@ export function filterNearbyStops(
       (mode === null || stop.mode === mode) &&
       (matchesStop(stop) || getStopRoutes(timetable, stop).some(matchesRoute)),
   );
+}
+
+/** The routes to list under a stop: all of them, unless `keyword` names routes instead of the stop. */
+export function selectNearbyServices(
+  timetable: Timetable,
+  stop: Stop,
+  keyword: string,
+): StopService[] {
+  const { matchesStop, matchesRoute } = createKeywordMatcher(timetable, keyword);
+  const services = getStopServices(timetable, stop);
+  return matchesStop(stop) ? services : services.filter(({ route }) => matchesRoute(route));
 }

@@ -1,0 +1,122 @@
+import minBy from 'lodash/minBy';
+import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Touchable } from '@/components/common/Touchable';
+import { MODE_ICONS } from '@/components/transit/modeIcons';
+import { getRouteName, joinDetails, joinPhrases } from '@/components/transit/routeText';
+import { ServiceRow } from '@/components/transit/ServiceRow';
+import { formatStopDetails } from '@/components/transit/stopText';
+import type { BoardContext } from '@/core/arrivals/arrivalBoard';
+import { listBoardsByTime, type ServiceBoard } from '@/core/arrivals/boardOrder';
+import { getDistanceM, type Coordinate } from '@/core/geo';
+import { selectNearbyServices } from '@/core/timetable/nearby';
+import type { StopWithDistance } from '@/core/timetable/stopsWithin';
+import { useLanguage } from '@/hooks/useLanguage';
+import { openStop } from '@/navigation/navigate';
+import { metrics } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/theme';
+
+const MAX_ROW_COUNT = 2;
+
+interface NearbyCardProps extends StopWithDistance {
+  position: Coordinate;
+  keyword: string;
+  context: BoardContext;
+}
+
+/** A stop with the routes that leave it soonest. Its height does not change as they do. */
+export const NearbyCard = memo(function NearbyCard({
+  stop,
+  distanceM,
+  position,
+  keyword,
+  context,
+}: NearbyCardProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const colors = useColors();
+  const styles = useStyles();
+  const { timetable, nowMs } = context;
+  const services = useMemo(
+    () => selectNearbyServices(timetable, stop, keyword),
+    [keyword, stop, timetable],
+  );
+  const boards = listBoardsByTime(context, services);
+  // A third row takes the place of "1 more route".
+  const rowCount = boards.length === MAX_ROW_COUNT + 1 ? boards.length : MAX_ROW_COUNT;
+  const entrances = timetable.entrancesByStopIndex.get(stop.index);
+  const exitLabel = minBy(entrances, (entrance) => getDistanceM(position, entrance))?.label;
+  const details = joinDetails(
+    formatStopDetails(language, timetable, stop),
+    exitLabel && t('transit.nearby.exit', { label: exitLabel }),
+  );
+  const distance = t('common.metres', { value: Math.round(distanceM) });
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<IconTile name={MODE_ICONS[stop.mode]} color={colors.mode[stop.mode]} size={36} />}
+        title={<AppText style={styles.name}>{stop.name[language]}</AppText>}
+        subtitle={details}
+        trailing={
+          <AppText variant="label" color={colors.secondaryText}>
+            {distance}
+          </AppText>
+        }
+        label={joinPhrases(stop.name[language], details, distance)}
+        onPress={() => openStop(stop.id)}
+      />
+      {boards.slice(0, rowCount).map((serviceBoard, index) => (
+        <View key={index} style={styles.divided}>
+          <ServiceRow serviceBoard={serviceBoard} nowMs={nowMs} isCompact />
+        </View>
+      ))}
+      {boards.length > rowCount && (
+        <MoreRoutesButton boards={boards.slice(rowCount)} onPress={() => openStop(stop.id)} />
+      )}
+    </Card>
+  );
+});
+
+function MoreRoutesButton({
+  boards,
+  onPress,
+}: {
+  boards: ServiceBoard[];
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const colors = useColors();
+  const styles = useStyles();
+  const routes = boards
+    .map(({ service }) => service.route)
+    .sort((left, right) => left.index - right.index);
+  const routeNames = new Set(routes.map((route) => getRouteName(route, language)));
+  return (
+    <Touchable onPress={onPress} style={[styles.divided, styles.more]}>
+      <AppText variant="label" color={colors.brand}>
+        {t('transit.nearby.moreRoutes', { count: boards.length })}
+      </AppText>
+      <AppText variant="secondary" numberOfLines={1} style={styles.routeNames}>
+        {[...routeNames].join(', ')}
+      </AppText>
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { marginBottom: 10 },
+  name: { fontSize: 16, fontWeight: '600' },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  more: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: metrics.margin },
+  routeNames: { flex: 1 },
+}));

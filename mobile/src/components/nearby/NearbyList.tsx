@@ -1,0 +1,158 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { Notice } from '@/components/common/Notice';
+import { PillButton } from '@/components/common/PillButton';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
+import { getDistanceM, type Coordinate } from '@/core/geo';
+import {
+  filterNearbyStops,
+  findNearbyStops,
+  NEARBY_RADIUS_M,
+  type NearbyFilter,
+} from '@/core/timetable/nearby';
+import type { StopWithDistance } from '@/core/timetable/stopsWithin';
+import { createStopsQuery, useArrivals } from '@/hooks/useArrivals';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useHeldValue } from '@/hooks/useHeldValue';
+import { useTimetable } from '@/hooks/useTimetable';
+import { openRoutesTab } from '@/navigation/navigate';
+import { metrics } from '@/theme/metrics';
+import { formatDistance } from '@/translations/format';
+
+import { NearbyCard } from './NearbyCard';
+
+/** The cards that fit on a screen, polled until the list reports which are visible. */
+const FIRST_SCREEN_INDEXES = [0, 1, 2, 3];
+/** Beyond this offset the rider is reading the list, which must then keep its order. */
+const MAX_FOLLOWING_OFFSET = 40;
+const NOTICEABLE_MOVE_M = 50;
+
+interface NearbyListProps {
+  position: Coordinate;
+  filter: NearbyFilter;
+  onClearFilter: () => void;
+}
+
+/** Follows the rider, except while a finger is on the list or the list is scrolled down. */
+export function NearbyList({
+  position: latestPosition,
+  filter,
+  onClearFilter,
+}: NearbyListProps): ReactNode {
+  const { t } = useTranslation();
+  const timetable = useTimetable();
+  const listRef = useRef<FlashListRef<StopWithDistance>>(null);
+  const [isTouched, setIsTouched] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [visibleIndexes, setVisibleIndexes] = useState(FIRST_SCREEN_INDEXES);
+
+  const position = useHeldValue(latestPosition, isTouched || isScrolled);
+  const nearby = useMemo(() => findNearbyStops(timetable, position), [position, timetable]);
+  const stops = useMemo(
+    () => filterNearbyStops(timetable, nearby.stops, filter),
+    [filter, nearby, timetable],
+  );
+  const visibleStops = useDebouncedValue(visibleIndexes).flatMap(
+    (index) => stops.at(index)?.stop ?? [],
+  );
+  const arrivals = useArrivals(createStopsQuery(visibleStops));
+  const context = useHeldValue(arrivals.context, isTouched);
+  const hasMoved = isScrolled && getDistanceM(position, latestPosition) > NOTICEABLE_MOVE_M;
+
+  const updateVisibleIndexes = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<StopWithDistance>[] }) =>
+      setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? [])),
+    [],
+  );
+
+  const header = stops.length > 0 && (
+    <>
+      <ArrivalNotices arrivals={arrivals} style={styles.notice} />
+      {nearby.radiusM > NEARBY_RADIUS_M && (
+        <Notice icon="expand" message={t('transit.nearby.widened')} style={styles.notice} />
+      )}
+      <SectionTitle>
+        {t('transit.nearby.stopCount', {
+          count: stops.length,
+          distance: formatDistance(t, nearby.radiusM),
+        })}
+      </SectionTitle>
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        aria-label={t('transit.nearby.list')}
+        data={stops}
+        keyExtractor={({ stop }) => stop.id}
+        renderItem={({ item }) => (
+          <NearbyCard {...item} position={position} keyword={filter.keyword} context={context} />
+        )}
+        ListHeaderComponent={<>{header}</>}
+        ListEmptyComponent={
+          <NoStops isFiltered={nearby.stops.length > 0} onClearFilter={onClearFilter} />
+        }
+        onViewableItemsChanged={updateVisibleIndexes}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > MAX_FOLLOWING_OFFSET)
+        }
+        onTouchStart={() => setIsTouched(true)}
+        onTouchEnd={() => setIsTouched(false)}
+        onTouchCancel={() => setIsTouched(false)}
+        onScrollEndDrag={() => setIsTouched(false)}
+        refreshing={arrivals.isRefreshing}
+        onRefresh={arrivals.refresh}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      {hasMoved && (
+        <PillButton
+          icon="arrow-up"
+          label={t('transit.nearby.moved')}
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: true })}
+          style={styles.movedButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function NoStops({
+  isFiltered,
+  onClearFilter,
+}: {
+  isFiltered: boolean;
+  onClearFilter: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t('transit.nearby.noMatch')}
+      action={{ label: t('transit.clearFilters'), onPress: onClearFilter }}
+    />
+  ) : (
+    <EmptyState
+      icon="footsteps"
+      title={t('transit.nearby.none')}
+      message={t('transit.nearby.noneHint')}
+      action={{ label: t('transit.nearby.searchRoutes'), onPress: openRoutesTab }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: metrics.margin, paddingBottom: 4 },
+  notice: { marginTop: 8 },
+  movedButton: { position: 'absolute', top: 8, alignSelf: 'center' },
+});

@@ -1,0 +1,128 @@
+import uniq from 'lodash/uniq';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChips, type Chip } from '@/components/common/FilterChips';
+import { formatNextRun } from '@/components/transit/arrivalText';
+import { getPublicCode } from '@/components/transit/stopText';
+import type { FrequentRoute } from '@/core/frequentRoutes';
+import { getPatternStop, getPatternStops } from '@/core/timetable/patterns';
+import { getPatternChoices } from '@/core/timetable/routeDetail';
+import { findNextDepartureMs } from '@/core/timetable/serviceStatus';
+import type { Pattern, Stop } from '@/core/timetable/types';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTimetable } from '@/hooks/useTimetable';
+import { openTimetable } from '@/navigation/navigate';
+import { pinRoute } from '@/stores/frequentStore';
+import { showToast } from '@/stores/toastStore';
+
+import { ChoiceSheet } from './ChoiceSheet';
+
+interface RouteChipsProps {
+  pattern: Pattern;
+  frequentEntry: FrequentRoute | undefined;
+  nowMs: number;
+  onChangePattern: (pattern: Pattern) => void;
+}
+
+/** Special departures, the timetable, and the stop to show in Frequent. */
+export function RouteChips(props: RouteChipsProps): ReactNode {
+  const { pattern, frequentEntry } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const route = useTimetable().routes[pattern.routeIndex];
+  const [openSheet, setOpenSheet] = useState<'pattern' | 'stop' | null>(null);
+  const variantCount = getPatternChoices(route, pattern.direction).length - 1;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const patternChip: Chip = {
+    icon: 'git-branch-outline',
+    label:
+      pattern.label?.[language] ?? t('transit.routes.specialDepartures', { count: variantCount }),
+    isSelected: pattern.kind === 'variant',
+    onPress: () => setOpenSheet('pattern'),
+  };
+  const chips: Chip[] = [
+    ...(variantCount > 0 ? [patternChip] : []),
+    {
+      icon: 'calendar-outline',
+      label: t('transit.timetable.title'),
+      isSelected: false,
+      onPress: () => openTimetable({ routeId: route.id, direction: pattern.direction }),
+    },
+    {
+      icon: 'star-outline',
+      label: t('transit.route.pinStop'),
+      isSelected: Boolean(frequentEntry?.stopId),
+      onPress: () => setOpenSheet('stop'),
+    },
+  ];
+
+  return (
+    <>
+      <FilterChips chips={chips} />
+      {openSheet === 'pattern' && <PatternSheet {...props} onClose={closeSheet} />}
+      {openSheet === 'stop' && <PinnedStopSheet {...props} onClose={closeSheet} />}
+    </>
+  );
+}
+
+type SheetProps = RouteChipsProps & { onClose: () => void };
+
+function PatternSheet({ pattern, nowMs, onChangePattern, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const timetable = useTimetable();
+  const route = timetable.routes[pattern.routeIndex];
+  const choices = getPatternChoices(route, pattern.direction).map((value) => {
+    const origin = getPatternStop(timetable, value, 1);
+    const nextDepartureMs = findNextDepartureMs(timetable, [origin], nowMs);
+    return {
+      value,
+      label: value.label?.[language] ?? t('transit.route.regular'),
+      details: formatNextRun(t, { kind: 'ended', nextDepartureMs }, nowMs),
+    };
+  });
+  return (
+    <ChoiceSheet
+      title={t('transit.route.choosePattern')}
+      choices={choices}
+      selectedValue={pattern}
+      onSelect={onChangePattern}
+      onClose={onClose}
+    />
+  );
+}
+
+function PinnedStopSheet({ pattern, frequentEntry, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const timetable = useTimetable();
+  const stops = uniq(
+    getPatternStops(timetable, pattern).flatMap(({ stop, canBoard }) => (canBoard ? [stop] : [])),
+  );
+
+  function pinStop(stop: Stop | null): void {
+    pinRoute(timetable, pattern, stop?.id ?? null);
+    if (stop) {
+      showToast({ message: t('transit.route.stopPinned', { stop: stop.name[language] }) });
+    }
+  }
+
+  return (
+    <ChoiceSheet
+      title={t('transit.route.pinStopTitle')}
+      choices={[
+        { value: null, label: t('transit.route.nearestStop') },
+        ...stops.map((value) => ({
+          value,
+          label: value.name[language],
+          details: getPublicCode(value),
+        })),
+      ]}
+      selectedValue={stops.find(({ id }) => id === frequentEntry?.stopId) ?? null}
+      onSelect={pinStop}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import uniq from 'lodash/uniq';
+import { memo, type ReactNode } from 'react';
+
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { MODE_ICONS } from '@/components/transit/modeIcons';
+import { getRouteName, joinDetails, joinPhrases } from '@/components/transit/routeText';
+import { formatStopOperators, getPublicCode } from '@/components/transit/stopText';
+import { normalizeCode } from '@/core/search/searchKey';
+import { getStopRoutes } from '@/core/timetable/stopServices';
+import type { Stop } from '@/core/timetable/types';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTimetable } from '@/hooks/useTimetable';
+import { openStop } from '@/navigation/navigate';
+import { useColors } from '@/theme/theme';
+
+const MAX_ROUTE_NAME_COUNT = 5;
+
+interface StopResultRowProps {
+  stop: Stop;
+  searchText: string;
+}
+
+/** Stops often share a name, so the row also lists the first routes that call there. */
+export const StopResultRow = memo(function StopResultRow({
+  stop,
+  searchText,
+}: StopResultRowProps): ReactNode {
+  const language = useLanguage();
+  const colors = useColors();
+  const timetable = useTimetable();
+  const stopDetails = joinDetails(
+    // A terminus has a code for each of its poles.
+    stop.codes.find((code) => code === normalizeCode(searchText)) ?? getPublicCode(stop),
+    formatStopOperators(language, timetable, stop),
+  );
+  const routeNames = uniq(
+    getStopRoutes(timetable, stop).map((route) => getRouteName(route, language)),
+  ).filter((name) => name !== stopDetails);
+  const ellipsis = routeNames.length > MAX_ROUTE_NAME_COUNT ? '…' : '';
+  const details = joinDetails(
+    stopDetails,
+    routeNames.slice(0, MAX_ROUTE_NAME_COUNT).join(', ') + ellipsis,
+  );
+
+  return (
+    <ListRow
+      leading={<IconTile name={MODE_ICONS[stop.mode]} color={colors.mode[stop.mode]} />}
+      title={stop.name[language]}
+      subtitle={details}
+      label={joinPhrases(stop.name[language], details)}
+      onPress={() => openStop(stop.id)}
+    />
+  );
+});

@@ -1,0 +1,79 @@
+import { openURL } from 'expo-linking';
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Notice } from '@/components/common/Notice';
+import type { ServiceAlert } from '@/core/arrivals/types';
+import { isDeviceInOtherTimeZone } from '@/core/time';
+import type { Arrivals } from '@/hooks/useArrivals';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTimetable } from '@/hooks/useTimetable';
+
+import { getRouteName } from './routeText';
+
+interface ArrivalNoticesProps {
+  arrivals: Arrivals;
+  alerts?: (ServiceAlert | null)[];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What qualifies the times below it: operators' alerts, missing live data, another time zone. */
+export function ArrivalNotices({ arrivals, alerts = [], style }: ArrivalNoticesProps): ReactNode {
+  const { t } = useTranslation();
+  const { outage, refresh, context } = arrivals;
+  const isAbroad = isDeviceInOtherTimeZone(context.nowMs);
+  if (!outage && !isAbroad && !alerts.some(Boolean)) {
+    return null;
+  }
+  return (
+    <View style={[styles.notices, style]}>
+      <AlertNotices alerts={alerts} />
+      {outage === 'offline' && (
+        <Notice icon="cloud-offline" message={t('transit.arrivals.offline')} />
+      )}
+      {outage === 'failed' && (
+        <Notice
+          message={t('transit.arrivals.failed')}
+          action={{ label: t('common.retry'), onPress: refresh }}
+        />
+      )}
+      {isAbroad && <Notice icon="globe-outline" message={t('common.hongKongTime')} />}
+    </View>
+  );
+}
+
+/** Each distinct alert once, after the routes that it concerns. */
+export function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { routesById } = useTimetable();
+  const alertsByText = groupBy(
+    alerts.filter((alert) => alert !== null),
+    ({ text }) => text[language],
+  );
+
+  return Object.entries(alertsByText).map(([text, group]) => {
+    const routes = uniq(group.flatMap(({ routeId }) => routesById.get(routeId) ?? []));
+    const routeNames = routes.map((route) => getRouteName(route, language)).join(', ');
+    const { kind, url } = group[0];
+    return (
+      <Notice
+        key={text}
+        severity={kind === 'suspension' ? 'error' : 'warning'}
+        message={t('transit.arrivals.alert', { routeNames, text })}
+        action={
+          url
+            ? { label: t('transit.arrivals.details'), onPress: () => void openURL(url) }
+            : undefined
+        }
+      />
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: 6 },
+});

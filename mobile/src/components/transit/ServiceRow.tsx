@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ServiceBoard } from '@/core/arrivals/boardOrder';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTimetable } from '@/hooks/useTimetable';
+import { openRoute } from '@/navigation/navigate';
+
+import { ArrivalRow } from './ArrivalRow';
+import { describeBoard, formatArrivalNotes, getNextDestination } from './arrivalText';
+import { DestinationText } from './DestinationText';
+import { RouteBadge } from './RouteBadge';
+import { formatOperator, getRouteName, joinDetails, joinPhrases } from './routeText';
+
+interface ServiceRowProps {
+  serviceBoard: ServiceBoard;
+  nowMs: number;
+  /** Shows only the destination and the next arrival. */
+  isCompact?: boolean;
+}
+
+/** A route at a stop. It opens Route Detail at that stop. */
+export function ServiceRow({ serviceBoard, nowMs, isCompact = false }: ServiceRowProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const timetable = useTimetable();
+  const { route, pattern, stop } = serviceBoard.service;
+  const destination = getNextDestination(serviceBoard)[language];
+  const details = joinDetails(
+    formatOperator(t, language, timetable, route),
+    route.isCircular && t('transit.circular'),
+    pattern.destination[language] === destination && pattern.label?.[language],
+    formatArrivalNotes(t, language, serviceBoard),
+  );
+
+  return (
+    <ArrivalRow
+      leading={<RouteBadge route={route} />}
+      title={<DestinationText destination={destination} />}
+      subtitle={isCompact ? undefined : details}
+      serviceBoard={serviceBoard}
+      nowMs={nowMs}
+      label={joinPhrases(
+        `${getRouteName(route, language)} ${t('transit.toDestination', { destination })}`,
+        details,
+        describeBoard(t, serviceBoard, nowMs),
+      )}
+      onPress={() =>
+        openRoute({ routeId: route.id, direction: pattern.direction, stopId: stop.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { FilterChips } from '@/components/common/FilterChips';
+import { SearchField } from '@/components/common/SearchField';
+import { BandLayout } from '@/components/layout/BandLayout';
+import { NearbyList } from '@/components/nearby/NearbyList';
+import { NoPosition } from '@/components/nearby/NoPosition';
+import { MODE_ICONS } from '@/components/transit/modeIcons';
+import { isInHongKong } from '@/core/geo';
+import type { Mode } from '@/core/timetable/types';
+import { useCurrentLocation } from '@/hooks/useCurrentLocation';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { metrics } from '@/theme/metrics';
+
+const MODES: Mode[] = ['bus', 'rail', 'tram', 'ferry'];
+
+export function NearbyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { status, position } = useCurrentLocation({ shouldRequestPermission: true });
+  const [typedKeyword, setTypedKeyword] = useState('');
+  const [mode, setMode] = useState<Mode | null>(null);
+  const keyword = useDebouncedValue(typedKeyword);
+  const filter = useMemo(() => ({ keyword, mode }), [keyword, mode]);
+
+  function clearFilter(): void {
+    setTypedKeyword('');
+    setMode(null);
+  }
+
+  const chips = [
+    { label: t('common.all'), isSelected: mode === null, onPress: () => setMode(null) },
+    ...MODES.map((value) => ({
+      label: t(`common.modes.${value}`),
+      icon: MODE_ICONS[value],
+      isSelected: mode === value,
+      onPress: () => setMode(mode === value ? null : value),
+    })),
+  ];
+
+  return (
+    <BandLayout
+      title={t('common.tabs.nearby')}
+      bandContent={
+        <Card>
+          <SearchField
+            label={t('transit.nearby.field')}
+            value={typedKeyword}
+            onChangeText={setTypedKeyword}
+          />
+        </Card>
+      }
+    >
+      <View style={styles.chips}>
+        <FilterChips chips={chips} />
+      </View>
+      {position && isInHongKong(position) ? (
+        // A new filter starts at the top.
+        <NearbyList
+          key={`${mode} ${keyword}`}
+          position={position}
+          filter={filter}
+          onClearFilter={clearFilter}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.content}>
+          <NoPosition reason={status === 'located' ? 'outsideHongKong' : status} />
+        </ScrollView>
+      )}
+    </BandLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingTop: 10 },
+  content: { padding: metrics.margin },
+});

@@ -1,0 +1,132 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MapSheetLayout } from '@/components/layout/MapSheetLayout';
+import { GetOffReminderButton } from '@/components/reminder/GetOffReminderButton';
+import { PinButton } from '@/components/route/PinButton';
+import { RouteChips } from '@/components/route/RouteChips';
+import { StopTimeline } from '@/components/route/StopTimeline';
+import { useBoardingFares } from '@/components/route/useBoardingFares';
+import { useRouteMap } from '@/components/route/useRouteMap';
+import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
+import { RouteHeading } from '@/components/transit/RouteHeading';
+import { getArrivalBoard } from '@/core/arrivals/arrivalBoard';
+import { isEntryOf } from '@/core/frequentRoutes';
+import { getDistanceM } from '@/core/geo';
+import { WIDE_NEARBY_RADIUS_M } from '@/core/timetable/nearby';
+import { findNearestVisit, findVisit } from '@/core/timetable/routeDetail';
+import { getPatternServices } from '@/core/timetable/stopServices';
+import type { Pattern } from '@/core/timetable/types';
+import { useArrivals } from '@/hooks/useArrivals';
+import { useLocalPosition } from '@/hooks/useLocalPosition';
+import { usePatternChoice } from '@/hooks/usePatternChoice';
+import { useTimetable } from '@/hooks/useTimetable';
+import { parseRouteParams } from '@/navigation/routeParams';
+import { recordRouteUse, useFrequentStore } from '@/stores/frequentStore';
+import { getLiveryColors } from '@/theme/liveries';
+import { metrics } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/theme';
+
+import { NotFoundScreen } from './NotFoundScreen';
+
+export function RouteScreen(): ReactNode {
+  const timetable = useTimetable();
+  const params = useLocalSearchParams();
+  const pattern = parseRouteParams(timetable, params);
+  const stopId = typeof params.stopId === 'string' ? params.stopId : undefined;
+  return pattern ? (
+    <RouteDetail linkedPattern={pattern} linkedStopId={stopId} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+interface RouteDetailProps {
+  linkedPattern: Pattern;
+  linkedStopId: string | undefined;
+}
+
+function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const timetable = useTimetable();
+  const position = useLocalPosition();
+  const [pattern, setPattern] = usePatternChoice(linkedPattern);
+  const route = timetable.routes[pattern.routeIndex];
+  const [lineColor] = getLiveryColors(route);
+  const frequentEntry = useFrequentStore(({ entries }) =>
+    entries.find((entry) => isEntryOf(timetable, entry, pattern)),
+  );
+
+  const arrivals = useArrivals({ routeId: route.id, direction: pattern.direction });
+  const services = useMemo(() => getPatternServices(timetable, pattern), [pattern, timetable]);
+  const boards = services.map((service) => ({
+    service,
+    board: getArrivalBoard(arrivals.context, service),
+  }));
+  const fares = useBoardingFares(pattern);
+
+  const nearestVisit = findNearestVisit(timetable, pattern, position);
+  const nearest =
+    nearestVisit && position
+      ? { seq: nearestVisit.seq, distanceM: getDistanceM(position, nearestVisit.stop) }
+      : undefined;
+  const linkedSeq = findVisit(timetable, pattern, linkedStopId)?.seq;
+  const focusSeq = linkedSeq ?? nearest?.seq;
+  const isRiderOnRoute = nearest !== undefined && nearest.distanceM <= WIDE_NEARBY_RADIUS_M;
+  const map = useRouteMap(pattern, lineColor, isRiderOnRoute ? focusSeq : linkedSeq);
+
+  useEffect(() => recordRouteUse(timetable, linkedPattern), [linkedPattern, timetable]);
+
+  return (
+    <MapSheetLayout
+      map={{ ...map, userPosition: position }}
+      sheetFraction={0.64}
+      actions={
+        <>
+          <GetOffReminderButton
+            pattern={pattern}
+            fromSeq={(isRiderOnRoute ? nearest.seq : linkedSeq) ?? 1}
+          />
+          <PinButton pattern={pattern} frequentEntry={frequentEntry} />
+        </>
+      }
+    >
+      <View style={styles.header}>
+        <RouteHeading
+          pattern={pattern}
+          note={fares[0] || t('transit.route.fareUnknown')}
+          onChangePattern={setPattern}
+        />
+        <RouteChips
+          pattern={pattern}
+          frequentEntry={frequentEntry}
+          nowMs={arrivals.context.nowMs}
+          onChangePattern={setPattern}
+        />
+        <ArrivalNotices
+          arrivals={arrivals}
+          alerts={boards.map(({ board }) => board.alert)}
+          style={styles.notices}
+        />
+      </View>
+      <StopTimeline
+        key={pattern.index}
+        boards={boards}
+        fares={fares}
+        lineColor={lineColor}
+        arrivals={arrivals}
+        focusSeq={focusSeq}
+        nearest={nearest}
+        pinnedStopId={frequentEntry?.stopId}
+      />
+    </MapSheetLayout>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { gap: 6, paddingBottom: 6, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  notices: { marginHorizontal: metrics.margin },
+}));
