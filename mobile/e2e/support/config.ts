@@ -13,7 +13,7 @@ const API_PORT = process.env.E2E_API_PORT ?? '8100';
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 const API_START_TIME = '2027-01-13T09:41+0800';
 
-function findChromium(): string {
+export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),

@@ -4,6 +4,7 @@ import { act, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 
+import { listenToRideTracker } from '@/services/getOffReminder';
 import { ServicesContext } from '@/services/ServicesContext';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -33,6 +34,7 @@ export async function renderApp({
   onlineManager.setOnline(isOnline);
   const services = createFakeServices();
   prepare?.(services);
+  listenToRideTracker(services);
 
   const router = renderRouter(APP_DIRECTORY, {
     initialUrl: url,

@@ -19,6 +19,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+// The router's test library installs Reanimated's mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   useLocales: () => [{ languageCode: 'en' }],

@@ -1,18 +1,25 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
 import { isRideLeg, type Journey } from '@/core/journey';
-import type { Itinerary } from '@/core/planner/types';
+import type { Itinerary, RideLeg } from '@/core/planner/types';
+import { MS_PER_MINUTE } from '@/core/time';
+import { useRideBoards } from '@/hooks/useArrivals';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useNowMs } from '@/hooks/useNowMs';
 import { openPlacesNear } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 
+import { RideLiveStatus } from './RideLiveStatus';
 import { RideStep } from './RideStep';
 import { TimelineStep } from './TimelineStep';
 import { WalkStep } from './WalkStep';
+
+/** Live data says nothing about a journey that starts later than this. */
+const LIVE_HORIZON_MS = 60 * MS_PER_MINUTE;
 
 interface ItineraryStepsProps {
   journey: Journey;
@@ -23,12 +30,32 @@ export function ItinerarySteps({ journey, itinerary }: ItineraryStepsProps): Rea
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
+  const nowMs = useNowMs();
+  const isCurrent = itinerary.startMs - LIVE_HORIZON_MS < nowMs && nowMs < itinerary.endMs;
+  const liveRides = useMemo(
+    () => (isCurrent ? itinerary.legs.filter(isRideLeg) : []),
+    [isCurrent, itinerary],
+  );
+  const boards = useRideBoards(liveRides);
+
+  function renderLiveStatus(leg: RideLeg): ReactNode {
+    const rideIndex = liveRides.indexOf(leg);
+    return (
+      rideIndex >= 0 && (
+        <RideLiveStatus
+          serviceBoard={boards[rideIndex]}
+          nowMs={nowMs}
+          isFirstRide={rideIndex === 0}
+        />
+      )
+    );
+  }
 
   return (
     <>
       {itinerary.legs.map((leg, index) =>
         isRideLeg(leg) ? (
-          <RideStep key={index} leg={leg} liveStatus={null} />
+          <RideStep key={index} leg={leg} liveStatus={renderLiveStatus(leg)} />
         ) : (
           <WalkStep key={index} leg={leg} journey={journey} />
         ),

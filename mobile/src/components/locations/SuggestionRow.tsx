@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MODE_ICONS } from '@/components/transit/modeIcons';
+import { joinDetails } from '@/components/transit/routeText';
 import type { LocationSuggestion } from '@/core/locations/suggestLocations';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useColors } from '@/theme/theme';
@@ -27,7 +28,7 @@ export function SuggestionRow({ suggestion, onPress }: SuggestionRowProps): Reac
       icon={stopMode ? MODE_ICONS[stopMode] : LOCATION_KIND_ICONS[kind]}
       color={stopMode && colors.mode[stopMode]}
       title={centre.label[language]}
-      subtitle={[kindName, context?.[language]].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(kindName, context?.[language])}
       onPress={onPress}
     />
   );

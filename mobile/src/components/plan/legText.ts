@@ -1,15 +1,11 @@
 /** Itineraries in words, for cards, screen readers and shared messages. */
 import type { TFunction } from 'i18next';
 
+import { getRouteName, joinDetails } from '@/components/transit/routeText';
 import { getLegMinutes, isRideLeg, type Journey } from '@/core/journey';
 import type { Language } from '@/core/language';
 import type { Itinerary, Leg, RideLeg, WalkLeg } from '@/core/planner/types';
-import type { Route } from '@/core/timetable/types';
 import { formatDistance, formatFare } from '@/translations/format';
-
-export function getRouteName(route: Route, language: Language): string {
-  return route.shortName || (route.lineName ?? route.longName)[language];
-}
 
 /** The distinct names of the routes that serve `leg`, its own first. */
 export function getLegRouteNames(leg: RideLeg, language: Language): string[] {
@@ -47,7 +43,7 @@ export function formatItinerarySummary(t: TFunction, itinerary: Itinerary): stri
       fareHkd === null ? t('plan.unknownFare') : formatFare(fareHkd),
     );
   }
-  return parts.join(' · ');
+  return joinDetails(...parts);
 }
 
 /** For example "Exit C1 · 450 m to Hong Kong Park". */
@@ -61,13 +57,11 @@ export function formatWalkDetails(
   if (isPlatformChange(leg)) {
     return name;
   }
-  return [
+  return joinDetails(
     leg.exitLabel && t('plan.itinerary.exit', { label: leg.exitLabel }),
     t('plan.itinerary.distanceTo', { distance: formatDistance(t, leg.distanceM), name }),
     leg.entranceLabel && t('plan.itinerary.entrance', { label: leg.entranceLabel }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function formatLegFare(t: TFunction, leg: RideLeg): string {

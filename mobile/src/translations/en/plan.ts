@@ -65,6 +65,7 @@ export const plan = {
     stations_other: '{{count}} stations',
     alsoServedBy: 'Or take {{routes}}',
     fareIncluded: 'fare included',
+    suspended: 'This route is suspended.',
     nextArrival: 'Next at this stop',
     lastDeparture: 'This is the last departure of the day.',
     showRoute: 'Show route',

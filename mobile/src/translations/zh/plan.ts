@@ -65,6 +65,7 @@ export const plan: Translation<typeof en> = {
     stations_other: '{{count}} 個站',
     alsoServedBy: '亦可乘搭 {{routes}}',
     fareIncluded: '已包括車費',
+    suspended: '此路線暫停服務。',
     nextArrival: '此站下一班',
     lastDeparture: '這是當日尾班車。',
     showRoute: '查看路線',

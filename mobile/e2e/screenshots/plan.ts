@@ -1,0 +1,75 @@
+import { captureScreen } from '../support/captureScreen';
+import { openApp, test } from '../support/fixtures';
+
+const ITINERARY_CARD = { name: /^\d\d:\d\d (to|至) \d\d:\d\d/ };
+const TO_STANLEY = '/plan?to=22.21886,114.21260&toName=Stanley%20Market&toNameZh=赤柱市集';
+
+test('choosing a destination', async ({ page, t }) => {
+  await openApp(page, '/plan');
+  await captureScreen(page, 'plan-start');
+
+  const toField = page.getByRole('textbox', { name: t('plan.to'), exact: true });
+  await toField.click();
+  await captureScreen(page, 'plan-shortcuts');
+
+  await toField.fill('hong kong park');
+  await page.waitForResponse('**/geocode?*');
+  await captureScreen(page, 'plan-suggestions');
+
+  await toField.press('Enter');
+  await page.getByRole('button', ITINERARY_CARD).first().waitFor();
+  await captureScreen(page, 'plan-results');
+
+  await page.getByRole('button', { name: t('plan.time.departNow') }).click();
+  await page.getByRole('radio', { name: t('plan.time.arriveBy') }).click();
+  await captureScreen(page, 'plan-time');
+});
+
+test('an itinerary', async ({ page, t }) => {
+  await openApp(page, TO_STANLEY);
+  await page.getByRole('button', ITINERARY_CARD).first().waitFor();
+  await captureScreen(page, 'plan-transfers');
+
+  await page.getByRole('button', ITINERARY_CARD).first().click();
+  await page.getByText(t('plan.itinerary.nextArrival')).waitFor();
+  await captureScreen(page, 'itinerary');
+
+  await page.getByRole('button', { name: t('common.share'), exact: true }).click();
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'itinerary-share');
+});
+
+test('choosing on the map', async ({ page, t }) => {
+  await openApp(page, '/plan');
+  await page.getByRole('textbox', { name: t('plan.to'), exact: true }).click();
+  await page.getByRole('button', { name: t('locations.chooseOnMap') }).click();
+  await captureScreen(page, 'plan-map-point');
+});
+
+test('voice input', async ({ page, t }) => {
+  await openApp(page, '/plan');
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await page
+    .getByRole('button', { name: t('locations.speech.speak', { field: t('plan.to') }) })
+    .click();
+  await page.clock.runFor(50);
+  await captureScreen(page, 'plan-listening');
+});
+
+test('no route', async ({ page, t }) => {
+  await openApp(page, '/plan?to=48.8584,2.2945&toName=Eiffel%20Tower&toNameZh=艾菲爾鐵塔');
+  await page.getByText(t('plan.noResult.title')).waitFor();
+  await captureScreen(page, 'plan-no-route');
+});
+
+test('at night without a connection', async ({ page, context, t }) => {
+  await openApp(page, '/plan?departAt=2027-01-13T17:30:00Z');
+  await context.setOffline(true);
+  const toField = page.getByRole('textbox', { name: t('plan.to'), exact: true });
+  await toField.fill('sha tin');
+  await captureScreen(page, 'plan-suggestions-offline');
+
+  await toField.press('Enter');
+  await page.getByRole('button', ITINERARY_CARD).first().waitFor();
+  await captureScreen(page, 'plan-night');
+});
