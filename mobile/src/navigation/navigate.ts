@@ -28,6 +28,14 @@ export function openSettings(): void {
   router.push('/settings');
 }
 
+export function openCredits(): void {
+  router.push('/credits');
+}
+
+export function openPrivacy(): void {
+  router.push('/privacy');
+}
+
 /** `stopId` is the stop to scroll to, in place of the rider's nearest. */
 export function openRoute(params: {
   routeId: string;
