@@ -29,7 +29,7 @@ function moveFirstBoarding(context: PlanContext, ride: Ride): void {
     const walk = context.originWalks.get(positionStops[position]);
     if (!walk || !(positionFlags[position] & CAN_BOARD)) continue;
     const leaveSeconds = ride.tripSeconds + positionOffsets[position] - getLeadSeconds(walk);
-    const cost = WALK_WEIGHT * walk.seconds - leaveSeconds;
+    const cost = WALK_WEIGHT * walk.effortSeconds - leaveSeconds;
     if (leaveSeconds >= earliestSeconds && cost < lowestCost) {
       lowestCost = cost;
       ride.boardPosition = position;
@@ -46,7 +46,7 @@ function moveLastAlighting(context: PlanContext, ride: Ride): void {
     const walk = context.destinationWalks.get(positionStops[position]);
     if (!walk || !(positionFlags[position] & CAN_ALIGHT)) continue;
     const arrivalSeconds = ride.tripSeconds + positionOffsets[position] + walk.seconds;
-    const cost = WALK_WEIGHT * walk.seconds + arrivalSeconds;
+    const cost = WALK_WEIGHT * walk.effortSeconds + arrivalSeconds;
     if (arrivalSeconds <= latestSeconds && cost < lowestCost) {
       lowestCost = cost;
       ride.alightPosition = position;

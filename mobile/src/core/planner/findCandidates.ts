@@ -69,10 +69,12 @@ function getDirections(context: PlanContext) {
   const origins = Array.from(context.originWalks, ([stopIndex, walk]) => ({
     stopIndex,
     seconds: getLeadSeconds(walk),
+    effortSeconds: walk.effortSeconds,
   }));
-  const destinations = Array.from(context.destinationWalks, ([stopIndex, { seconds }]) => ({
+  const destinations = Array.from(context.destinationWalks, ([stopIndex, walk]) => ({
     stopIndex,
-    seconds,
+    seconds: walk.seconds,
+    effortSeconds: walk.effortSeconds,
   }));
   const forward = { network: context.forward, sources: origins, targets: destinations };
   const backward = { network: context.backward, sources: destinations, targets: origins };

@@ -1,5 +1,7 @@
 /** A timed ride sequence with the measures by which it is ranked. */
 import { getDistanceM } from '../geo';
+import type { Mode } from '../timetable/types';
+import type { AccessWalk } from './accessWalks';
 import { getLeaveSeconds } from './chooseTrips';
 import { FARE_PENALTY_SECONDS_PER_HKD, RIDE_PENALTY_SECONDS } from './penalties';
 import {
@@ -23,11 +25,13 @@ export interface Journey {
   endSeconds: number;
   /** From the requested time to the far end of the journey. */
   elapsedSeconds: number;
-  walkSeconds: number;
+  /** All walking, with the allowances of `AccessWalk`. */
+  effortSeconds: number;
   walkM: number;
+  mainMode: Mode | 'walk';
   fareHkd: number | null;
-  /** Whether a ride is so short that most riders would walk it. */
-  hasShortHop: boolean;
+  /** Whether it has a short hop, or a walk that the streets probably do not allow. */
+  isDoubtful: boolean;
   /** Time and penalties together, in seconds. Lower is better. */
   score: number;
 }
@@ -39,7 +43,9 @@ const ROAD_PENALTY = 0.12;
 const INITIAL_WAIT_DISCOUNT = 0.35;
 const SHORT_HOP_M = 500;
 const SHORT_HOP_PENALTY_SECONDS = 300;
+const DOUBTFUL_EXTRA_EFFORT_SECONDS = 600;
 const UNKNOWN_FARE_HKD = 10;
+const MAIN_MODE_SHARE = 0.2;
 
 /** A walk can start at any time, so its times count from 0. */
 export function createWalkJourney(seconds: number, walkM: number): Journey {
@@ -48,33 +54,40 @@ export function createWalkJourney(seconds: number, walkM: number): Journey {
     startSeconds: 0,
     endSeconds: seconds,
     elapsedSeconds: seconds,
-    walkSeconds: seconds,
+    effortSeconds: seconds,
     walkM,
+    mainMode: 'walk',
     fareHkd: 0,
-    hasShortHop: false,
+    isDoubtful: false,
     score: seconds * (1 + WALK_PENALTY),
   };
 }
 
 export function createJourney(context: PlanContext, rides: Ride[]): Journey {
   const destinationWalk = getDestinationWalk(context, rides);
-  const walks = [
-    getOriginWalk(context, rides),
-    ...rides.slice(1).map((ride, index) => getTransferWalk(context, rides[index], ride)),
-    destinationWalk,
-  ];
+  const originWalk = getOriginWalk(context, rides);
+  const transfers = rides
+    .slice(1)
+    .map((ride, index) => getTransferWalk(context, rides[index], ride));
+  const walks = [originWalk, ...transfers, destinationWalk];
   const startSeconds = getLeaveSeconds(context, rides);
   const endSeconds = getAlightSeconds(context, rides[rides.length - 1]) + destinationWalk.seconds;
   const elapsedSeconds = context.isArriveBy
     ? context.requestSeconds - startSeconds
     : endSeconds - context.requestSeconds;
-  const walkSeconds = sum(walks.map((walk) => walk.seconds));
+  const walkM = sum(walks.map((walk) => walk.distanceM));
+  const effortSeconds =
+    originWalk.effortSeconds +
+    destinationWalk.effortSeconds +
+    sum(transfers.map((walk) => walk.seconds));
   const fares = getRideFares(context, rides);
-  const shortHopCount = rides.filter((ride) => isShortHop(context, ride, rides)).length;
+  const shortHopCount = rides.filter((ride) =>
+    isShortHop(context, ride, rides.length, walkM),
+  ).length;
   const score =
     elapsedSeconds -
     INITIAL_WAIT_DISCOUNT * (elapsedSeconds - (endSeconds - startSeconds)) +
-    WALK_PENALTY * walkSeconds +
+    WALK_PENALTY * effortSeconds +
     sum(rides.map((ride) => getRidePenaltySeconds(context, ride))) +
     SHORT_HOP_PENALTY_SECONDS * shortHopCount +
     FARE_PENALTY_SECONDS_PER_HKD * sum(fares.map(({ fareHkd }) => fareHkd ?? UNKNOWN_FARE_HKD));
@@ -84,10 +97,11 @@ export function createJourney(context: PlanContext, rides: Ride[]): Journey {
     startSeconds,
     endSeconds,
     elapsedSeconds,
-    walkSeconds,
-    walkM: sum(walks.map((walk) => walk.distanceM)),
+    effortSeconds,
+    walkM,
+    mainMode: getMainMode(context, rides),
     fareHkd: sumFaresHkd(fares),
-    hasShortHop: shortHopCount > 0,
+    isDoubtful: shortHopCount > 0 || [originWalk, destinationWalk].some(isDoubtfulWalk),
     score,
   };
 }
@@ -118,18 +132,37 @@ export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+function isDoubtfulWalk(walk: AccessWalk): boolean {
+  return walk.effortSeconds - walk.seconds > DOUBTFUL_EXTRA_EFFORT_SECONDS;
+}
+
 function getRidePenaltySeconds(context: PlanContext, ride: Ride): number {
   const { mode } = getRideRoute(context, ride);
   const isOnRoad = mode === 'bus' || mode === 'tram';
   return RIDE_PENALTY_SECONDS[mode] + (isOnRoad ? ROAD_PENALTY * getRideSeconds(context, ride) : 0);
 }
 
-/** A ferry cannot be walked, and neither can a short ride between two others within a railway. */
-function isShortHop(context: PlanContext, ride: Ride, rides: Ride[]): boolean {
+/** How riders would describe the journey: by its ferry, else by a train or tram that does real work. */
+function getMainMode(context: PlanContext, rides: Ride[]): Mode {
+  const sumSeconds = (someRides: Ride[]) =>
+    sum(someRides.map((ride) => getRideSeconds(context, ride)));
+  const getShare = (mode: Mode) =>
+    sumSeconds(rides.filter((ride) => getRideRoute(context, ride).mode === mode)) /
+    sumSeconds(rides);
+  if (getShare('ferry') > 0) return 'ferry';
+  return (['rail', 'tram'] as const).find((mode) => getShare(mode) >= MAIN_MODE_SHARE) ?? 'bus';
+}
+
+/**
+ * A ride is a short hop when it covers little ground, or when it is the only ride and covers less
+ * than the walks do. A ferry is never one, nor a train that connects to another ride.
+ */
+function isShortHop(context: PlanContext, ride: Ride, rideCount: number, walkM: number): boolean {
   const { mode } = getRideRoute(context, ride);
-  if (mode === 'ferry' || (mode === 'rail' && rides.length > 1)) return false;
+  if (mode === 'ferry' || (mode === 'rail' && rideCount > 1)) return false;
   const fromStop = getStopAt(context, ride.boardPosition);
-  return getDistanceM(fromStop, getStopAt(context, ride.alightPosition)) < SHORT_HOP_M;
+  const distanceM = getDistanceM(fromStop, getStopAt(context, ride.alightPosition));
+  return distanceM < SHORT_HOP_M || (rideCount === 1 && distanceM < walkM);
 }
 
 /** Changing to another branch of a railway line is the one reason to ride a route twice. */

@@ -17,9 +17,10 @@ import { createWalkFinder } from './waterBarriers';
 
 /** The planner yields to the event loop once it has run for this long. */
 const TIME_SLICE_MS = 24;
-/** The best journey's next departure is added to a shorter list, if it is this much later. */
+/** A short list also gets the next departure, if that is much later and waits little more. */
 const SHORT_LIST_LENGTH = 3;
 const MIN_DEPARTURE_GAP_SECONDS = 5 * 60;
+const MAX_EXTRA_WAIT_SECONDS = 10 * 60;
 
 export class PlanAbortedError extends Error {
   constructor() {
@@ -53,12 +54,12 @@ export async function planJourney(
   const journeys = createJourneys(context, candidates);
   if (walk) journeys.push(walk.journey);
   await yieldIfBusy();
-  const selected = addNextDeparture(context, selectJourneys(context, journeys));
-  return tagItineraries(
-    selected.map((journey) =>
-      journey === walk?.journey ? walk.itinerary : buildItinerary(context, journey),
-    ),
+  const selected = selectJourneys(context, journeys);
+  const itineraries = selected.map((journey) =>
+    journey === walk?.journey ? walk.itinerary : buildItinerary(context, journey),
   );
+  const next = findNextJourney(context, selected);
+  return [...tagItineraries(itineraries), ...(next ? [buildItinerary(context, next)] : [])];
 }
 
 function createYielder(signal: AbortSignal | undefined): () => Promise<void> {
@@ -73,8 +74,12 @@ function createYielder(signal: AbortSignal | undefined): () => Promise<void> {
 }
 
 function planDirectWalk(timetable: Timetable, { from, to, timeKind, timeMs }: PlanRequest) {
-  if (getDistanceM(from, to) > MAX_DIRECT_WALK_M) return null;
-  const findWalk = createWalkFinder(timetable, getLandPoint(timetable, from), MAX_DIRECT_WALK_M);
+  const distanceM = getDistanceM(from, to);
+  if (distanceM > MAX_DIRECT_WALK_M) return null;
+  // Unlike a stop, either endpoint can be at sea, so only the shortest walks may cross a shore.
+  const shoreToleranceM = distanceM < WALK_ONLY_DISTANCE_M ? distanceM : 0;
+  const origin = getLandPoint(timetable, from);
+  const findWalk = createWalkFinder(timetable, origin, MAX_DIRECT_WALK_M, shoreToleranceM);
   const path = findWalk(getLandPoint(timetable, to));
   if (!path) return null;
   const seconds = getWalkSeconds(path.distanceM);
@@ -100,14 +105,16 @@ function chooseTrips(context: PlanContext, rides: Ride[]): Ride[] {
   return postponeStart(context, takeEarliestTrips(context, rides, context.requestSeconds) ?? rides);
 }
 
-function addNextDeparture(context: PlanContext, journeys: Journey[]): Journey[] {
-  const best = journeys.find((journey) => journey.rides.length > 0);
-  if (!best || journeys.length > SHORT_LIST_LENGTH || context.isArriveBy) return journeys;
+/** The best ride sequence once more, for a rider who cannot make its first departure. */
+function findNextJourney(context: PlanContext, selected: Journey[]): Journey | null {
+  const best = selected.find((journey) => journey.rides.length > 0);
+  if (!best || selected.length > SHORT_LIST_LENGTH || context.isArriveBy) return null;
   const rides = takeEarliestTrips(context, best.rides, best.startSeconds + 1);
-  const next = rides && createJourney(context, postponeStart(context, rides));
+  if (!rides) return null;
+  const next = createJourney(context, postponeStart(context, rides));
+  const endDelaySeconds = next.endSeconds - best.endSeconds;
+  const extraSeconds = endDelaySeconds - (next.startSeconds - best.startSeconds);
   const isUseful =
-    next &&
-    isAcceptable(context, next) &&
-    next.endSeconds - best.endSeconds >= MIN_DEPARTURE_GAP_SECONDS;
-  return isUseful ? [...journeys, next] : journeys;
+    endDelaySeconds >= MIN_DEPARTURE_GAP_SECONDS && extraSeconds <= MAX_EXTRA_WAIT_SECONDS;
+  return isUseful && isAcceptable(context, next) ? next : null;
 }

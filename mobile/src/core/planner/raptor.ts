@@ -52,8 +52,8 @@ export function runSearch(query: SearchQuery): SearchResult {
 
 function markTargets({ query, network, buffers }: SearchState): void {
   const { visitStarts, visitPatterns } = network;
-  for (const { stopIndex, seconds } of query.targets) {
-    buffers.targetCosts[stopIndex] = seconds * (1 + query.walkPenalty);
+  for (const { stopIndex, seconds, effortSeconds } of query.targets) {
+    buffers.targetCosts[stopIndex] = seconds + effortSeconds * query.walkPenalty;
     for (let visit = visitStarts[stopIndex]; visit < visitStarts[stopIndex + 1]; visit++) {
       buffers.isTargetPattern[visitPatterns[visit]] = 1;
     }
@@ -61,8 +61,9 @@ function markTargets({ query, network, buffers }: SearchState): void {
 }
 
 function markSources({ query, buffers, boardStops }: SearchState): void {
-  for (const { stopIndex, seconds } of query.sources) {
-    buffers.boardCosts[stopIndex] = query.startSeconds + seconds * (1 + query.walkPenalty);
+  for (const { stopIndex, seconds, effortSeconds } of query.sources) {
+    buffers.boardCosts[stopIndex] =
+      query.startSeconds + seconds + effortSeconds * query.walkPenalty;
     buffers.boardSeconds[stopIndex] = query.startSeconds + seconds;
     buffers.boardLabels[stopIndex] = NO_LABEL;
     buffers.boardRounds[stopIndex] = 0;

@@ -7,6 +7,8 @@ import type { SearchNetwork } from './searchNetwork';
 export interface Terminal {
   stopIndex: number;
   seconds: number;
+  /** The seconds to which `walkPenalty` applies. */
+  effortSeconds: number;
 }
 
 /** By stop: the earliest times to board and to alight that a search without penalties found. */
@@ -23,7 +25,7 @@ export interface SearchQuery {
   targets: Terminal[];
   /** Only lower costs are explored. */
   costLimit: number;
-  /** The penalty for each second between vehicles and endpoints. An integer. */
+  /** The penalty for each second of a transfer or of a terminal's effort. An integer. */
   walkPenalty: number;
   /** By pattern: the penalty for a ride. `UNREACHED` excludes the pattern. */
   ridePenalties: Int32Array;

@@ -9,9 +9,13 @@ import type { Ride } from './searchState';
 /** What a journey must save to count as faster, as walking less or as cheaper. */
 const MIN_TIME_SAVING_SECONDS = 120;
 const MIN_TIME_SAVING_PER_TRANSFER_SECONDS = 240;
-const MIN_WALK_SAVING_SECONDS = 240;
+const MIN_WALK_SAVING_M = 280;
 const MIN_FARE_SAVING_HKD = 3;
 const MIN_FARE_SAVING_SHARE = 0.25;
+
+/** How much worse than the best a journey may score: with an advantage, and as just another way. */
+const ADVANTAGE_MARGIN = { baseSeconds: 600, share: 0.35, maxSeconds: 2100 };
+const CORRIDOR_MARGIN = { baseSeconds: 360, share: 0.15, maxSeconds: 900 };
 
 /** Two rides of one mode are the same corridor when both their ends are this close. */
 const SAME_CORRIDOR_M = 400;
@@ -22,7 +26,7 @@ const MAX_VARIANT_COUNT = 2;
 /** Best first. */
 export function selectJourneys(context: PlanContext, journeys: Journey[]): Journey[] {
   const ranked = journeys
-    .filter((journey) => !journeys.some((other) => isPointless(context, journey, other)))
+    .filter((journey) => !journeys.some((other) => isPointless(journey, other)))
     .sort((left, right) => left.score - right.score);
   if (ranked.length === 0) return [];
 
@@ -33,18 +37,16 @@ export function selectJourneys(context: PlanContext, journeys: Journey[]): Journ
   const select = (journey: Journey | undefined) => {
     if (journey && selected.length < MAX_ITINERARY_COUNT) selected.push(journey);
   };
-  // A journey with an advantage over all the selected ones may score worse than one without.
   const plausible = ranked.filter(
-    ({ score, hasShortHop }) => !hasShortHop && score <= 1.35 * best.score + 600,
+    (journey) => !journey.isDoubtful && isWithinMargin(journey, best, ADVANTAGE_MARGIN),
   );
   const findAdvantage = (hasAdvantage: (journey: Journey, other: Journey) => boolean) =>
     plausible.filter(
       (journey) =>
         selected.every((other) => hasAdvantage(journey, other)) &&
+        !selected.some((other) => hasSameRoutes(context, journey, other)) &&
         countVariants(journey) < MAX_VARIANT_COUNT,
     );
-  const hasOtherMode = (journey: Journey, other: Journey) =>
-    getMainMode(context, journey) !== getMainMode(context, other);
 
   select(ranked.find((journey) => journey.rides.length === 0 && journey !== best));
   select(findMinimum(findAdvantage(isFaster), getHurriedScore));
@@ -54,10 +56,21 @@ export function selectJourneys(context: PlanContext, journeys: Journey[]): Journ
   select(findAdvantage(hasOtherMode)[0]);
   select(findAdvantage(isCheaper)[0]);
   for (const journey of plausible) {
-    const isClose = journey.score <= 1.15 * best.score + 360;
+    const isClose = isWithinMargin(journey, best, CORRIDOR_MARGIN);
     if (isClose && !selected.includes(journey) && countVariants(journey) === 0) select(journey);
   }
   return selected.sort((left, right) => left.score - right.score);
+}
+
+function isWithinMargin(journey: Journey, best: Journey, margin: typeof CORRIDOR_MARGIN): boolean {
+  const marginSeconds = Math.min(margin.baseSeconds + margin.share * best.score, margin.maxSeconds);
+  return journey.score <= best.score + marginSeconds;
+}
+
+/** A chain of three buses is not an option that riders look for. */
+function hasOtherMode(journey: Journey, other: Journey): boolean {
+  const isBusChain = journey.mainMode === 'bus' && journey.rides.length > 2;
+  return journey.mainMode !== other.mainMode && !isBusChain;
 }
 
 function getTransferCount(journey: Journey): number {
@@ -83,7 +96,9 @@ function hasFewerTransfers(journey: Journey, other: Journey): boolean {
 }
 
 function walksLess(journey: Journey, other: Journey): boolean {
-  return other.walkSeconds - journey.walkSeconds >= MIN_WALK_SAVING_SECONDS;
+  return (
+    other.walkM - journey.walkM >= MIN_WALK_SAVING_M && journey.effortSeconds < other.effortSeconds
+  );
 }
 
 function isCheaper(journey: Journey, other: Journey): boolean {
@@ -93,23 +108,22 @@ function isCheaper(journey: Journey, other: Journey): boolean {
 }
 
 /** Whether `journey` spends more rides than `other` on the same way and gains nothing by them. */
-function isPointless(context: PlanContext, journey: Journey, other: Journey): boolean {
+function isPointless(journey: Journey, other: Journey): boolean {
   if (journey.rides.length <= other.rides.length) return false;
   if (other.rides.length === 0) {
-    const savesWalking = journey.walkM < 0.6 * other.walkM && walksLess(journey, other);
+    const savesWalking = journey.walkM < other.walkM / 2 && walksLess(journey, other);
     return !savesWalking && !isFaster(journey, other);
   }
   if (journey.score < other.score - MIN_TIME_SAVING_PER_TRANSFER_SECONDS) return false;
   if (isFaster(journey, other) || walksLess(journey, other) || isCheaper(journey, other)) {
     return false;
   }
-  return getMainMode(context, journey) === getMainMode(context, other);
+  return journey.mainMode === other.mainMode;
 }
 
-/** The mode of the longest ride. */
-function getMainMode(context: PlanContext, journey: Journey) {
-  const longestRide = findMinimum(journey.rides, (ride) => -getRideSeconds(context, ride));
-  return longestRide ? getRideRoute(context, longestRide).mode : 'walk';
+function hasSameRoutes(context: PlanContext, journey: Journey, other: Journey): boolean {
+  const getKey = ({ rides }: Journey) => rides.map((ride) => getRideRoute(context, ride).id).join();
+  return getKey(journey) === getKey(other);
 }
 
 function isVariant(context: PlanContext, journey: Journey, other: Journey): boolean {

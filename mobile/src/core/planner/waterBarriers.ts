@@ -19,11 +19,6 @@ interface Segment {
   end: Point;
 }
 
-/**
- * A point this close to the shore can be on the wrong side of it: on a pier, or because the shore
- * is simplified.
- */
-const SHORE_TOLERANCE_M = 60;
 const BLOCK_POINT_COUNT = 32;
 
 /** Runs of consecutive barrier segments with their bounding boxes, in array units. */
@@ -42,16 +37,26 @@ const getBarrierBlocks = cachePerTimetable(({ arrays }) => {
   return blocks;
 });
 
-/** Returns a function that finds the shortest walk of at most `radiusM` from `centre`, or null. */
+/**
+ * Returns a function that finds the shortest walk of at most `radiusM` from `centre`, or null.
+ * A position fix can fall just beyond a shore, so a walk may cross one shore that is within
+ * `shoreToleranceM` of `centre`.
+ */
 export function createWalkFinder(
   timetable: Timetable,
   centre: Coordinate,
   radiusM: number,
+  shoreToleranceM: number,
 ): (destination: Coordinate) => WalkPath | null {
   const area = createArea(centre, radiusM);
   const segments = findSegments(timetable, area);
   const isClear = (from: Coordinate, to: Coordinate) =>
-    !crossesWater(segments, area.project(from), area.project(to));
+    !crossesWater(
+      segments,
+      area.project(from),
+      area.project(to),
+      from === centre ? shoreToleranceM : 0,
+    );
   const bridges = findBridges(timetable, area)
     .map((bridge) => ({ ...bridge, farEndM: getDistanceM(centre, bridge.near) + bridge.lengthM }))
     .filter(({ near, farEndM }) => farEndM <= radiusM && isClear(centre, near));
@@ -127,8 +132,8 @@ function findBridges({ arrays }: Timetable, area: Area) {
   return bridges;
 }
 
-/** Whether the line meets two shores, or one that is not next to either of its ends. */
-function crossesWater(segments: Segment[], from: Point, to: Point): boolean {
+/** Whether the line meets two shores, or one that is farther than `toleranceM` from `from`. */
+function crossesWater(segments: Segment[], from: Point, to: Point, toleranceM: number): boolean {
   const deltaX = to.x - from.x;
   const deltaY = to.y - from.y;
   const lineConstant = deltaX * from.y - deltaY * from.x;
@@ -147,7 +152,7 @@ function crossesWater(segments: Segment[], from: Point, to: Point): boolean {
     if (alongM < 0 || alongM > lengthM) continue;
 
     crossingCount++;
-    if (crossingCount > 1 || Math.min(alongM, lengthM - alongM) > SHORE_TOLERANCE_M) return true;
+    if (crossingCount > 1 || alongM > toleranceM) return true;
   }
   return false;
 }

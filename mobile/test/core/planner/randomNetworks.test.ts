@@ -33,8 +33,8 @@ function searchExactly(
   const { arrivals } = runSearch({
     network: getSearchNetworks(timetable, DAY_NUMBER)[direction],
     startSeconds: sign * seconds,
-    sources: [{ stopIndex: source, seconds: 0 }],
-    targets: [{ stopIndex: target, seconds: 0 }],
+    sources: [{ stopIndex: source, seconds: 0, effortSeconds: 0 }],
+    targets: [{ stopIndex: target, seconds: 0, effortSeconds: 0 }],
     costLimit: sign * seconds + HORIZON_SECONDS,
     walkPenalty: 0,
     ridePenalties: new Int32Array(timetable.patterns.length),

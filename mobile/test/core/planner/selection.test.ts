@@ -41,6 +41,7 @@ describe('alternatives', () => {
   test('offers a slower journey that walks much less', async () => {
     const itineraries = await planOn({
       stops: [...stops, { id: 'far', ...locate(6000, 700) }],
+      transfers: [['C', 'far', 750]],
       routes: [createTrip('express', ['A', 'far'], 10), createTrip('local', ['A', 'C'], 32)],
     });
     expect(listRoutes(itineraries)).toEqual(['express', 'local']);
@@ -73,6 +74,7 @@ describe('alternatives', () => {
   test('walks instead of riding one short hop', async () => {
     const itineraries = await planOn({
       stops: createStops({ A: 0, near: 400, C: 6000 }),
+      transfers: [['A', 'near', 400]],
       routes: [
         createTrip('hop', ['A', 'near'], 2),
         createTrip('main', ['near', 'C'], 20, { departures: ['10:10'] }),

@@ -44,6 +44,17 @@ describe('walks to and from stops', () => {
     expect(itineraries.map(describeRides)).toEqual([['1 A 10:00 near 10:10']]);
   });
 
+  test('avoids a stop that is near in a straight line but that no street leads to', async () => {
+    const [first] = await planOn({
+      stops: createStops({ A: 0, belowCliff: 5500, summit: 6050 }),
+      routes: [
+        createRoute('valley', ['A', 'belowCliff']),
+        createRoute('hill', ['A', 'summit'], { offsetsMin: [0, 22] }),
+      ],
+    });
+    expect(listRoutes([first])).toEqual(['hill']);
+  });
+
   test.each([
     ['at sea', locate(0, -5000)],
     ['in Paris', { lat: 48.8584, lon: 2.2945 }],
@@ -125,6 +136,15 @@ describe('water', () => {
       barriers: [createShore(20)],
     };
     expect(listRoutes(await planOn(spec))[0]).toBe('1');
+  });
+
+  test('does not walk from the open sea to a stop on the waterfront', async () => {
+    const spec = {
+      ...direct,
+      stops: createStops({ A: 300, C: 6000 }),
+      barriers: [createShore(280)],
+    };
+    expect(await planOn(spec)).toEqual([]);
   });
 
   test('reaches a pier beyond the shore through its land-side entrance', async () => {
