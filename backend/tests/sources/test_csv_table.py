@@ -33,6 +33,10 @@ def test_reads_an_ordinary_file_like_a_clean_one(tmp_path, text):
     assert read_rows(tmp_path, text) == EXPECTED_ROWS
 
 
+def test_drops_the_decimal_point_that_a_spreadsheet_adds_to_a_text_id(tmp_path):
+    assert read_rows(tmp_path, "id,name,fare\n1,1001.0,2\n") == [(1, "1001", 2)]
+
+
 def test_reads_an_absent_optional_column_as_null(tmp_path):
     assert read_rows(tmp_path, "id,name\n1,A\n", optional=["fare"]) == [(1, "A", None)]
 

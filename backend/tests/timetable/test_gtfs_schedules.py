@@ -84,8 +84,10 @@ def test_reports_a_repaired_end_time(tmp_path):
 
 def test_rejects_a_window_that_ends_before_it_starts(tmp_path):
     report = ImportReport()
-    pattern = import_pattern(tmp_path, Trip("07:00"), Trip("09:00", "08:00"), report=report)
-    assert list_departures(pattern) == ["07:00"]
+    pattern = import_pattern(
+        tmp_path, Trip("07:00", "07:10"), Trip("09:00", "08:00"), report=report
+    )
+    assert list_departures(pattern) == ["07:00", "07:10"]
     assert report.count_rejected_rows("frequencies.txt") == 1
 
 

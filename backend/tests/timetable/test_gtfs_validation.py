@@ -67,6 +67,14 @@ def test_fails_when_half_of_a_table_is_missing(tmp_path, table, cause):
         import_gtfs(tmp_path, *MANY_ROUTES, edit_tables=halve_table)
 
 
+def test_fails_when_every_row_of_a_table_is_invalid(tmp_path):
+    def swap_coordinates(tables):
+        tables["stops"] = [[id, name, lon, lat] for id, name, lat, lon in tables["stops"]]
+
+    with pytest.raises(SourceError, match="position is outside Hong Kong in 3 of 3 rows"):
+        import_gtfs(tmp_path, ROUTE, edit_tables=swap_coordinates)
+
+
 def test_fails_when_the_chinese_archive_lacks_many_names(tmp_path):
     files = write_gtfs(tmp_path, MANY_ROUTES)
     write_gtfs(tmp_path / "older", MANY_ROUTES[:5]).gtfs_zh.replace(files.gtfs_zh)

@@ -3,7 +3,12 @@ import pytest
 from dimgo.arrivals.alignment import StopMatch
 from dimgo.arrivals.operator_lists import OperatorRoute, OperatorStop
 from dimgo.timetable.publishing import update_pole_codes
-from dimgo.timetable.stop_codes import assign_stop_codes, parse_pole_codes, read_osm_pole_codes
+from dimgo.timetable.stop_codes import (
+    assign_stop_codes,
+    merge_pole_codes,
+    parse_pole_codes,
+    read_osm_pole_codes,
+)
 from tests.timetable.gtfs_builder import SourceRoute, import_gtfs
 
 
@@ -51,6 +56,11 @@ def test_replaces_an_earlier_code_with_a_listed_one(session):
 def test_gives_an_openstreetmap_code_to_the_nearest_kmb_stop(tmp_path, key):
     stops = [build_stop("near"), build_stop("far", lat=22.3002)]
     assert read_osm_pole_codes(write_osm_pole(tmp_path, 22.30005, key), stops) == {"near": "KC738"}
+
+
+def test_prefers_kmb_codes_to_openstreetmap_codes():
+    osm_codes = {"A": "KC111", "B": "KC738", "C": "KC739"}
+    assert merge_pole_codes({"A": "KC738"}, osm_codes) == {"A": "KC738", "C": "KC739"}
 
 
 def test_ignores_an_openstreetmap_pole_far_from_every_kmb_stop(tmp_path):

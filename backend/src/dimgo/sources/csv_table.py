@@ -26,8 +26,9 @@ def read_csv_table(
     """Return `columns` of the CSV file at `path`, or of `member` in the ZIP archive at `path`.
 
     A byte order mark, any line ending, blank rows, padded cells and the case of the header make
-    no difference. Integers may be written `060` or `6.00`. A column in `optional` may be absent
-    or have empty cells, which are null; in any other column an empty cell is a `SourceError`.
+    no difference. `6.00` reads as `6` in every column, and `060` as 60 in an integer column.
+    A column in `optional` may be absent or have empty cells, which are null; in any other column
+    an empty cell is a `SourceError`.
     """
     source = describe_source(path, member)
     table = _parse_cells(source, read_source_text(path, member))
@@ -84,9 +85,9 @@ def _select_columns(
 def _convert_column(
     source: str, table: pl.DataFrame, name: str, column_type: ColumnType, *, is_optional: bool
 ) -> pl.Series:
-    cells = table[name]
+    cells = table[name].str.replace(r"^(-?\d+)\.0+$", "$1")
     if column_type is int:
-        values = cells.str.replace(r"\.0+$", "").cast(pl.Int64, strict=False)
+        values = cells.cast(pl.Int64, strict=False)
     elif column_type is float:
         values = cells.cast(pl.Float64, strict=False)
         values = values.set(~values.is_finite().fill_null(True), None)

@@ -34,6 +34,7 @@ from dimgo.timetable.shapes.road_shapes import attach_road_shapes
 from dimgo.timetable.stop_codes import (
     assign_stop_codes,
     list_kmb_stops,
+    merge_pole_codes,
     parse_pole_codes,
     read_osm_pole_codes,
 )
@@ -103,7 +104,7 @@ def _match_operator_stops(
     kmb_stops = list_kmb_stops(operator_routes)
     osm_codes = read_osm_pole_codes(files.osm_extract, kmb_stops)
     kmb_codes = update_pole_codes(session, parse_pole_codes(kmb_stops))
-    assign_stop_codes(network, matches, osm_codes | kmb_codes)
+    assign_stop_codes(network, matches, merge_pole_codes(kmb_codes, osm_codes))
     return matches
 
 

@@ -45,6 +45,13 @@ def read_osm_pole_codes(osm_path: Path, kmb_stops: Sequence[OperatorStop]) -> di
     return {stop_id: code for _, stop_id, code in sorted(candidates, reverse=True)}
 
 
+def merge_pole_codes(kmb_codes: Mapping[str, str], osm_codes: Mapping[str, str]) -> dict[str, str]:
+    """Add to `kmb_codes` the OpenStreetMap codes that contradict none of them."""
+    known_codes = set(kmb_codes.values())
+    new_codes = {stop_id: code for stop_id, code in osm_codes.items() if code not in known_codes}
+    return {**new_codes, **kmb_codes}
+
+
 def assign_stop_codes(
     network: Network, matches: Sequence[StopMatch], pole_codes: Mapping[str, str]
 ) -> None:

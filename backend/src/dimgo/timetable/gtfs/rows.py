@@ -34,6 +34,7 @@ def reject_rows(
 
 
 def check_invalid_row_count(row_ids: list[str], row_count: int, source: str, reason: str) -> None:
-    if len(row_ids) > max(MAX_INVALID_ROW_COUNT, MAX_INVALID_ROW_SHARE * row_count):
+    max_count = max(MAX_INVALID_ROW_COUNT, MAX_INVALID_ROW_SHARE * row_count)
+    if len(row_ids) > max_count or 0 < len(row_ids) == row_count:
         cause = f"{reason} in {len(row_ids)} of {row_count} rows, starting with {row_ids[0]}"
         raise SourceError(source, cause)

@@ -1,5 +1,6 @@
 """Rewrites the sources' names as people write them."""
 
+import html
 import re
 import unicodedata
 
@@ -12,9 +13,28 @@ from dimgo.timetable.names.vocabulary import (
 )
 
 _WORD = re.compile(r"[A-Za-z0-9]+(?:'[A-Za-z]+)?")
+_MARKUP_OR_CONTROL = re.compile(r"</?[A-Za-z]+\s*/?>|[\x00-\x1f\u200b]")
 _ORDINAL = re.compile(r"\d+(ST|ND|RD|TH)")
 _NON_ASCII = r"[^\x00-\x7f]"
 _CHINESE_PUNCTUATION = str.maketrans({"(": "（", ")": "）", ",": "，", "∕": "/", ";": "；"})
+_ENGLISH_REWRITES = [
+    # Spaces around parentheses and commas.
+    (r"\s*\(\s*", " ("),
+    (r"\s*\)", ")"),
+    (r"\)(?=\w)", ") "),
+    (r"(?:\s*,)+\s*", ", "),
+    # A slash has spaces, except in an abbreviation such as G/F.
+    (r"\s*/\s*", " / "),
+    (r"\b(\w) / (\w)\b", r"\1/\2"),
+    # A dash has spaces, except in a range of numbers or a compound word.
+    (r"(?<=\d)\s*-\s*(?=\d)", "-"),
+    (r"\s+-\s*|\s*-\s+|(?<=ROAD)-", " – "),
+    (r"\b(NOS?|ST|MT)\.(?=\w)", r"\1. "),
+    (r"\b(EAST|WEST|NORTH|SOUTH) BOUND\b", r"\1BOUND"),
+    (r"\bD AGUILAR", "D'AGUILAR"),
+    # A landmark that the source did not translate.
+    (r", NEAR [\u3400-\u9fff]+(?=,|$)", ""),
+]
 
 
 def clean_name(name: BilingualText) -> BilingualText:
@@ -22,21 +42,15 @@ def clean_name(name: BilingualText) -> BilingualText:
 
 
 def normalize_text(text: str) -> str:
-    """Return `text` in NFKC, with ASCII dashes and apostrophes and single spaces."""
-    text = unicodedata.normalize("NFKC", text)
-    text = re.sub("[’‘`]", "'", re.sub("[–—─]", "-", text))
-    return " ".join(text.replace("\u200b", "").split())
+    """Return `text` in NFKC, without markup, with ASCII dashes and quotes and single spaces."""
+    text = unicodedata.normalize("NFKC", html.unescape(_MARKUP_OR_CONTROL.sub(" ", text)))
+    return " ".join(re.sub("[’‘`]", "'", re.sub("[–—─]", "-", text)).split())
 
 
 def clean_english(text: str) -> str:
     text = _balance_parentheses(normalize_text(text))
-    text = re.sub(r"\s*\(\s*", " (", re.sub(r"\s*\)", ")", text))
-    text = re.sub(r"\)(?=\w)", ") ", text)
-    text = re.sub(r"(?:\s*,)+\s*", ", ", text)
-    text = re.sub(r"(?<!\b[A-Z])\s*/\s*", " / ", text)
-    text = re.sub(r"\s+-\s*|\s*-\s+", " – ", text)
-    text = re.sub(r"\b(NOS?|ST|MT)\.(?=\w)", r"\1. ", text, flags=re.IGNORECASE)
-    text = re.sub(r"\b(EAST|WEST|NORTH|SOUTH) BOUND\b", r"\1BOUND", text)
+    for pattern, replacement in _ENGLISH_REWRITES:
+        text = re.sub(pattern, replacement, text, flags=re.IGNORECASE)
     text = text.strip(" ,–/")
     return _convert_to_title_case(text) if _is_mostly_upper_case(text) else text
 
@@ -63,7 +77,7 @@ def _balance_parentheses(text: str) -> str:
 
 
 def _is_mostly_upper_case(text: str) -> bool:
-    return sum(map(str.isupper, text)) > 2 * sum(map(str.islower, text))
+    return sum(map(str.isupper, text)) > sum(map(str.islower, text))
 
 
 def _convert_to_title_case(text: str) -> str:

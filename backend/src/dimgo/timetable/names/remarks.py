@@ -20,7 +20,8 @@ _FARE_NOTICE = re.compile(r"\$|\bFARE\b", re.IGNORECASE)
 _COMMON_NOUN = re.compile(
     r"\b(?:Departures?|Services?(?! Road)|Route(?! Twisk)|Special|Supplementary|Additional|Short"
     r"|Working|Express|Busy|Late|Night|Morning|Evening|Overnight|Hours?|Days?|Seasons?|Only|Trips?"
-    r"|Schedule|Bound|Stop|Omits|Terminates|Public Holidays?|(?<=AM |PM |ng )Peak|Peak(?= Hour))\b"
+    r"|Schedule|Bound|Stop|Omits|Terminates|Terminus(?= at)|To(?! Kwa)|Directions"
+    r"|Public Holidays?|(?<=AM |PM |ng )Peak|Peak(?= Hour))\b"
 )
 
 

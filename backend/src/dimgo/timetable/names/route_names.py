@@ -29,7 +29,8 @@ _ENGLISH_FACILITY = re.compile(
 _CHINESE_FACILITY = re.compile(
     r"(?:公共)?(?:(?:運輸|交通)(?:交[匯滙]處|總站|總匯)|(?:專線|綠色)?(?:小型巴士|小巴|巴士)?總站)$"
 )
-_QUALIFIER = re.compile(r"\s*[(（].*[)）]")
+_CHINESE_STATION_PREFIX = re.compile(r"^港鐵(?=.+站)|(?<=.)港鐵(?=站)")
+_QUALIFIER = re.compile(r"\s*[(（].*[)）]|(?:, near |，近).*")
 
 
 class RouteName(NamedTuple):
@@ -67,10 +68,10 @@ def shorten_terminals(
 
 
 def remove_facility(name: BilingualText) -> BilingualText:
-    """Return `name` without a final "Bus Terminus" or "Public Transport Interchange"."""
+    """Return `name` without words such as "Bus Terminus", or "MTR" before "Station"."""
     return BilingualText(
         _ENGLISH_FACILITY.sub("", name.en).replace("MTR Station", "Station"),
-        _CHINESE_FACILITY.sub("", name.zh).replace("港鐵站", "站") or name.zh,
+        _CHINESE_FACILITY.sub("", _CHINESE_STATION_PREFIX.sub("", name.zh)) or name.zh,
     )
 
 
