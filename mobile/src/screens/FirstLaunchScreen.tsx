@@ -50,13 +50,11 @@ export function FirstLaunchScreen(): ReactNode {
             )}
           </AppText>
         </View>
-        <View style={styles.footer}>
-          {hasFailed ? (
-            <PillButton icon="refresh" label={t('common.retry')} onPress={startUpdate} />
-          ) : (
-            <FeedProgress state={state} />
-          )}
-        </View>
+        {hasFailed ? (
+          <PillButton icon="refresh" label={t('common.retry')} onPress={startUpdate} />
+        ) : (
+          <FeedProgress state={state} />
+        )}
       </View>
     </ScrollView>
   );
@@ -76,5 +74,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   text: { gap: 6 },
-  footer: { minHeight: metrics.touchTarget, justifyContent: 'center' },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { FeedUpdateState } from '@/hooks/useFeedUpdate';
+import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 /** The share of the feed's bytes that has arrived. */
@@ -35,7 +36,7 @@ export function FeedProgress({ state }: { state: FeedUpdateState }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { gap: 8 },
+  container: { gap: 8, justifyContent: 'center', minHeight: metrics.touchTarget },
   track: { height: 8, borderRadius: 4, backgroundColor: colors.tint, overflow: 'hidden' },
   bar: { height: '100%', borderRadius: 4, backgroundColor: colors.brand },
   caption: { fontVariant: ['tabular-nums'] },

@@ -1,4 +1,7 @@
 export const settings = {
+  /** The BCP 47 tag that formats dates. */
+  locale: 'en-GB',
+  picker: { date: 'Date, {{value}}', time: 'Time, {{value}}' },
   firstLaunch: {
     tagline: 'Hong Kong Transit Guide',
     title: 'Getting the timetable',
@@ -12,7 +15,7 @@ export const settings = {
     installing: 'Almost ready…',
     current: 'Your timetable is up to date.',
     updated: 'The new timetable is ready.',
-    oldTimetableKept: 'Your current timetable still works.',
+    oldTimetableKept: '{{failure}} Your current timetable still works.',
     failure: {
       connection: 'DimGo can’t be reached. Check your connection and try again.',
       storage: 'There isn’t enough space. Free some storage and try again.',

@@ -2,6 +2,8 @@ import type { settings as en } from '../en/settings';
 import type { Translation } from '../types';
 
 export const settings: Translation<typeof en> = {
+  locale: 'zh-HK',
+  picker: { date: '日期，{{value}}', time: '時間，{{value}}' },
   firstLaunch: {
     tagline: '香港交通指南',
     title: '正在取得時間表',
@@ -15,7 +17,7 @@ export const settings: Translation<typeof en> = {
     installing: '即將完成…',
     current: '時間表已是最新版本。',
     updated: '已更新時間表。',
-    oldTimetableKept: '現有的時間表仍可使用。',
+    oldTimetableKept: '{{failure}}現有的時間表仍可使用。',
     failure: {
       connection: '未能連接點去，請檢查網絡後再試。',
       storage: '儲存空間不足，請騰出空間後再試。',

@@ -1,0 +1,1 @@
+export { resolveDeepLink as redirectSystemPath } from '@/navigation/resolveDeepLink';

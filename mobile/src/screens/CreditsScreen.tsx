@@ -1,0 +1,103 @@
+import { openURL } from 'expo-linking';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { RowsCard } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { Touchable } from '@/components/common/Touchable';
+import { SettingsPage } from '@/components/settings/SettingsPage';
+import { showToast } from '@/stores/toastStore';
+import { metrics } from '@/theme/metrics';
+
+const SECTIONS = [
+  {
+    section: 'transport',
+    sources: [
+      { name: 'dataGovHk', url: 'https://data.gov.hk' },
+      { name: 'transportDepartment', url: 'https://www.td.gov.hk' },
+      { name: 'mtr', url: 'https://www.mtr.com.hk' },
+      { name: 'kmb', url: 'https://www.kmb.hk' },
+      { name: 'citybus', url: 'https://www.citybus.com.hk' },
+      { name: 'nlb', url: 'https://www.nlb.com.hk' },
+    ],
+  },
+  {
+    section: 'places',
+    sources: [
+      { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+      { name: 'landsDepartment', url: 'https://www.landsd.gov.hk' },
+      { name: 'foodDepartment', url: 'https://www.fehd.gov.hk' },
+      { name: 'geoNames', url: 'https://www.geonames.org' },
+      { name: 'wikidata', url: 'https://www.wikidata.org' },
+      { name: 'audiala', url: 'https://audiala.com' },
+      { name: 'wikimediaCommons', url: 'https://commons.wikimedia.org' },
+      { name: 'protomaps', url: 'https://protomaps.com' },
+      { name: 'naturalEarth', url: 'https://www.naturalearthdata.com' },
+    ],
+  },
+  {
+    section: 'app',
+    sources: [
+      { name: 'mapLibre', url: 'https://maplibre.org' },
+      { name: 'inter', url: 'https://rsms.me/inter' },
+      { name: 'ionicons', url: 'https://ionic.io/ionicons' },
+    ],
+  },
+] as const;
+
+type Source = (typeof SECTIONS)[number]['sources'][number];
+
+export function CreditsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SettingsPage title={t('settings.credits.title')}>
+      <AppText style={styles.introduction}>{t('settings.credits.introduction')}</AppText>
+      {SECTIONS.map(({ section, sources }) => (
+        <Fragment key={section}>
+          <SectionTitle>{t(`settings.credits.${section}`)}</SectionTitle>
+          <RowsCard>
+            {sources.map((source) => (
+              <SourceRow key={source.name} source={source} />
+            ))}
+          </RowsCard>
+        </Fragment>
+      ))}
+    </SettingsPage>
+  );
+}
+
+/** A `ListRow` would shorten a long credit, which its licence requires in full. */
+function SourceRow({ source }: { source: Source }): ReactNode {
+  const { t } = useTranslation();
+  const name = t(`settings.credits.sources.${source.name}.name`);
+  const use = t(`settings.credits.sources.${source.name}.use`);
+
+  function openWebsite(): void {
+    openURL(source.url).catch(() => showToast({ message: t('settings.credits.openFailed') }));
+  }
+
+  return (
+    <Touchable role="link" aria-label={`${name}, ${use}`} onPress={openWebsite} style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="row">{name}</AppText>
+        <AppText variant="secondary">{use}</AppText>
+      </View>
+      <Icon name="open-outline" size={17} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: 6, paddingTop: 16 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: metrics.margin,
+    paddingVertical: 11,
+  },
+  text: { flex: 1, gap: 1 },
+});
