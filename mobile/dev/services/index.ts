@@ -1,6 +1,7 @@
 import { createApiClient } from '@/api/client';
 import type { AppServices } from '@/services/appServices';
 import { createArrivalsSource } from '@/services/arrivals';
+import { createPlacesSource } from '@/services/places';
 
 import { DateTimeInput } from './DateTimeInput';
 import { browserFeedStore } from './feedStore';
@@ -16,6 +17,7 @@ export function createPreviewServices(): AppServices {
   return {
     api,
     arrivals: createArrivalsSource(api),
+    places: createPlacesSource(api),
     location: browserLocation,
     speech: cannedSpeech,
     share: dialogShare,

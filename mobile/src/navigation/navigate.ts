@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 
 import type { Journey } from '@/core/journey';
+import type { TravelMode } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
 import type { Direction } from '@/core/timetable/types';
 
@@ -53,8 +54,28 @@ export function openStop(stopId: string): void {
   router.push({ pathname: '/stop/[stopId]', params: { stopId } });
 }
 
-export function openPlace(placeId: string): void {
-  router.push({ pathname: '/place/[placeId]', params: { placeId } });
+/** `near` is the centre of the search that found the place, unless that was the current location. */
+export function openPlace(placeId: string, near?: SearchCentre | null): void {
+  const params = { placeId, ...(near && formatCentreParams('near', near)) };
+  router.push({ pathname: '/place/[placeId]', params });
+}
+
+export function openStreetView(placeId: string): void {
+  router.push({ pathname: '/street-view/[placeId]', params: { placeId } });
+}
+
+/** The route starts from the current location, or from `near` when that is withheld. */
+export function openDirections(
+  mode: TravelMode,
+  to: SearchCentre,
+  near: SearchCentre | null,
+): void {
+  const params = {
+    mode,
+    ...formatCentreParams('to', to),
+    ...(near && formatCentreParams('near', near)),
+  };
+  router.push({ pathname: '/directions', params });
 }
 
 export function openPlacesNear(centre: SearchCentre): void {

@@ -7,6 +7,7 @@ import type { FeedStore } from './feedStore';
 import type { LocationService } from './location';
 import type { MapArchive } from './mapArchive';
 import type { NotificationService } from './notifications';
+import type { PlacesSource } from './places';
 import type { RideTracker } from './rideTracker';
 import type { ShareService } from './share';
 import type { SpeechInput } from './speech';
@@ -16,6 +17,7 @@ import type { WebPageHostProps } from './webPage';
 export interface AppServices {
   api: AxiosInstance;
   arrivals: ArrivalsSource;
+  places: PlacesSource;
   location: LocationService;
   speech: SpeechInput;
   share: ShareService;

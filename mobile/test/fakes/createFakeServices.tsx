@@ -8,6 +8,7 @@ import type { RideTracker } from '@/services/rideTracker';
 import type { ShareService } from '@/services/share';
 import type { SpeechInput } from '@/services/speech';
 
+import { FakePlacesSource } from '../../dev/FakePlacesSource';
 import { describeFeed, readSampleFeed } from '../support/sampleFeed';
 import { FakeArrivalsSource } from './FakeArrivalsSource';
 import { FakeFeedStore } from './FakeFeedStore';
@@ -41,6 +42,7 @@ export function createFakeServices() {
   const services = {
     api: server.api,
     arrivals: new FakeArrivalsSource(),
+    places: new FakePlacesSource(),
     feedStore,
     location: new FakeLocationService(TEST_POSITION, 'granted'),
     speech: jest.mocked<SpeechInput>({

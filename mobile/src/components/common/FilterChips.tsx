@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { metrics } from '@/theme/metrics';
@@ -15,12 +15,23 @@ export interface Chip {
   onPress: () => void;
 }
 
+interface FilterChipsProps {
+  chips: Chip[];
+  /** Opens scrolled to the selected chip. For a row in which one chip is selected at a time. */
+  shouldRevealSelection?: boolean;
+}
+
+/** Leaves part of the previous chip visible, as a sign that the row scrolls. */
+const REVEAL_MARGIN = 72;
+
 /** A horizontally scrolling row of chips. */
-export function FilterChips({ chips }: { chips: Chip[] }): ReactNode {
+export function FilterChips({ chips, shouldRevealSelection = false }: FilterChipsProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
   const colors = useColors();
   const styles = useStyles();
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -30,7 +41,20 @@ export function FilterChips({ chips }: { chips: Chip[] }): ReactNode {
       {chips.map(({ label, icon, isSelected, onPress }, index) => {
         const color = isSelected ? colors.onBrand : colors.text;
         return (
-          <Touchable key={index} aria-selected={isSelected} aria-label={label} onPress={onPress}>
+          <Touchable
+            key={index}
+            aria-selected={isSelected}
+            aria-label={label}
+            onPress={onPress}
+            onLayout={({ nativeEvent }) => {
+              if (shouldRevealSelection && isSelected) {
+                scrollViewRef.current?.scrollTo({
+                  x: Math.max(nativeEvent.layout.x - REVEAL_MARGIN, 0),
+                  animated: false,
+                });
+              }
+            }}
+          >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               {icon && <Icon name={icon} size={15} color={color} />}
               <AppText variant="label" color={color}>

@@ -5,6 +5,7 @@ import { createApiClient } from '@/api/client';
 
 import type { AppServices } from '../appServices';
 import { createArrivalsSource } from '../arrivals';
+import { createPlacesSource } from '../places';
 import { findMapArchiveAsset } from '../mapArchive';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFeedStore } from './feedStore';
@@ -22,6 +23,7 @@ export function createDeviceServices(): AppServices {
   return {
     api,
     arrivals: createArrivalsSource(api),
+    places: createPlacesSource(api),
     location: deviceLocation,
     speech: deviceSpeech,
     share: deviceShare,
