@@ -21,7 +21,21 @@ SUSPENDED = BilingualText(
 
 def write_bus_reply(forecasts: Sequence[Forecast], now: datetime) -> Json:
     """KMB and Citybus."""
+    rows = _write_bus_rows(forecasts, now)
+    return {"type": "ETA", "generated_timestamp": now.isoformat(), "data": rows}
+
+
+def write_batch_reply(forecasts: Sequence[Forecast], now: datetime) -> Json:
+    """Citybus's batch feed, in English."""
     rows = [
+        {name.removesuffix("_en"): value for name, value in row.items() if not name.endswith("_tc")}
+        for row in _write_bus_rows(forecasts, now)
+    ]
+    return {"type": "StopETA", "generated_timestamp": now.isoformat(), "data": rows}
+
+
+def _write_bus_rows(forecasts: Sequence[Forecast], now: datetime) -> list[Json]:
+    return [
         {
             "co": forecast.link.operator,
             "route": forecast.link.operator_route,
@@ -43,7 +57,6 @@ def write_bus_reply(forecasts: Sequence[Forecast], now: datetime) -> Json:
         for forecast in forecasts
         for eta_seq, (eta_at, remark) in enumerate(_list_bus_times(forecast), start=1)
     ]
-    return {"type": "ETA", "generated_timestamp": now.isoformat(), "data": rows}
 
 
 def _list_bus_times(forecast: Forecast) -> Iterator[tuple[datetime | None, BilingualText]]:

@@ -20,7 +20,16 @@ from dimgo.timetable.models import PublishedFeed
 # The values of the `*_eta_url` settings. No request leaves the process.
 FAKE_FEED_URLS = {
     f"{name}_eta_url": f"https://feeds.invalid/{name}"
-    for name in ("kmb", "citybus", "nlb", "minibus", "mtr", "light_rail", "mtr_bus")
+    for name in (
+        "kmb",
+        "citybus",
+        "citybus_batch",
+        "nlb",
+        "minibus",
+        "mtr",
+        "light_rail",
+        "mtr_bus",
+    )
 }
 
 
@@ -55,6 +64,8 @@ class FakeFeedTransport(httpx.AsyncBaseTransport):
             case ["citybus", "eta", "CTB", stop_id, route]:
                 forecasts = forecast("CTB", operator_stop_id=stop_id, operator_route=route)
                 return replies.write_bus_reply(forecasts, now)
+            case ["citybus_batch", "stop-eta", "CTB", stop_id]:
+                return replies.write_batch_reply(forecast("CTB", operator_stop_id=stop_id), now)
             case ["nlb", "stop.php"]:
                 route_id, stop_id = query["routeId"], query["stopId"]
                 forecasts = forecast("NLB", operator_variant=route_id, operator_stop_id=stop_id)

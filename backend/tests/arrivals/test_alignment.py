@@ -31,6 +31,10 @@ def test_does_not_match_a_two_stop_pattern_to_its_reverse():
     assert align("AB", make_operator_route("KMB", "O", "BA")) == []
 
 
+def test_does_not_match_a_return_trip_that_shares_a_one_way_loop():
+    assert align("ACDEZ", make_operator_route("KMB", "O", "ZCDEA")) == []
+
+
 def test_skips_stops_that_only_one_side_has():
     matches = align("ABDE", make_operator_route("KMB", "O", "ACDE"))
 

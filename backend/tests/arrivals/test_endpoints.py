@@ -88,6 +88,12 @@ def test_merges_both_operators_of_a_joint_route_by_time(api):
     assert list_times(api.get("/arrivals?stopId=B")) == ["10:04", "10:09", "10:14"]
 
 
+def test_sends_plain_json_to_a_client_without_gzip(api):
+    response = api.get("/arrivals?stopId=B", headers={"Accept-Encoding": "identity"})
+
+    assert ("Content-Encoding" in response.headers, len(response.json())) == (False, 3)
+
+
 def test_answers_for_several_stops_at_once(api):
     rows = api.get("/arrivals?stopId=A&stopId=B&stopId=B").json()
 

@@ -15,7 +15,7 @@ import numpy as np
 
 from dimgo.arrivals.operator_lists import Operator, OperatorRoute, OperatorStop
 from dimgo.geometry import FloatArray, compute_haversine_m
-from dimgo.timetable.network import Network, Pattern, Route
+from dimgo.timetable.network import Network, Pattern, Route, Stop
 
 OPERATOR_BY_AGENCY: dict[str, Operator] = {
     "KMB": "KMB",
@@ -28,8 +28,8 @@ OPERATOR_BY_AGENCY: dict[str, Operator] = {
 MAX_PAIR_DISTANCE_M = 150
 # A list that covers less of the pattern describes another journey.
 MIN_MATCHED_SHARE = 0.6
-# A pattern that ends this near its first stop is a loop, whatever its name says.
-MAX_LOOP_GAP_M = 300
+# Two ends of a line this near each other are one terminus.
+TERMINUS_SIZE_M = 300
 # Of two lists that both contain the pattern, the one with fewer other stops is its variant.
 LIST_STOP_PENALTY = 0.01
 
@@ -81,12 +81,14 @@ def _get_operators(route: Route) -> list[Operator]:
 def _align_pattern(
     network: Network, route: Route, pattern: Pattern, candidates: Sequence[OperatorRoute]
 ) -> list[StopMatch]:
-    if not candidates:
-        return []
     stops = [network.stops[stop_id] for stop_id in pattern.stop_ids]
     points = np.array([(stop.lat, stop.lon) for stop in stops])
-    if route.is_circular or compute_haversine_m(*points[0], *points[-1]) <= MAX_LOOP_GAP_M:
+    if route.is_circular or _is_same_terminus(stops[0], stops[-1]):
         candidates = [*candidates, *_join_directions(candidates)]
+    else:
+        candidates = [other for other in candidates if not _is_return_trip(stops, other)]
+    if not candidates:
+        return []
 
     best_route, best_scores = max(
         ((candidate, _score_prefixes(points, candidate)) for candidate in candidates),
@@ -99,6 +101,18 @@ def _align_pattern(
         StopMatch(pattern.id, index + 1, stops[index].id, best_route, best_route.stops[list_index])
         for index, list_index in pairs
     ]
+
+
+def _is_same_terminus(first: Stop, second: Stop | OperatorStop) -> bool:
+    return bool(
+        compute_haversine_m(first.lat, first.lon, second.lat, second.lon) <= TERMINUS_SIZE_M
+    )
+
+
+def _is_return_trip(stops: Sequence[Stop], candidate: OperatorRoute) -> bool:
+    """Order alone misses a route whose two directions run round the same one-way streets."""
+    first, last = candidate.stops[0], candidate.stops[-1]
+    return _is_same_terminus(stops[0], last) and _is_same_terminus(stops[-1], first)
 
 
 def _join_directions(candidates: Sequence[OperatorRoute]) -> Iterator[OperatorRoute]:

@@ -9,6 +9,7 @@ from sqlmodel import Session, delete
 from dimgo.arrivals.addresses import list_feed_addresses
 from dimgo.arrivals.alignment import StopMatch, compute_match_shares
 from dimgo.arrivals.models import StopLink
+from dimgo.bulk_insert import copy_rows
 from dimgo.timetable.network import Network, Pattern, Route
 
 
@@ -17,11 +18,7 @@ def publish_operator_stops(
 ) -> dict[str, float]:
     """Replace every link, and return the share of matched pattern stops per operator."""
     session.exec(delete(StopLink))
-    columns = list(StopLink.model_fields)
-    cursor = session.connection().connection.cursor()
-    with cursor.copy(f"COPY stop_link ({', '.join(columns)}) FROM STDIN") as copy:
-        for row in _build_link_rows(network, matches):
-            copy.write_row([row[column] for column in columns])
+    copy_rows(session, StopLink, _build_link_rows(network, matches))
     return compute_match_shares(network, matches)
 
 

@@ -3,15 +3,13 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 
 import httpx
-from fastapi import APIRouter, Depends, FastAPI, HTTPException, Query, Request, status
+from fastapi import APIRouter, Depends, FastAPI, HTTPException, Query, Request, Response, status
 from pydantic import Field
 
-from dimgo.arrivals.adapters.registry import get_feed_urls
-from dimgo.arrivals.board import Board
-from dimgo.arrivals.feed_client import FeedClient
+from dimgo.arrivals.adapters.registry import create_link_readers
 from dimgo.arrivals.links import BoardQuery, RouteQuery, StopQuery, UnknownIdError
 from dimgo.arrivals.schemas import ArrivalPrediction, ServiceAlert
-from dimgo.arrivals.service import ArrivalsService
+from dimgo.arrivals.service import ArrivalsService, BoardJson
 from dimgo.schemas import ErrorResponse
 
 MAX_STOP_COUNT = 10
@@ -27,18 +25,17 @@ async def manage_service(app: FastAPI) -> AsyncIterator[None]:
         # Each `FeedClient` bounds its own requests, so one hanging feed cannot fill the pool.
         limits=httpx.Limits(max_connections=None, keepalive_expiry=60),
     ) as http_client:
-        feed_urls = get_feed_urls(app.state.settings)
-        feeds = {operator: FeedClient(http_client, url) for operator, url in feed_urls.items()}
-        app.state.arrivals_service = ArrivalsService(app.state.engine, feeds)
+        readers = create_link_readers(http_client, app.state.settings)
+        app.state.arrivals_service = ArrivalsService(app.state.engine, readers)
         yield
 
 
-async def get_boards(
+async def get_board(
     request: Request,
     stop_ids: Annotated[list[Id] | None, Query(alias="stopId", max_length=MAX_STOP_COUNT)] = None,
     route_id: Annotated[Id | None, Query(alias="routeId")] = None,
     direction: Annotated[int | None, Query(ge=1, le=2)] = None,
-) -> list[Board]:
+) -> BoardJson:
     queries: list[BoardQuery]
     if stop_ids and route_id is None and direction is None:
         queries = [StopQuery(stop_id) for stop_id in dict.fromkeys(stop_ids)]
@@ -50,12 +47,12 @@ async def get_boards(
 
     service: ArrivalsService = request.app.state.arrivals_service
     try:
-        return await service.get_boards(queries)
+        return await service.get_board_json(queries)
     except UnknownIdError as error:
         raise HTTPException(status.HTTP_404_NOT_FOUND, str(error)) from error
 
 
-Boards = Annotated[list[Board], Depends(get_boards)]
+BoardDependency = Annotated[BoardJson, Depends(get_board)]
 
 router = APIRouter(
     tags=["arrivals"],
@@ -64,14 +61,16 @@ router = APIRouter(
 )
 
 
-@router.get("/arrivals")
-async def get_arrivals(boards: Boards) -> list[ArrivalPrediction]:
+@router.get("/arrivals", response_model=list[ArrivalPrediction])
+async def get_arrivals(request: Request, board: BoardDependency) -> Response:
     """The operators' predictions at up to 10 stops, or along one route direction, soonest first."""
-    predictions = [prediction for board in boards for prediction in board.predictions]
-    return sorted(predictions, key=lambda prediction: prediction.eta_at)
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+        return Response(board.gzip_predictions, media_type="application/json", headers=headers)
+    return Response(board.predictions, media_type="application/json")
 
 
-@router.get("/alerts")
-async def get_alerts(boards: Boards) -> list[ServiceAlert]:
+@router.get("/alerts", response_model=list[ServiceAlert])
+async def get_alerts(board: BoardDependency) -> Response:
     """Suspensions and notices, from the same operator replies as `/arrivals`."""
-    return [alert for board in boards for alert in board.alerts]
+    return Response(board.alerts, media_type="application/json")

@@ -1,15 +1,21 @@
 """The adapter and the address setting of each operator."""
 
-from pydantic import HttpUrl
+from collections.abc import Awaitable, Callable
+from functools import partial
+from typing import NamedTuple
 
-from dimgo.arrivals.adapters.citybus import read_citybus_stop
+import httpx
+
+from dimgo.arrivals.adapters.citybus import read_citybus_batch, read_citybus_stop
 from dimgo.arrivals.adapters.kmb import read_kmb_route, read_kmb_stop
 from dimgo.arrivals.adapters.light_rail import read_light_rail_stop
 from dimgo.arrivals.adapters.minibus import read_minibus_stop
 from dimgo.arrivals.adapters.mtr import read_mtr_station
 from dimgo.arrivals.adapters.mtr_bus import read_mtr_bus_stop
 from dimgo.arrivals.adapters.nlb import read_nlb_stop
-from dimgo.arrivals.readings import Adapter
+from dimgo.arrivals.feed_client import FeedClient
+from dimgo.arrivals.models import StopLink
+from dimgo.arrivals.readings import Adapter, Reading
 from dimgo.config import Settings
 
 STOP_ADAPTERS: dict[str, Adapter] = {
@@ -23,10 +29,18 @@ STOP_ADAPTERS: dict[str, Adapter] = {
 }
 ROUTE_ADAPTERS: dict[str, Adapter] = {**STOP_ADAPTERS, "KMB": read_kmb_route}
 
+LinkReader = Callable[[StopLink], Awaitable[Reading]]
 
-def get_feed_urls(settings: Settings) -> dict[str, str]:
-    """Return the base URL of each operator that has one."""
-    urls: dict[str, HttpUrl | None] = {
+
+class LinkReaders(NamedTuple):
+    """The reader of each operator that has an address, by the kind of query."""
+
+    for_stop: dict[str, LinkReader]
+    for_route: dict[str, LinkReader]
+
+
+def create_link_readers(http_client: httpx.AsyncClient, settings: Settings) -> LinkReaders:
+    urls = {
         "KMB": settings.kmb_eta_url,
         "CTB": settings.citybus_eta_url,
         "NLB": settings.nlb_eta_url,
@@ -35,4 +49,12 @@ def get_feed_urls(settings: Settings) -> dict[str, str]:
         "LRT": settings.light_rail_eta_url,
         "MTRB": settings.mtr_bus_eta_url,
     }
-    return {operator: str(url) for operator, url in urls.items() if url}
+    feeds = {operator: FeedClient(http_client, str(url)) for operator, url in urls.items() if url}
+    readers = LinkReaders(
+        for_stop={name: partial(STOP_ADAPTERS[name], feed) for name, feed in feeds.items()},
+        for_route={name: partial(ROUTE_ADAPTERS[name], feed) for name, feed in feeds.items()},
+    )
+    if "CTB" in feeds and settings.citybus_batch_eta_url:
+        batch_feed = FeedClient(http_client, str(settings.citybus_batch_eta_url))
+        readers.for_stop["CTB"] = partial(read_citybus_batch, batch_feed, feeds["CTB"])
+    return readers
