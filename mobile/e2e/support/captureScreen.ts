@@ -1,7 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from './config';
+import { waitForMaps } from './fixtures';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIR ?? path.join(REPOSITORY_ROOT, 'screenshots');
 const ANIMATION_DURATION_MS = 500;
@@ -63,9 +64,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(applyFontScale, fontScale);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await expect(
-      page.locator('[aria-busy=true]:visible').filter({ has: page.locator('iframe') }),
-    ).toHaveCount(0);
+    await waitForMaps(page);
     const fileName = `${name}.${test.info().project.name}.${variantName}.png`;
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
   }

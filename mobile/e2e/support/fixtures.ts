@@ -23,6 +23,8 @@ export const test = baseTest.extend<{ t: TFunction }>({
     await page.route(`${PREVIEW_API_URL}/**`, (route) =>
       route.continue({ url: route.request().url().replace(PREVIEW_API_URL, API_URL) }),
     );
+    // Cuts Metro's sockets, so that saving a file does not reload the page during a test.
+    await page.routeWebSocket(/./, () => {});
     const response = await fetch(`${API_URL}/timetable/version`);
     await page.clock.setSystemTime(new Date(response.headers.get('date')!));
 
@@ -37,4 +39,10 @@ export const test = baseTest.extend<{ t: TFunction }>({
 export async function openApp(page: Page, url = '/'): Promise<void> {
   await page.goto(url);
   await page.getByRole('tablist').waitFor({ timeout: 90_000 });
+}
+
+/** Waits until every visible map has drawn its scene. */
+export async function waitForMaps(page: Page): Promise<void> {
+  const busyMaps = page.locator('[aria-busy=true]:visible').filter({ has: page.locator('iframe') });
+  await expect(busyMaps).toHaveCount(0);
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useColors } from '@/theme/theme';
 import { RideLiveStatus } from './RideLiveStatus';
 import { RideStep } from './RideStep';
 import { TimelineStep } from './TimelineStep';
-import { WalkStep } from './WalkStep';
+import { AlightStep, WalkStep } from './WalkStep';
 
 /** Live data says nothing about a journey that starts later than this. */
 const LIVE_HORIZON_MS = 60 * MS_PER_MINUTE;
@@ -37,6 +37,7 @@ export function ItinerarySteps({ journey, itinerary }: ItineraryStepsProps): Rea
     [isCurrent, itinerary],
   );
   const boards = useRideBoards(liveRides);
+  const [firstLeg] = itinerary.legs;
 
   function renderLiveStatus(leg: RideLeg): ReactNode {
     const rideIndex = liveRides.indexOf(leg);
@@ -53,13 +54,24 @@ export function ItinerarySteps({ journey, itinerary }: ItineraryStepsProps): Rea
 
   return (
     <>
-      {itinerary.legs.map((leg, index) =>
-        isRideLeg(leg) ? (
-          <RideStep key={index} leg={leg} liveStatus={renderLiveStatus(leg)} />
-        ) : (
-          <WalkStep key={index} leg={leg} journey={journey} />
-        ),
-      )}
+      {firstLeg.mode === 'walk' && <WalkStep leg={firstLeg} journey={journey} />}
+      {itinerary.legs.map((leg, index) => {
+        const nextLeg = itinerary.legs.at(index + 1);
+        return (
+          isRideLeg(leg) && (
+            <Fragment key={index}>
+              <RideStep leg={leg} liveStatus={renderLiveStatus(leg)} />
+              {nextLeg && (
+                <AlightStep
+                  ride={leg}
+                  walk={isRideLeg(nextLeg) ? undefined : nextLeg}
+                  journey={journey}
+                />
+              )}
+            </Fragment>
+          )
+        );
+      })}
       <TimelineStep timeMs={itinerary.endMs} color={colors.danger} line="none">
         <AppText variant="row">{journey.to.label[language]}</AppText>
         <PillButton

@@ -24,7 +24,7 @@ interface RideStepProps {
   liveStatus: ReactNode;
 }
 
-/** A ride from its boarding stop to its alighting stop. It expands to the stops between. */
+/** A ride, from its boarding stop. It expands to the stops that it passes. */
 export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -95,11 +95,6 @@ export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
             <AppText variant="secondary">{stop.name[language]}</AppText>
           </TimelineStep>
         ))}
-      <TimelineStep timeMs={leg.endMs} color={color} line="none">
-        <AppText variant="row">
-          {t('plan.itinerary.alightAt', { name: leg.toStop.name[language] })}
-        </AppText>
-      </TimelineStep>
     </>
   );
 }

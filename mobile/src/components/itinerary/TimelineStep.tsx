@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { formatClockTime } from '@/core/time';
-import { createThemedStyles } from '@/theme/theme';
+import { createThemedStyles, useColors } from '@/theme/theme';
 
 const RAIL_WIDTH = 18;
 const MAX_TIME_FONT_SCALE = 1.3;
@@ -26,6 +26,7 @@ export function TimelineStep({
   isMinor = false,
   children,
 }: TimelineStepProps): ReactNode {
+  const colors = useColors();
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
   const x = RAIL_WIDTH / 2;
@@ -47,7 +48,7 @@ export function TimelineStep({
                 x2={x}
                 y1={0}
                 y2="100%"
-                stroke={color}
+                stroke={line === 'solid' ? color : colors.mode.walk}
                 strokeWidth={line === 'solid' ? 5 : 3.5}
                 strokeLinecap="round"
                 strokeDasharray={line === 'dotted' ? [0.1, 8] : undefined}

@@ -8,6 +8,7 @@ import {
   formatWalkDetails,
   getLegRouteNames,
 } from '@/components/plan/legText';
+import { joinDetails } from '@/components/transit/routeText';
 import { isRideLeg, type Journey } from '@/core/journey';
 import type { Language } from '@/core/language';
 import { createDirectionsLink } from '@/core/mapLinks';
@@ -32,7 +33,7 @@ export function createItineraryMessage(
 ): ItineraryMessage {
   function formatLeg(leg: Leg): string {
     if (!isRideLeg(leg)) {
-      return `${formatWalk(t, leg)} · ${formatWalkDetails(t, leg, journey, language)}`;
+      return joinDetails(formatWalk(t, leg), formatWalkDetails(t, leg, journey, language));
     }
     const routeNames = getLegRouteNames(leg, language).join(' / ');
     return t('plan.share.ride', {

@@ -9,7 +9,7 @@ import { showToast } from '@/stores/toastStore';
 import type { ItineraryMessage } from './itineraryMessage';
 import { ShareCard } from './ShareCard';
 
-const IMAGE_TIMEOUT_MS = 8000;
+const IMAGE_TIMEOUT_MS = 15_000;
 
 interface ItineraryShare {
   /** Must be rendered, so that it can be captured. */

@@ -18,16 +18,17 @@ export function LegChips({ legs }: { legs: Leg[] }): ReactNode {
 
   function formatRideLabel(leg: RideLeg): string {
     const [first, second] = getLegRouteNames(leg, language);
-    return second && leg.route.shortName ? t('plan.routeChoices', { first, second }) : first;
+    // The line's colour dot and the train icon already say "Line".
+    const shortFirst = first.replace(/ Line$/, '');
+    return second && leg.route.shortName ? t('plan.routeChoices', { first, second }) : shortFirst;
   }
 
   return (
     <View style={styles.line}>
       {legs
         .filter((leg) => isRideLeg(leg) || !isPlatformChange(leg))
-        .map((leg, index) => (
+        .map((leg, index, shownLegs) => (
           <View key={index} style={styles.leg}>
-            {index > 0 && <Icon name="chevron-forward" size={12} />}
             {isRideLeg(leg) ? (
               <RideChip route={leg.route} label={formatRideLabel(leg)} />
             ) : (
@@ -36,6 +37,7 @@ export function LegChips({ legs }: { legs: Leg[] }): ReactNode {
                 <AppText variant="secondary">{getLegMinutes(leg)}</AppText>
               </View>
             )}
+            {index < shownLegs.length - 1 && <Icon name="chevron-forward" size={12} />}
           </View>
         ))}
     </View>

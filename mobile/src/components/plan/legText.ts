@@ -46,7 +46,7 @@ export function formatItinerarySummary(t: TFunction, itinerary: Itinerary): stri
   return joinDetails(...parts);
 }
 
-/** For example "Exit C1 · 450 m to Hong Kong Park". */
+/** For example "Exit C1 · 450 m to Hong Kong Park". Empty for a change of platform. */
 export function formatWalkDetails(
   t: TFunction,
   leg: WalkLeg,
@@ -55,7 +55,7 @@ export function formatWalkDetails(
 ): string {
   const name = (leg.toStop?.name ?? journey.to.label)[language];
   if (isPlatformChange(leg)) {
-    return name;
+    return '';
   }
   return joinDetails(
     leg.exitLabel && t('plan.itinerary.exit', { label: leg.exitLabel }),
