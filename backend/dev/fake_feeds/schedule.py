@@ -4,14 +4,15 @@ import gzip
 import sqlite3
 from collections import defaultdict
 from contextlib import closing
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from typing import NamedTuple
 
 import numpy as np
 
 from dimgo.arrivals.models import StopLink
-from dimgo.time_zone import HONG_KONG_TIME
 from dimgo.timetable.network import HOLIDAY
+
+SECONDS_PER_DAY = 86_400
 
 ARRAY_TYPES = {
     "patternStopStarts": "<u4",
@@ -63,22 +64,20 @@ class Schedule:
         stop_indexes = self._slice("patternStops", "patternStopStarts", pattern)
         return [self._stop_ids[stop_index] for stop_index in stop_indexes]
 
-    def get_offset(self, pattern: ScheduledPattern, seq: int) -> timedelta:
-        offsets = self._slice("patternStopOffsets", "patternStopStarts", pattern)
-        return timedelta(seconds=offsets[seq - 1])
+    def get_offset_seconds(self, pattern: ScheduledPattern, seq: int) -> int:
+        return self._slice("patternStopOffsets", "patternStopStarts", pattern)[seq - 1]
 
-    def list_departures(self, pattern: ScheduledPattern, today: date) -> list[datetime]:
-        """Return the departures from the first stop, from yesterday's service to tomorrow's."""
+    def list_departure_seconds(self, pattern: ScheduledPattern, today: date) -> list[int]:
+        """Return the departures of yesterday's service to tomorrow's, from the start of `today`."""
         names = ["windowDayMasks", "windowFirstSeconds", "windowHeadways", "windowDepartureCounts"]
         columns = [self._slice(name, "patternWindowStarts", pattern) for name in names]
-        departures = {
-            datetime.combine(day, time(), HONG_KONG_TIME)
-            + timedelta(seconds=first_seconds + index * headway)
-            for day in (today + timedelta(days=shift) for shift in (-1, 0, 1))
-            for day_mask, first_seconds, headway, count in zip(*columns, strict=True)
-            if day_mask & self._get_day_bit(day)
-            for index in range(count)
-        }
+        departures: set[int] = set()
+        for day_shift in (-1, 0, 1):
+            day_bit = self._get_day_bit(today + timedelta(days=day_shift))
+            for day_mask, first_seconds, headway, count in zip(*columns, strict=True):
+                if day_mask & day_bit:
+                    start = day_shift * SECONDS_PER_DAY + first_seconds
+                    departures.update(start + index * headway for index in range(count))
         return sorted(departures)
 
     def _get_day_bit(self, day: date) -> int:

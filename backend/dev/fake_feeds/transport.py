@@ -4,18 +4,17 @@ import asyncio
 import json
 from collections.abc import Collection
 from datetime import datetime
-from functools import lru_cache
 
 import httpx
+from async_lru import alru_cache
 from sqlalchemy import Engine
-from sqlmodel import Session, col, select
 
 from dev.clock import Clock, format_http_date
 from dev.fake_feeds import replies
-from dev.fake_feeds.schedule import Schedule
 from dev.fake_feeds.simulation import Forecast, forecast_link
-from dimgo.arrivals.models import StopLink
-from dimgo.timetable.models import PublishedFeed
+from dev.fake_feeds.snapshot import load_snapshot, select_feed_sha256
+
+IMPORT_CHECK_SECONDS = 10
 
 # The values of the `*_eta_url` settings. No request leaves the process.
 FAKE_FEED_URLS = {
@@ -40,19 +39,27 @@ class FakeFeedTransport(httpx.AsyncBaseTransport):
         self._engine = engine
         self._clock = clock
         self._disrupted_route_ids = disrupted_route_ids
-        # Threads would only contend for the interpreter and load the schedule several times.
-        self._lock = asyncio.Lock()
+        self._snapshot = load_snapshot(engine)
+        self._refresh_snapshot = alru_cache(ttl=IMPORT_CHECK_SECONDS)(self._reload_if_replaced)
 
     async def handle_async_request(self, request: httpx.Request) -> httpx.Response:
-        async with self._lock:
-            now = self._clock()
-            body = await asyncio.to_thread(self._write_reply, request, now)
+        await asyncio.shield(self._refresh_snapshot())
+        now = self._clock()
+        body = self._write_reply(request, now)
         status_code = httpx.codes.NOT_FOUND if body is None else httpx.codes.OK
         return httpx.Response(status_code, json=body, headers={"Date": format_http_date(now)})
 
+    async def _reload_if_replaced(self) -> None:
+        if await asyncio.to_thread(select_feed_sha256, self._engine) != self._snapshot.sha256:
+            self._snapshot = await asyncio.to_thread(load_snapshot, self._engine)
+
     def _write_reply(self, request: httpx.Request, now: datetime) -> replies.Json | None:
         def forecast(operator: str, **columns: str) -> list[Forecast]:
-            return self._forecast(now, operator=operator, **columns)
+            schedule, disrupted_ids = self._snapshot.schedule, self._disrupted_route_ids
+            return [
+                forecast_link(schedule, link, now, is_disrupted=link.route_id in disrupted_ids)
+                for link in self._snapshot.find_links(operator, **columns)
+            ]
 
         query = request.url.params
         match request.url.path.strip("/").split("/"):
@@ -85,28 +92,3 @@ class FakeFeedTransport(httpx.AsyncBaseTransport):
                 is_chinese = fields["language"] == "zh"
                 return replies.write_mtr_bus_reply(forecasts, now, is_chinese=is_chinese)
         return None
-
-    def _forecast(self, now: datetime, **columns: str) -> list[Forecast]:
-        with Session(self._engine) as session:
-            sha256 = session.exec(select(PublishedFeed.sha256)).one()
-        schedule = _load_schedule(self._engine, sha256)
-        return [
-            forecast_link(
-                schedule, link, now, is_disrupted=link.route_id in self._disrupted_route_ids
-            )
-            for link in _load_links(self._engine, sha256, **columns)
-        ]
-
-
-@lru_cache(maxsize=1)
-def _load_schedule(engine: Engine, sha256: str) -> Schedule:
-    with Session(engine) as session:
-        return Schedule(session.get_one(PublishedFeed, sha256).gzip_content)
-
-
-@lru_cache(maxsize=4096)
-def _load_links(engine: Engine, sha256: str, **columns: str) -> list[StopLink]:
-    """`sha256` is part of the cache key, so that a new import is noticed."""
-    statement = select(StopLink).filter_by(**columns).order_by(col(StopLink.pattern_rank))
-    with Session(engine) as session:
-        return list(session.exec(statement))

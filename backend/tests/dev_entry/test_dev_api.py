@@ -1,13 +1,21 @@
 """The dev entry on the dev sample: real importers, fake feeds and the real adapters."""
 
+import asyncio
+import json
 from datetime import datetime, timedelta
 
+import httpx
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.fake_feeds.transport import FAKE_FEED_URLS, FakeFeedTransport
 from dev.prepare_database import prepare_database
 from dev.serve import create_dev_app
 from dev.temporary_database import create_temporary_database
+from dimgo.arrivals.adapters.registry import create_link_readers
+from dimgo.arrivals.links import StopQuery
+from dimgo.arrivals.service import ArrivalsService
+from dimgo.config import Settings
 from dimgo.db import create_database_engine
 from dimgo.places.categories import PlaceCategory
 
@@ -30,9 +38,13 @@ def api(sample_engine):
         yield client
 
 
-def get_json_at(engine, now, url, disrupted_route_ids=()):
-    with TestClient(create_dev_app(engine, lambda: now, disrupted_route_ids)) as client:
-        return client.get(url).json()
+def get_board_at(engine, now, stop_id, disrupted_route_ids=()):
+    """Return (predictions, alerts) from a new service, whose caches are empty."""
+    transport = FakeFeedTransport(engine, lambda: now, disrupted_route_ids)
+    settings = Settings.model_validate(FAKE_FEED_URLS)
+    readers = create_link_readers(httpx.AsyncClient(transport=transport), settings)
+    board = asyncio.run(ArrivalsService(engine, readers).get_board_json([StopQuery(stop_id)]))
+    return json.loads(board.predictions), json.loads(board.alerts)
 
 
 @pytest.mark.parametrize(
@@ -50,10 +62,8 @@ def test_trams_stay_scheduled(api):
 
 
 def test_a_bus_keeps_its_time_from_one_poll_to_the_next(sample_engine):
-    url = "/arrivals?stopId=4006"
-
-    earlier = get_json_at(sample_engine, WEDNESDAY_MORNING, url)
-    later = get_json_at(sample_engine, WEDNESDAY_MORNING + timedelta(seconds=30), url)
+    earlier, _ = get_board_at(sample_engine, WEDNESDAY_MORNING, "4006")
+    later, _ = get_board_at(sample_engine, WEDNESDAY_MORNING + timedelta(seconds=30), "4006")
 
     assert earlier[-1]["etaAt"] in {row["etaAt"] for row in later}
 
@@ -61,7 +71,7 @@ def test_a_bus_keeps_its_time_from_one_poll_to_the_next(sample_engine):
 def test_marks_the_last_bus(sample_engine):
     now = WEDNESDAY_MORNING.replace(hour=23, minute=38)
 
-    rows = get_json_at(sample_engine, now, "/arrivals?stopId=4001")
+    rows, _ = get_board_at(sample_engine, now, "4001")
 
     assert [(row["etaAt"][11:16], row["isLastDeparture"]) for row in rows] == [("23:40", True)]
 
@@ -69,13 +79,13 @@ def test_marks_the_last_bus(sample_engine):
 def test_reports_the_end_of_service_after_the_last_bus(sample_engine):
     now = WEDNESDAY_MORNING.replace(hour=23, minute=50)
 
-    alerts = get_json_at(sample_engine, now, "/alerts?stopId=4001")
+    _, alerts = get_board_at(sample_engine, now, "4001")
 
     assert [alert["kind"] for alert in alerts] == ["serviceEnded"]
 
 
 def test_suspends_a_disrupted_route(sample_engine):
-    alerts = get_json_at(sample_engine, WEDNESDAY_MORNING, "/alerts?stopId=4001", ["1001"])
+    _, alerts = get_board_at(sample_engine, WEDNESDAY_MORNING, "4001", ["1001"])
 
     assert [alert["kind"] for alert in alerts] == ["suspension"]
 
