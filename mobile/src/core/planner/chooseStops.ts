@@ -23,7 +23,7 @@ export function chooseStops(context: PlanContext, foundRides: Ride[]): Ride[] {
 function moveFirstBoarding(context: PlanContext, ride: Ride): void {
   const { positionStops, positionOffsets, positionFlags } = context.forward;
   const earliestSeconds = context.isArriveBy ? -Infinity : context.requestSeconds;
-  const start = context.timetable.arrays.patternStopStarts[ride.patternIndex];
+  const start = context.forward.patternStarts[ride.patternIndex];
   let lowestCost = Infinity;
   for (let position = start; position < ride.alightPosition; position++) {
     const walk = context.originWalks.get(positionStops[position]);
@@ -56,7 +56,7 @@ function moveLastAlighting(context: PlanContext, ride: Ride): void {
 
 function moveTransfer(context: PlanContext, previous: Ride, next: Ride): void {
   const { positionOffsets, positionFlags, patternEnds } = context.forward;
-  const nextStart = context.timetable.arrays.patternStopStarts[next.patternIndex];
+  const nextStart = context.forward.patternStarts[next.patternIndex];
   const previousEnd = patternEnds[previous.patternIndex];
   let lowestCost = Infinity;
 

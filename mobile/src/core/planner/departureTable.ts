@@ -1,7 +1,7 @@
 /** Every departure that a search on one date can use, in one flat array. */
 import { findFirstIndexAtLeast } from '../binarySearch';
 import { SECONDS_PER_DAY } from '../time';
-import { expandDepartures, getDayMask } from '../timetable/schedule';
+import { getDayMask } from '../timetable/schedule';
 import type { Timetable } from '../timetable/types';
 import { SEARCH_HORIZON_SECONDS } from './rules';
 
@@ -18,35 +18,55 @@ export interface DepartureTable {
   departureStarts: Uint32Array;
 }
 
-/** Merges the service days before, on and after `dayNumber`. */
+/**
+ * Merges the service days before, on and after `dayNumber`. It writes the windows straight into
+ * one array, which is several times faster than joining the lists of `getPatternDepartures`.
+ */
 export function buildDepartureTable(timetable: Timetable, dayNumber: number): DepartureTable {
-  const { patternStopStarts, patternStopOffsets } = timetable.arrays;
-  const serviceDays = [-1, 0, 1].map((dayOffset) => ({
-    dayMask: getDayMask(timetable, dayNumber + dayOffset),
-    shiftSeconds: dayOffset * SECONDS_PER_DAY,
-  }));
+  const { patternStopStarts, patternStopOffsets, patternWindowStarts } = timetable.arrays;
+  const { windowDayMasks, windowFirstSeconds, windowHeadways, windowDepartureCounts } =
+    timetable.arrays;
+  const patternCount = timetable.patterns.length;
+  const dayMasks = [-1, 0, 1].map((dayOffset) => getDayMask(timetable, dayNumber + dayOffset));
+  const values = new Int32Array(countDepartures(timetable, dayMasks) + 2 * patternCount);
+  const departureStarts = new Uint32Array(patternCount + 1);
   const latestSeconds = SECONDS_PER_DAY + SEARCH_HORIZON_SECONDS;
-  const values: number[] = [];
-  const departureStarts = new Uint32Array(timetable.patterns.length + 1);
+  let length = 0;
 
-  for (const pattern of timetable.patterns) {
-    const runSeconds = patternStopOffsets[patternStopStarts[pattern.index + 1] - 1];
+  for (let pattern = 0; pattern < patternCount; pattern++) {
+    const runSeconds = patternStopOffsets[patternStopStarts[pattern + 1] - 1];
     const earliestSeconds = -SEARCH_HORIZON_SECONDS - runSeconds;
-    const start = values.push(-UNREACHED);
+    const endWindow = patternWindowStarts[pattern + 1];
     let isAscending = true;
-    for (const { dayMask, shiftSeconds } of serviceDays) {
-      const range = { from: earliestSeconds - shiftSeconds, to: latestSeconds - shiftSeconds };
-      const departures = expandDepartures(timetable, pattern, dayMask, range);
-      if (departures[0] + shiftSeconds < values[values.length - 1]) isAscending = false;
-      for (let index = 0; index < departures.length; index++) {
-        values.push(departures[index] + shiftSeconds);
+    values[length++] = -UNREACHED;
+    for (let day = 0; day < dayMasks.length; day++) {
+      for (let window = patternWindowStarts[pattern]; window < endWindow; window++) {
+        if ((windowDayMasks[window] & dayMasks[day]) === 0) continue;
+        const headway = windowHeadways[window];
+        let seconds = windowFirstSeconds[window] + (day - 1) * SECONDS_PER_DAY;
+        let count = windowDepartureCounts[window];
+        if (seconds > latestSeconds || seconds + count * headway < earliestSeconds) continue;
+        if (seconds < values[length - 1]) isAscending = false;
+        for (; count > 0; count--, seconds += headway) values[length++] = seconds;
       }
     }
-    // A service day that runs past midnight can overlap the next one.
-    if (!isAscending) values.push(...values.splice(start).sort((left, right) => left - right));
-    departureStarts[pattern.index + 1] = values.push(UNREACHED);
+    values[length++] = UNREACHED;
+    // Windows can overlap, and so can service days.
+    if (!isAscending) values.subarray(departureStarts[pattern], length).sort();
+    departureStarts[pattern + 1] = length;
   }
-  return { departureSeconds: new Int32Array(values), departureStarts };
+  return { departureSeconds: values.slice(0, length), departureStarts };
+}
+
+function countDepartures({ arrays }: Timetable, dayMasks: number[]): number {
+  const { windowDayMasks, windowDepartureCounts } = arrays;
+  let count = 0;
+  for (const dayMask of dayMasks) {
+    for (let window = 0; window < windowDayMasks.length; window++) {
+      if (windowDayMasks[window] & dayMask) count += windowDepartureCounts[window];
+    }
+  }
+  return count;
 }
 
 /** The index of the pattern's first departure at or after `seconds`, or of its `UNREACHED`. */

@@ -12,7 +12,7 @@ const PROFILE_SLACK_SECONDS = 15 * 60;
 
 /** An alternative may arrive this much later than the earliest arrival. */
 function getCorridorSlackSeconds(elapsedSeconds: number): number {
-  return 20 * 60 + Math.round(0.3 * elapsedSeconds);
+  return Math.min(20 * 60 + Math.round(0.3 * elapsedSeconds), 40 * 60);
 }
 
 /** Yields the candidates of each search, so that the caller can pause between searches. */

@@ -54,10 +54,10 @@ export function getRideRoute(context: PlanContext, ride: Ride): Route {
 }
 
 export function getRideSeqs(
-  { timetable }: PlanContext,
+  { forward }: PlanContext,
   ride: Ride,
 ): { fromSeq: number; toSeq: number } {
-  const start = timetable.arrays.patternStopStarts[ride.patternIndex];
+  const start = forward.patternStarts[ride.patternIndex];
   return { fromSeq: ride.boardPosition - start + 1, toSeq: ride.alightPosition - start + 1 };
 }
 

@@ -28,15 +28,15 @@ export interface SearchResult {
 
 export function runSearch(query: SearchQuery): SearchResult {
   const state = createSearchState(query);
-  markTargets(state);
+  const targetPatterns = markTargets(state);
   markSources(state);
   for (; state.boardStops.length > 0; state.round++) {
-    const isLastRound = state.round === MAX_RIDE_COUNT - 1;
-    const { targetPatterns, otherPatterns } = queuePatterns(state);
     // Arrivals lower the cost limit, so the patterns that can produce one are scanned first.
-    for (const pattern of targetPatterns) scanPattern(state, pattern);
-    if (isLastRound) break;
-    for (const pattern of otherPatterns) scanPattern(state, pattern);
+    for (const pattern of targetPatterns) {
+      scanPattern(state, pattern, query.network.patternStarts[pattern]);
+    }
+    if (state.round === MAX_RIDE_COUNT - 1) break;
+    scanOtherPatterns(state);
     relaxTransfers(state);
   }
   return {
@@ -50,14 +50,19 @@ export function runSearch(query: SearchQuery): SearchResult {
   };
 }
 
-function markTargets({ query, network, buffers }: SearchState): void {
+/** Returns the patterns that call at a target. */
+function markTargets({ query, network, buffers }: SearchState): number[] {
   const { visitStarts, visitPatterns } = network;
+  const targetPatterns: number[] = [];
   for (const { stopIndex, seconds, effortSeconds } of query.targets) {
     buffers.targetCosts[stopIndex] = seconds + effortSeconds * query.walkPenalty;
     for (let visit = visitStarts[stopIndex]; visit < visitStarts[stopIndex + 1]; visit++) {
-      buffers.isTargetPattern[visitPatterns[visit]] = 1;
+      const pattern = visitPatterns[visit];
+      if (!buffers.isTargetPattern[pattern]) targetPatterns.push(pattern);
+      buffers.isTargetPattern[pattern] = 1;
     }
   }
+  return targetPatterns;
 }
 
 function markSources({ query, buffers, boardStops }: SearchState): void {
@@ -71,32 +76,29 @@ function markSources({ query, buffers, boardStops }: SearchState): void {
   }
 }
 
-/** Lists the patterns that call at `boardStops`, and sets `scanStarts` to their first such call. */
-function queuePatterns(state: SearchState) {
+/** Scans each pattern without a target that calls at `boardStops`, from its first such call. */
+function scanOtherPatterns(state: SearchState): void {
   const { visitStarts, visitPatterns, visitPositions } = state.network;
   const { scanStarts, isTargetPattern } = state.buffers;
-  const targetPatterns: number[] = [];
-  const otherPatterns: number[] = [];
-  for (const stop of state.boardStops) {
-    const end = visitStarts[stop + 1];
-    for (let visit = visitStarts[stop]; visit < end; visit++) {
+  const { boardStops } = state;
+  scanStarts.fill(UNREACHED);
+  for (let index = 0; index < boardStops.length; index++) {
+    const end = visitStarts[boardStops[index] + 1];
+    for (let visit = visitStarts[boardStops[index]]; visit < end; visit++) {
       const pattern = visitPatterns[visit];
-      const scanStart = scanStarts[pattern];
-      if (visitPositions[visit] >= scanStart) continue;
-      scanStarts[pattern] = visitPositions[visit];
-      if (scanStart !== UNREACHED) continue;
-      (isTargetPattern[pattern] ? targetPatterns : otherPatterns).push(pattern);
+      if (visitPositions[visit] < scanStarts[pattern]) scanStarts[pattern] = visitPositions[visit];
     }
   }
-  state.boardStops = [];
-  return { targetPatterns, otherPatterns };
+  for (let pattern = 0; pattern < scanStarts.length; pattern++) {
+    if (scanStarts[pattern] < UNREACHED && !isTargetPattern[pattern]) {
+      scanPattern(state, pattern, scanStarts[pattern]);
+    }
+  }
 }
 
 /** The innermost loop. It is one function because calls are costly on an engine without a JIT. */
-function scanPattern(state: SearchState, pattern: number): void {
+function scanPattern(state: SearchState, pattern: number, scanStart: number): void {
   const { network, buffers, round, costLimit } = state;
-  const scanStart = buffers.scanStarts[pattern];
-  buffers.scanStarts[pattern] = UNREACHED;
   const ridePenalty = state.query.ridePenalties[pattern];
   if (ridePenalty === UNREACHED) return;
 
@@ -145,6 +147,10 @@ function scanPattern(state: SearchState, pattern: number): void {
     const earliestTripSeconds = boardSeconds[stop] - offset;
     if (departureIndex < 0) {
       departureIndex = findDepartureIndex(network, pattern, earliestTripSeconds);
+      // Many patterns run only at the peak or at night: one trip is over and the next too late.
+      const previousEndSeconds = departureSeconds[departureIndex - 1] + positionOffsets[end - 1];
+      const isTooLate = departureSeconds[departureIndex] + offset >= costLimit;
+      if (isTooLate && previousEndSeconds < state.query.startSeconds) return;
     }
     while (departureSeconds[departureIndex] < earliestTripSeconds) departureIndex++;
     while (departureSeconds[departureIndex - 1] >= earliestTripSeconds) departureIndex--;
@@ -195,6 +201,7 @@ function relaxTransfers(state: SearchState): void {
   const { boardCosts, boardSeconds, boardLabels, boardRounds } = buffers;
   const costPerSecond = 1 + state.query.walkPenalty;
   const nextRound = state.round + 1;
+  state.boardStops = [];
 
   const lowerBoardCost = (stop: number, cost: number, seconds: number, label: number) => {
     if (cost >= costLimit || seconds + oppositeAlightSeconds[stop] > 0) return;
@@ -219,13 +226,9 @@ function relaxTransfers(state: SearchState): void {
     const end = transferStarts[stop + 1];
     for (let transfer = transferStarts[stop]; transfer < end; transfer++) {
       const cost = alightCost + transferSeconds[transfer] * costPerSecond;
-      if (cost >= boardCosts[transferStops[transfer]]) continue;
-      lowerBoardCost(
-        transferStops[transfer],
-        cost,
-        alightSeconds + transferSeconds[transfer],
-        label,
-      );
+      const toStop = transferStops[transfer];
+      if (cost >= boardCosts[toStop] || oppositeAlightSeconds[toStop] === UNREACHED) continue;
+      lowerBoardCost(toStop, cost, alightSeconds + transferSeconds[transfer], label);
     }
   }
   state.alightStops = [];

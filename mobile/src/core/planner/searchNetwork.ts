@@ -19,7 +19,8 @@ export interface SearchNetwork extends DepartureTable {
   positionFlags: Uint8Array;
   boardFlag: number;
   alightFlag: number;
-  /** By pattern: the position after its last one. */
+  /** By pattern: its first position, and the position after its last. */
+  patternStarts: Uint32Array;
   patternEnds: Uint32Array;
   /** By stop: its range of visits. */
   visitStarts: Uint32Array;
@@ -64,7 +65,7 @@ interface NetworkCache {
 
 const getNetworkCache = cachePerTimetable((timetable): NetworkCache => {
   const forward = buildTopology(timetable);
-  return { forward, backward: mirrorTopology(forward, timetable.arrays.patternStopStarts) };
+  return { forward, backward: mirrorTopology(forward) };
 });
 
 function buildTopology(timetable: Timetable): Topology {
@@ -81,7 +82,8 @@ function buildTopology(timetable: Timetable): Topology {
     positionFlags: arrays.patternStopFlags,
     boardFlag: CAN_BOARD,
     alightFlag: CAN_ALIGHT,
-    patternEnds: patternStopStarts.slice(1),
+    patternStarts: patternStopStarts.subarray(0, -1),
+    patternEnds: patternStopStarts.subarray(1),
     visitStarts: arrays.stopVisitStarts,
     visitPatterns: stopVisitPatterns,
     visitPositions,
@@ -110,19 +112,29 @@ function computeTransferSeconds({ arrays, stops }: Timetable): Uint16Array {
   return transferSeconds;
 }
 
-function mirrorTopology(forward: Topology, patternStopStarts: Uint32Array): Topology {
+function mirrorTopology(forward: Topology): Topology {
   const positionCount = forward.positionStops.length;
   return {
     ...forward,
     isBackward: true,
     positionStops: forward.positionStops.slice().reverse(),
-    positionOffsets: forward.positionOffsets.map((seconds) => -seconds).reverse(),
+    positionOffsets: subtractEachFrom(0, forward.positionOffsets.slice().reverse()),
     positionFlags: forward.positionFlags.slice().reverse(),
     boardFlag: CAN_ALIGHT,
     alightFlag: CAN_BOARD,
-    patternEnds: patternStopStarts.slice(0, -1).map((start) => positionCount - start),
-    visitPositions: forward.visitPositions.map((position) => positionCount - 1 - position),
+    patternStarts: subtractEachFrom(positionCount, forward.patternEnds.slice()),
+    patternEnds: subtractEachFrom(positionCount, forward.patternStarts.slice()),
+    visitPositions: subtractEachFrom(positionCount - 1, forward.visitPositions.slice()),
   };
+}
+
+/** In place. A loop is several times faster than a typed array's `map`. */
+function subtractEachFrom<Values extends Int32Array | Uint32Array>(
+  minuend: number,
+  values: Values,
+): Values {
+  for (let index = 0; index < values.length; index++) values[index] = minuend - values[index];
+  return values;
 }
 
 function mirrorDepartures({ departureSeconds, departureStarts }: DepartureTable): DepartureTable {

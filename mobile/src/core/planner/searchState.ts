@@ -112,7 +112,6 @@ export function createSearchState(query: SearchQuery): SearchState {
   buffers.alightRounds.fill(-1);
   buffers.targetCosts.fill(UNREACHED);
   buffers.isTargetPattern.fill(0);
-  buffers.scanStarts.fill(UNREACHED);
   return {
     query,
     network,

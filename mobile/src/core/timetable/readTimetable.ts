@@ -1,15 +1,14 @@
 /** Reads a feed file into memory. `docs/feed-format.md` describes the file. */
 import { parseDayNumber } from '../time';
+import { selectColumns } from './feedTables';
 import {
   COORDINATE_SCALE,
   FEED_ARRAY_TYPES,
   type Agency,
-  type Direction,
   type Entrance,
   type FeedArrays,
   type FeedDatabase,
   type Landmark,
-  type Mode,
   type Pattern,
   type Route,
   type Stop,
@@ -26,31 +25,24 @@ export class FeedFormatVersionError extends Error {
   }
 }
 
-type OptionalText = string | null;
-type Names = [en: string, zh: string];
-type OptionalNames = [en: OptionalText, zh: OptionalText];
-
 export async function readTimetable(database: FeedDatabase): Promise<Timetable> {
   const [header] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version');
   if (header.user_version !== FEED_FORMAT_VERSION) {
     throw new FeedFormatVersionError(header.user_version);
   }
-  const metadata = Object.fromEntries(
-    await selectRows<[string, string]>(database, 'metadata', 'key, value'),
-  );
-  const holidays = await selectRows<[string]>(database, 'holiday', 'date');
+  const metadata = await selectColumns(database, 'metadata');
+  const getMetadata = (key: string) => metadata.value[metadata.key.indexOf(key)];
+  const holidays = await selectColumns(database, 'holiday');
   const arrays = await readArrays(database);
-  const stops = await readStops(database, arrays);
-  const patterns = await readPatterns(database);
+  const { stops, stopsById } = await readStops(database, arrays);
   const { routes, routesById } = await readRoutes(database);
+  const patterns = await readPatterns(database);
   for (const pattern of patterns) routes[pattern.routeIndex].patterns.push(pattern);
-  const stopsById = new Map<string, Stop>();
-  for (const stop of stops) stopsById.set(stop.id, stop);
 
   return {
-    feedDate: metadata.feed_date,
-    characterFolding: JSON.parse(metadata.character_folding),
-    holidays: new Set(holidays.map(([date]) => parseDayNumber(date))),
+    feedDate: getMetadata('feed_date'),
+    characterFolding: JSON.parse(getMetadata('character_folding')),
+    holidays: new Set(holidays.date.map(parseDayNumber)),
     agencies: await readAgencies(database),
     stops,
     routes,
@@ -63,22 +55,14 @@ export async function readTimetable(database: FeedDatabase): Promise<Timetable> 
   };
 }
 
-/** Selects a table as one JSON value, because each row that crosses the native bridge is costly. */
-async function selectRows<Row extends unknown[]>(
-  database: FeedDatabase,
-  table: string,
-  columns: string,
-  orderBy = '1',
-): Promise<Row[]> {
-  const [{ json }] = await database.getAllAsync<{ json: string }>(
-    `SELECT json_group_array(json_array(${columns})) AS json
-     FROM (SELECT ${columns} FROM "${table}" ORDER BY ${orderBy})`,
-  );
-  return JSON.parse(json);
+/** Most lists have one item, for which `split` is needlessly slow. */
+function splitList(list: string): string[] {
+  if (list === '') return [];
+  return list.includes('|') ? list.split('|') : [list];
 }
 
-function splitList(list: string): string[] {
-  return list === '' ? [] : list.split('|');
+function joinOptionalText(en: string | null, zh: string | null) {
+  return en === null || zh === null ? null : { en, zh };
 }
 
 async function readArrays(database: FeedDatabase): Promise<FeedArrays> {
@@ -95,132 +79,92 @@ async function readArrays(database: FeedDatabase): Promise<FeedArrays> {
 }
 
 async function readAgencies(database: FeedDatabase): Promise<Agency[]> {
-  const columns = 'id, name_en, name_zh, mode';
-  const rows = await selectRows<[string, ...Names, Mode]>(
-    database,
-    'agency',
-    columns,
-    'sort_order',
-  );
-  return rows.map(([id, en, zh, mode]) => ({ id, name: { en, zh }, mode }));
-}
-
-async function readStops(database: FeedDatabase, arrays: FeedArrays): Promise<Stop[]> {
-  const rows = await selectRows<[string, string, ...Names, Mode, string, number]>(
-    database,
-    'stop',
-    'id, codes, name_en, name_zh, mode, search_keys, name_rank',
-    'stop_index',
-  );
-  return rows.map(([id, codes, en, zh, mode, searchKeys, nameRank], index) => ({
-    index,
+  const columns = await selectColumns(database, 'agency', 'sort_order');
+  return columns.id.map((id, index) => ({
     id,
-    codes: splitList(codes),
-    name: { en, zh },
-    lat: arrays.stopLats[index] / COORDINATE_SCALE,
-    lon: arrays.stopLons[index] / COORDINATE_SCALE,
-    mode,
-    searchKeys,
-    nameRank,
+    name: { en: columns.name_en[index], zh: columns.name_zh[index] },
+    mode: columns.mode[index],
   }));
 }
 
-type RouteRow = [
-  id: string,
-  agencyIds: string,
-  shortName: string,
-  ...longName: Names,
-  ...lineName: OptionalNames,
-  mode: Mode,
-  color: OptionalText,
-  region: Route['region'],
-  isCircular: number,
-  fareNetwork: Route['fareNetwork'],
-  variantIds: string,
-  searchKeys: string,
-];
+async function readStops(database: FeedDatabase, arrays: FeedArrays) {
+  const columns = await selectColumns(database, 'stop', 'stop_index');
+  const stopsById = new Map<string, Stop>();
+  const stops = columns.id.map((id, index) => {
+    const stop: Stop = {
+      index,
+      id,
+      codes: splitList(columns.codes[index]),
+      name: { en: columns.name_en[index], zh: columns.name_zh[index] },
+      lat: arrays.stopLats[index] / COORDINATE_SCALE,
+      lon: arrays.stopLons[index] / COORDINATE_SCALE,
+      mode: columns.mode[index],
+      searchKeys: columns.search_keys[index],
+      nameRank: columns.name_rank[index],
+    };
+    stopsById.set(id, stop);
+    return stop;
+  });
+  return { stops, stopsById };
+}
 
 async function readRoutes(database: FeedDatabase) {
-  const rows = await selectRows<RouteRow>(
-    database,
-    'route',
-    `id, agency_ids, short_name, long_name_en, long_name_zh, line_name_en, line_name_zh, mode,
-     color, region, is_circular, fare_network, variant_ids, search_keys`,
-    'route_index',
-  );
+  const columns = await selectColumns(database, 'route', 'route_index');
   const routesById = new Map<string, Route>();
-  const routes = rows.map((row, index) => {
-    const [id, agencyIds, shortName, longEn, longZh, lineEn, lineZh, ...attributes] = row;
-    const [mode, color, region, isCircular, fareNetwork, variantIds, searchKeys] = attributes;
+  const routes = columns.id.map((id, index) => {
     const route: Route = {
       index,
       id,
-      agencyIds: splitList(agencyIds),
-      shortName,
-      longName: { en: longEn, zh: longZh },
-      lineName: lineEn === null || lineZh === null ? null : { en: lineEn, zh: lineZh },
-      mode,
-      color,
-      region,
-      isCircular: isCircular === 1,
-      fareNetwork,
-      searchKeys,
+      agencyIds: splitList(columns.agency_ids[index]),
+      shortName: columns.short_name[index],
+      longName: { en: columns.long_name_en[index], zh: columns.long_name_zh[index] },
+      lineName: joinOptionalText(columns.line_name_en[index], columns.line_name_zh[index]),
+      mode: columns.mode[index],
+      color: columns.color[index],
+      region: columns.region[index],
+      isCircular: columns.is_circular[index] === 1,
+      fareNetwork: columns.fare_network[index],
+      searchKeys: columns.search_keys[index],
       patterns: [],
     };
-    for (const routeId of [id, ...splitList(variantIds)]) routesById.set(routeId, route);
+    routesById.set(id, route);
+    for (const variantId of splitList(columns.variant_ids[index])) routesById.set(variantId, route);
     return route;
   });
   return { routes, routesById };
 }
 
 async function readPatterns(database: FeedDatabase): Promise<Pattern[]> {
-  type Row = [number, Direction, Pattern['kind'], ...Names, ...Names, ...OptionalNames];
-  const rows = await selectRows<Row>(
-    database,
-    'pattern',
-    `route_index, direction, kind, origin_en, origin_zh, destination_en, destination_zh,
-     label_en, label_zh`,
-    'pattern_index',
-  );
-  return rows.map(
-    ([routeIndex, direction, kind, fromEn, fromZh, toEn, toZh, labelEn, labelZh], index) => ({
-      index,
-      routeIndex,
-      direction,
-      kind,
-      origin: { en: fromEn, zh: fromZh },
-      destination: { en: toEn, zh: toZh },
-      label: labelEn === null || labelZh === null ? null : { en: labelEn, zh: labelZh },
-    }),
-  );
+  const columns = await selectColumns(database, 'pattern', 'pattern_index');
+  return columns.route_index.map((routeIndex, index) => ({
+    index,
+    routeIndex,
+    direction: columns.direction[index],
+    kind: columns.kind[index],
+    origin: { en: columns.origin_en[index], zh: columns.origin_zh[index] },
+    destination: { en: columns.destination_en[index], zh: columns.destination_zh[index] },
+    label: joinOptionalText(columns.label_en[index], columns.label_zh[index]),
+  }));
 }
 
 async function readEntrances(database: FeedDatabase): Promise<Map<number, Entrance[]>> {
-  const rows = await selectRows<[number, string, number, number]>(
-    database,
-    'entrance',
-    'stop_index, label, lat, lon',
-  );
+  const columns = await selectColumns(database, 'entrance');
   const entrancesByStopIndex = new Map<number, Entrance[]>();
-  for (const [stopIndex, label, lat, lon] of rows) {
+  columns.stop_index.forEach((stopIndex, row) => {
     const entrances = entrancesByStopIndex.get(stopIndex) ?? [];
-    entrancesByStopIndex.set(stopIndex, [...entrances, { label, lat, lon }]);
-  }
+    entrances.push({ label: columns.label[row], lat: columns.lat[row], lon: columns.lon[row] });
+    entrancesByStopIndex.set(stopIndex, entrances);
+  });
   return entrancesByStopIndex;
 }
 
 async function readLandmarks(database: FeedDatabase): Promise<Landmark[]> {
-  const rows = await selectRows<[...Names, string, number, number, string]>(
-    database,
-    'landmark',
-    'name_en, name_zh, kind, lat, lon, search_keys',
-    'rowid',
-  );
-  return rows.map(([en, zh, kind, lat, lon, searchKeys]) => ({
-    name: { en, zh },
+  const columns = await selectColumns(database, 'landmark');
+  return columns.kind.map((kind, index) => ({
+    name: { en: columns.name_en[index], zh: columns.name_zh[index] },
     kind,
-    lat,
-    lon,
-    searchKeys,
+    lat: columns.lat[index],
+    lon: columns.lon[index],
+    searchKeys: columns.search_keys[index],
   }));
 }

@@ -39,28 +39,21 @@ export function getPatternWindows({ arrays }: Timetable, pattern: Pattern): Depa
   return windows;
 }
 
-/** The departures in [`from`, `to`] of the windows matching `dayMask`: ascending and distinct. */
+/** The departures of the windows that match `dayMask`: ascending, without duplicates. */
 export function expandDepartures(
   { arrays }: Timetable,
   pattern: Pattern,
   dayMask: number,
-  { from, to } = { from: 0, to: Infinity },
 ): number[] {
   const departures: number[] = [];
   let isAscending = true;
-  let previousSeconds = -1;
   const end = arrays.patternWindowStarts[pattern.index + 1];
-  for (let index = arrays.patternWindowStarts[pattern.index]; index < end; index++) {
-    if ((arrays.windowDayMasks[index] & dayMask) === 0) continue;
-    const headwaySeconds = arrays.windowHeadways[index];
-    let seconds = arrays.windowFirstSeconds[index];
-    let count = arrays.windowDepartureCounts[index];
-    if (seconds + count * headwaySeconds < from) continue;
-    for (; count > 0 && seconds <= to; count--, seconds += headwaySeconds) {
-      if (seconds < from || seconds === previousSeconds) continue;
-      if (seconds < previousSeconds) isAscending = false;
-      departures.push(seconds);
-      previousSeconds = seconds;
+  for (let window = arrays.patternWindowStarts[pattern.index]; window < end; window++) {
+    if ((arrays.windowDayMasks[window] & dayMask) === 0) continue;
+    const firstSeconds = arrays.windowFirstSeconds[window];
+    if (firstSeconds <= departures[departures.length - 1]) isAscending = false;
+    for (let index = 0; index < arrays.windowDepartureCounts[window]; index++) {
+      departures.push(firstSeconds + index * arrays.windowHeadways[window]);
     }
   }
   return isAscending ? departures : [...new Set(departures)].sort((left, right) => left - right);
