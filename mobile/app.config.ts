@@ -7,7 +7,6 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 import { checkReleaseInputs } from './config/releaseChecks';
-import { withNativeSettings } from './config/withNativeSettings';
 import { version } from './package.json';
 import { darkColors, lightColors } from './src/theme/colors';
 import { FONT_FAMILY } from './src/theme/metrics';
@@ -40,93 +39,96 @@ if (existsSync(ENV_FILE_PATH)) {
   process.loadEnvFile(ENV_FILE_PATH);
 }
 
-// Expo sets NODE_ENV to production whenever it bundles a release.
-const isRelease = process.env.NODE_ENV === 'production';
-const apiUrl = process.env.EXPO_PUBLIC_API_URL || (isRelease ? '' : 'http://localhost:8000');
-
-if (isRelease) {
-  const isArchiveOptional = process.env.EXPORT_WITHOUT_MAP_ARCHIVE === '1';
-  checkReleaseInputs({ apiUrl, mapArchivePath: isArchiveOptional ? null : MAP_ARCHIVE_PATH });
-}
-
-const config: ExpoConfig = {
-  name: 'DimGo',
-  slug: 'dimgo',
-  scheme: 'dimgo',
-  version,
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/images/icon.png',
-  extra: { apiUrl },
-  locales: {
-    en: { ios: PURPOSES_EN },
-    'zh-Hant': {
-      ios: { ...PURPOSES_ZH, CFBundleDisplayName: '點去' },
-      android: { app_name: '點去' },
+const PLUGINS: ExpoConfig['plugins'] = [
+  // Listed first so that it runs last, after the plugins whose defaults it removes.
+  './config/withNativeSettings.ts',
+  'expo-router',
+  'expo-speech-recognition',
+  ['expo-localization', { supportedLocales: ['en', 'zh-Hant'] }],
+  ['expo-notifications', { icon: NOTIFICATION_ICON, color: lightColors.brand }],
+  [
+    'expo-location',
+    {
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+      isIosBackgroundLocationEnabled: true,
+      isAndroidForegroundServiceEnabled: true,
+      androidForegroundServiceIcon: NOTIFICATION_ICON,
     },
-  },
-  ios: {
-    bundleIdentifier: APP_ID,
-    config: { usesNonExemptEncryption: false },
-    infoPlist: {
-      ...PURPOSES_EN,
-      NSAppTransportSecurity: {
-        NSAllowsArbitraryLoads: false,
-        NSAllowsLocalNetworking: !isRelease,
-      },
-    },
-  },
-  android: {
-    package: APP_ID,
-    adaptiveIcon: {
-      foregroundImage: './assets/images/adaptiveIcon.png',
-      monochromeImage: './assets/images/monochromeIcon.png',
-      backgroundColor: lightColors.band,
-    },
-    // The reminder by time must not be delayed by the batching of alarms.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
-  },
-  plugins: [
-    'expo-router',
-    'expo-speech-recognition',
-    ['expo-localization', { supportedLocales: ['en', 'zh-Hant'] }],
-    ['expo-notifications', { icon: NOTIFICATION_ICON, color: lightColors.brand }],
-    [
-      'expo-location',
-      {
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-        isIosBackgroundLocationEnabled: true,
-        isAndroidForegroundServiceEnabled: true,
-        androidForegroundServiceIcon: NOTIFICATION_ICON,
-      },
-    ],
-    [
-      'expo-font',
-      {
-        // iOS groups the files by the typographic family in their name tables, which is Inter.
-        ios: { fonts: FONTS.map((font) => font.path) },
-        android: { fonts: [{ fontFamily: FONT_FAMILY, fontDefinitions: FONTS }] },
-      },
-    ],
-    [
-      'expo-splash-screen',
-      {
-        image: './assets/images/splash.png',
-        imageWidth: 170,
-        backgroundColor: lightColors.band,
-        dark: { backgroundColor: darkColors.band },
-      },
-    ],
   ],
-};
+  [
+    'expo-font',
+    {
+      // iOS groups the files by the typographic family in their name tables, which is Inter.
+      ios: { fonts: FONTS.map((font) => font.path) },
+      android: { fonts: [{ fontFamily: FONT_FAMILY, fontDefinitions: FONTS }] },
+    },
+  ],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/images/splash.png',
+      imageWidth: 170,
+      backgroundColor: lightColors.band,
+      dark: { backgroundColor: darkColors.band },
+    },
+  ],
+];
 
-export default withNativeSettings(config);
+export default function createConfig(): ExpoConfig {
+  // Expo sets NODE_ENV before it bundles a release, but after it first loads this module.
+  const isRelease = process.env.NODE_ENV === 'production';
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL || (isRelease ? '' : 'http://localhost:8000');
+  if (isRelease) {
+    const isArchiveOptional = process.env.EXPORT_WITHOUT_MAP_ARCHIVE === '1';
+    checkReleaseInputs({ apiUrl, mapArchivePath: isArchiveOptional ? null : MAP_ARCHIVE_PATH });
+  }
+
+  return {
+    name: 'DimGo',
+    slug: 'dimgo',
+    scheme: 'dimgo',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/images/icon.png',
+    extra: { apiUrl },
+    locales: {
+      en: { ios: PURPOSES_EN },
+      'zh-Hant': {
+        ios: { ...PURPOSES_ZH, CFBundleDisplayName: '點去' },
+        android: { app_name: '點去' },
+      },
+    },
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        ...PURPOSES_EN,
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: !isRelease,
+        },
+      },
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptiveIcon.png',
+        monochromeImage: './assets/images/monochromeIcon.png',
+        backgroundColor: lightColors.band,
+      },
+      // The reminder by time must not be delayed by the batching of alarms.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'com.google.android.c2dm.permission.RECEIVE',
+      ],
+    },
+    plugins: PLUGINS,
+  };
+}

@@ -40,10 +40,12 @@ const withShareQuery: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-export const withNativeSettings: ConfigPlugin = (config) =>
+const withNativeSettings: ConfigPlugin = (config) =>
   withPlugins(config, [
     withoutPushEntitlement,
     withoutBackgroundFetch,
     withoutCleartext,
     withShareQuery,
   ]);
+
+export default withNativeSettings;

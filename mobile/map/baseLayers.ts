@@ -4,11 +4,10 @@ import type {
   FillLayerSpecification,
   LayerSpecification,
   LineLayerSpecification,
-  SymbolLayerSpecification,
 } from 'maplibre-gl';
 
 import type { MapScene } from '../src/components/map/messages';
-import { FONTS, matchKinds, scaleByZoom } from './expressions';
+import { matchKinds, scaleByZoom } from './expressions';
 
 type MapColors = MapScene['colors'];
 
@@ -18,7 +17,7 @@ const GREEN_KINDS = [
   'golf_course', 'recreation_ground', 'pitch', 'playground', 'cemetery',
 ];
 const IS_TUNNEL: ExpressionSpecification = ['has', 'is_tunnel'];
-const IS_STREET: ExpressionSpecification = matchKinds('highway', 'major_road', 'minor_road');
+export const IS_STREET: ExpressionSpecification = matchKinds('highway', 'major_road', 'minor_road');
 
 function createFill(
   id: string,
@@ -109,73 +108,5 @@ export function buildBaseLayers(colors: MapColors): LayerSpecification[] {
         'line-width': scaleByZoom({ 11: 0.6, 18: 2 }),
       },
     ),
-  ];
-}
-
-export function buildBaseLabelLayers({ colors, language }: MapScene): LayerSpecification[] {
-  const nameKey = language === 'zh' ? 'name:zh-Hant' : 'name:en';
-
-  function createLabel(
-    id: string,
-    sourceLayer: string,
-    filter: ExpressionSpecification,
-    color: string,
-    layout: SymbolLayerSpecification['layout'],
-  ): SymbolLayerSpecification {
-    return {
-      id,
-      type: 'symbol',
-      source: 'archive',
-      'source-layer': sourceLayer,
-      filter: ['all', filter, ['>=', ['zoom'], ['-', ['coalesce', ['get', 'min_zoom'], 0], 1]]],
-      layout: {
-        'text-field': ['coalesce', ['get', nameKey], ['get', 'name']],
-        'text-font': FONTS.regular,
-        'text-size': 11,
-        'text-max-width': 7,
-        'text-padding': 8,
-        ...layout,
-      },
-      paint: { 'text-color': color, 'text-halo-color': colors.land, 'text-halo-width': 1.2 },
-    };
-  }
-
-  return [
-    {
-      ...createLabel('street-names', 'roads', IS_STREET, colors.label, {
-        'symbol-placement': 'line',
-        'symbol-spacing': 320,
-        'text-size': scaleByZoom({ 14: 10, 18: 13 }),
-        'text-padding': 4,
-      }),
-      minzoom: 14,
-    },
-    {
-      ...createLabel('park-names', 'pois', matchKinds('park', 'peak'), colors.parkLabel, {}),
-      minzoom: 14,
-    },
-    {
-      ...createLabel(
-        'district-names',
-        'places',
-        matchKinds('locality', 'macrohood'),
-        colors.label,
-        {
-          'symbol-sort-key': ['get', 'min_zoom'],
-          'text-font': FONTS.medium,
-          'text-size': scaleByZoom({ 9: 11, 15: 14 }),
-          'text-padding': 22,
-        },
-      ),
-      maxzoom: 15.5,
-    },
-    {
-      ...createLabel('station-names', 'pois', matchKinds('station'), colors.stationLabel, {
-        'text-font': FONTS.medium,
-        'text-size': 12,
-        'text-padding': 16,
-      }),
-      minzoom: 14.5,
-    },
   ];
 }

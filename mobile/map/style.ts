@@ -3,7 +3,8 @@ import type { StyleSpecification } from 'maplibre-gl';
 
 import type { MapScene } from '../src/components/map/messages';
 import type { Polyline } from '../src/core/geo';
-import { buildBaseLabelLayers, buildBaseLayers } from './baseLayers';
+import { buildBaseLabelLayers } from './baseLabelLayers';
+import { buildBaseLayers } from './baseLayers';
 import { scaleByZoom } from './expressions';
 import { buildOverlayFeatures, convertPolyline } from './overlayFeatures';
 import { buildLineLayers, buildMarkerLayers } from './overlayLayers';

@@ -12,10 +12,10 @@ const WHITE_FILTER = 'brightness(0) invert(1)';
 
 /** Android crops an adaptive icon and a splash image to a circle, which `scale` keeps the logo inside. */
 const IMAGES = [
-  { name: 'icon', sizePx: 1024, scale: 0.94, background: BACKGROUND },
-  { name: 'adaptiveIcon', sizePx: 1024, scale: 0.64 },
-  { name: 'monochromeIcon', sizePx: 1024, scale: 0.64, filter: WHITE_FILTER },
-  { name: 'notificationIcon', sizePx: 96, scale: 1.25, filter: WHITE_FILTER },
+  { name: 'icon', sizePx: 1024, scale: 1, background: BACKGROUND },
+  { name: 'adaptiveIcon', sizePx: 1024, scale: 0.7 },
+  { name: 'monochromeIcon', sizePx: 1024, scale: 0.7, filter: WHITE_FILTER },
+  { name: 'notificationIcon', sizePx: 96, scale: 1.35, filter: WHITE_FILTER },
   { name: 'splash', sizePx: 768, scale: 1 },
 ];
 

@@ -5,6 +5,7 @@
  */
 import { getDistanceM } from '../geo';
 import { findPassesAlongM } from './matchFix';
+import { getLengthM } from './ride';
 import type { Candidate, PositionFix, Progress, Ride } from './types';
 
 /** Positions from mobile masts, as in a tunnel, are less accurate than this. */
@@ -56,11 +57,10 @@ export function applyFix(ride: Ride, progress: Progress, fix: PositionFix): Prog
     .filter((alongM) => alongM >= progress.alongM - JITTER_M - fix.accuracyM)
     .map((alongM) => continueCandidate(progress, fix, alongM));
   const maxStartAlongM = getMaxStartAlongM(ride, progress, fix.timeMs);
+  const minAdvanceM = Math.min(MIN_ADVANCE_M + fix.accuracyM, getLengthM(ride) / 2);
   // The earliest wins, so that doubt never skips a part of the ride.
   const confirmed = candidates.find(
-    (candidate) =>
-      getAdvanceM(candidate) >= MIN_ADVANCE_M + fix.accuracyM &&
-      candidate.startAlongM <= maxStartAlongM,
+    (candidate) => getAdvanceM(candidate) >= minAdvanceM && candidate.startAlongM <= maxStartAlongM,
   );
 
   if (confirmed) {
