@@ -27,6 +27,7 @@ class ModeGraph:
     def __init__(self, streets: StreetMap, mode: TravelMode) -> None:
         edges = streets.edges
         self.streets = streets
+        self.mode = mode
         if mode == "walk":
             forward = backward = WayFlag.WALK
             restricted = WayFlag.WALK_RESTRICTED

@@ -6,15 +6,24 @@ import numpy as np
 import shapely
 from shapely.ops import substring
 
-from dimgo.directions.mode_graph import WALKING_METRES_PER_MINUTE, ModeGraph
+from dimgo.directions.mode_graph import (
+    CYCLING_METRES_PER_MINUTE,
+    WALKING_METRES_PER_MINUTE,
+    ModeGraph,
+)
 from dimgo.directions.schemas import LatLon, StreetRoute
-from dimgo.directions.search import SNAP_COST_PER_METRE, EdgeSection, find_cheapest_path
+from dimgo.directions.search import EdgeSection, find_cheapest_path
 from dimgo.directions.snapping import Snaps, find_snaps
 from dimgo.geometry import FloatArray, compute_haversine_m
 
 # The larger radius is for points in the countryside.
 SNAP_RADII_M = (100, 500)
-EXPECTED_DETOUR_FACTOR = 2
+# Per metre of straight line. Most paths in Hong Kong cost less.
+EXPECTED_COSTS_PER_METRE = {
+    "walk": 1.5 / WALKING_METRES_PER_MINUTE,
+    "cycle": 2 / CYCLING_METRES_PER_MINUTE,
+}
+EXPECTED_BASE_COST = 3
 POLYLINE_TOLERANCE_M = 0.5
 POLYLINE_DECIMALS = 6
 
@@ -32,8 +41,7 @@ def find_route(graph: ModeGraph, origin: LatLon, destination: LatLon) -> StreetR
     if straight_metres <= snap_metres and not is_water_between:
         return build_route(graph, points, [])
 
-    expected_minutes = straight_metres * EXPECTED_DETOUR_FACTOR / graph.speeds.max()
-    expected_cost = expected_minutes + snap_metres * SNAP_COST_PER_METRE
+    expected_cost = straight_metres * EXPECTED_COSTS_PER_METRE[graph.mode] + EXPECTED_BASE_COST
     path = find_cheapest_path(graph, start_snaps, end_snaps, expected_cost)
     return build_route(graph, points, path)
 

@@ -18,6 +18,8 @@ from dimgo.directions.snapping import Snaps
 
 # A straight line to a street may pass through a wall, so it is no substitute for a mapped way.
 SNAP_COST_PER_METRE = RESTRICTED_PENALTY / WALKING_METRES_PER_MINUTE
+# A search widens in these multiples of the expected cost until its result is certain.
+SEARCH_LIMIT_FACTORS = (1, 1.6, 3, np.inf)
 
 
 class EdgeSection(NamedTuple):
@@ -46,12 +48,15 @@ def find_cheapest_path(
     matrix = append_source_node(graph.matrix, departures)
     source_node = graph.matrix.shape[0]
 
-    for limit in (expected_cost, np.inf):
+    min_departure_cost, min_arrival_cost = min(departures.values()).cost, min(arrivals).cost
+    for factor in SEARCH_LIMIT_FACTORS:
+        limit = min_departure_cost + expected_cost * factor
         costs, predecessors = dijkstra(
             matrix, indices=source_node, limit=limit, return_predecessors=True
         )
         cost, arrival = min((costs[link.node] + link.cost, link) for link in arrivals)
-        if cost <= limit:
+        # No path through a node beyond the limit can be cheaper than this.
+        if cost <= limit + min_arrival_cost:
             break
 
     nodes = trace_nodes(predecessors, source_node, arrival.node)

@@ -74,7 +74,7 @@ def find_long_walks(
     long_walks = []
     for walks in find_street_walks(graph, np.flatnonzero(is_hub_point), MAX_LONG_TRANSFER_M):
         is_kept = is_hub_point[walks.to_points] | np.isin(walks.from_points, isolated_piers)
-        long_walks.append(PointWalks(*(array[is_kept] for array in walks)))
+        long_walks.append(PointWalks._make(array[is_kept] for array in walks))
     return long_walks
 
 

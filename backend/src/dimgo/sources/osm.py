@@ -52,7 +52,7 @@ def read_osm_features(path: Path, layer: OsmLayer, filters: Sequence[str]) -> li
 
     fields = dict(zip(metadata["fields"], columns, strict=True))
     element_type = ELEMENT_TYPES.get(layer, "relation")
-    way_ids = fields.get("osm_way_id", fields["osm_id"])
+    way_ids = fields["osm_way_id" if layer == "multipolygons" else "osm_id"]
     return [
         OsmFeature(
             f"{element_type}/{osm_id}" if osm_id else f"way/{way_id}", json.loads(tags), geometry
