@@ -11,6 +11,14 @@ const API_PORT = 8000;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
+// Without these, Expo calls its servers, downloads a debugger and opens a browser at start.
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
 /** Runs `command` to its end, and exits with its code if it fails. It prints its own cause. */
 function runOrExit(command: string, environment: NodeJS.ProcessEnv): void {
   const { status } = spawnSync(command, {
@@ -50,7 +58,6 @@ function startDevServers(): void {
   Ctrl+C stops all three.
 `);
 
-  const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
   const { result } = concurrently(
     [
       {
@@ -62,13 +69,13 @@ function startDevServers(): void {
         name: 'metro',
         command: `npx expo start --port ${METRO_PORT}`,
         cwd: path.join(repositoryRoot, 'mobile'),
-        env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: phoneApiUrl },
+        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: phoneApiUrl },
       },
       {
         name: 'preview',
         command: `npx expo start --web --port ${PREVIEW_PORT}`,
         cwd: path.join(repositoryRoot, 'mobile/dev'),
-        env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: localApiUrl },
+        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: localApiUrl },
       },
     ],
     { killOthersOn: ['failure', 'success'], prefixColors: ['auto'], padPrefix: true },
