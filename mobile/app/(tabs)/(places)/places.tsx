@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/NotFoundScreen';
+export { PlacesScreen as default } from '@/screens/PlacesScreen';

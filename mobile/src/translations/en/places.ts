@@ -47,7 +47,7 @@ export const places = {
     refused: 'That request didn’t go through.',
     offlineMessage: 'Routes, Nearby and Plan still work offline.',
     saved: 'Saved from the last 24 hours',
-    savedCopy: 'Needs connection. This is the copy saved {{time}}.',
+    savedCopy: 'Needs connection. Showing the copy saved on {{time}}.',
   },
   rating: {
     none: 'Not rated yet',
@@ -87,8 +87,8 @@ export const places = {
     modes: { walk: 'Walk', cycle: 'Cycle' },
     mapLabel: 'Map of the route to {{name}}',
     summary: '{{distance}} · arrive {{time}}',
-    from: 'From',
-    to: 'To',
+    change: 'Change',
+    destination: 'To {{name}}',
     changeOrigin: 'From {{name}}. Change',
     chooseOrigin: 'Choose a starting point',
     startFrom: 'Start from {{name}}',
@@ -99,7 +99,6 @@ export const places = {
       message: 'No path joins these two points. A bus, train or ferry may.',
       abroadMessage: 'DimGo has no streets that join these two points.',
     },
-    offlineMessage: 'The journey planner works offline.',
   },
   streetView: {
     title: 'Street view',
@@ -123,7 +122,13 @@ export const places = {
     daysAgo_one: 'Yesterday',
     daysAgo_other: '{{count}} days ago',
     form: {
-      ratingNames: { 1: 'Poor', 2: 'Fair', 3: 'Good', 4: 'Very good', 5: 'Excellent' },
+      ratingNames: {
+        poor: 'Poor',
+        fair: 'Fair',
+        good: 'Good',
+        veryGood: 'Very good',
+        excellent: 'Excellent',
+      },
       comment: 'Comment (optional)',
       placeholder: 'What should other riders know?',
       privacy: 'Shown to everyone, without a name.',

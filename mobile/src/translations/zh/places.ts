@@ -86,8 +86,8 @@ export const places: Translation<typeof en> = {
     modes: { walk: '步行', cycle: '單車' },
     mapLabel: '前往{{name}}的路線地圖',
     summary: '{{distance}} · {{time}} 到達',
-    from: '起點',
-    to: '終點',
+    change: '更改',
+    destination: '終點：{{name}}',
     changeOrigin: '起點：{{name}}。更改',
     chooseOrigin: '選擇起點',
     startFrom: '由{{name}}出發',
@@ -98,7 +98,6 @@ export const places: Translation<typeof en> = {
       message: '兩地之間沒有道路相連，可試試乘車或渡輪。',
       abroadMessage: '點去未有連接這兩地的街道資料。',
     },
-    offlineMessage: '沒有網絡仍可規劃行程。',
   },
   streetView: {
     title: '街景',
@@ -121,7 +120,7 @@ export const places: Translation<typeof en> = {
     today: '今日',
     daysAgo_other: '{{count}} 日前',
     form: {
-      ratingNames: { 1: '差', 2: '一般', 3: '不錯', 4: '很好', 5: '極好' },
+      ratingNames: { poor: '差', fair: '一般', good: '不錯', veryGood: '很好', excellent: '極好' },
       comment: '評論（選填）',
       placeholder: '有甚麼想告訴其他人？',
       privacy: '所有人都會看到，不會顯示名字。',

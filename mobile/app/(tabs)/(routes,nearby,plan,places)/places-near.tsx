@@ -1,0 +1,1 @@
+export { PlacesNearScreen as default } from '@/screens/PlacesScreen';

@@ -1,0 +1,1 @@
+export { StreetViewScreen as default } from '@/screens/StreetViewScreen';

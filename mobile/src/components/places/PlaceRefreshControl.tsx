@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useColors } from '@/theme/theme';
+
+interface PlaceRefreshControlProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
+  reload: () => Promise<unknown>;
+}
+
+/** Spins only for a reload that the rider pulled for. Android passes the list in as `children`. */
+export function PlaceRefreshControl({ reload, ...props }: PlaceRefreshControlProps): ReactNode {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void reload().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      {...props}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={colors.brand}
+      colors={[colors.brand]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}

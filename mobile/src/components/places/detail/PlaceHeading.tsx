@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { joinDetails } from '@/components/transit/routeText';
+import { getDistanceM, type Coordinate } from '@/core/geo';
+import { getPlaceName, type Place } from '@/core/places/types';
+import type { SearchCentre } from '@/core/searchCentre';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useColors } from '@/theme/theme';
+import { formatDistance } from '@/translations/format';
+
+import { CATEGORY_ICONS } from '../categoryIcons';
+import { describeRating, getOtherName } from '../placeText';
+import { Stars } from '../reviews/Stars';
+
+interface PlaceHeadingProps {
+  place: Place;
+  near: SearchCentre | null;
+  userPosition: Coordinate | null;
+}
+
+/** The distance is from the search centre, as in the list that the rider came from. */
+export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const otherName = getOtherName(place, language);
+  const origin = near ?? userPosition;
+  const distance = origin && formatDistance(t, getDistanceM(origin, place));
+  const distanceText = near
+    ? t('places.detail.awayFrom', { distance, name: near.label[language] })
+    : distance && t('places.detail.away', { distance });
+
+  return (
+    <View style={styles.heading}>
+      <AppText variant="title" role="heading" selectable maxFontSizeMultiplier={1.5}>
+        {getPlaceName(place)[language]}
+      </AppText>
+      {otherName && (
+        <AppText color={colors.secondaryText} selectable>
+          {otherName}
+        </AppText>
+      )}
+      <View style={styles.line}>
+        <Icon
+          name={CATEGORY_ICONS[place.category]}
+          size={15}
+          color={colors.category[place.category]}
+        />
+        <AppText variant="secondary" style={styles.details}>
+          {joinDetails(
+            t(`places.categories.${place.category}.one`),
+            distanceText,
+            place.rating === null && t('places.rating.none'),
+          )}
+        </AppText>
+      </View>
+      {place.rating !== null && (
+        <View accessible aria-label={describeRating(t, place)} style={styles.line}>
+          <Stars rating={place.rating} size={15} />
+          <AppText variant="label">{place.rating.toFixed(1)}</AppText>
+          <AppText variant="secondary">({place.ratingCount})</AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingHorizontal: 16 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 3 },
+  details: { flex: 1 },
+});

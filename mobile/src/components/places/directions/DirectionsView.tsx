@@ -1,0 +1,103 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { MapSheetLayout } from '@/components/layout/MapSheetLayout';
+import { LocationPicker } from '@/components/locations/LocationPicker';
+import type { MapMarker } from '@/components/map/types';
+import { TRAVEL_MODES, type TravelMode } from '@/core/places/types';
+import type { SearchCentre } from '@/core/searchCentre';
+import { useChosenCentre } from '@/hooks/useChosenCentre';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useStreetRoute } from '@/query/places';
+import { useColors } from '@/theme/theme';
+
+import { RouteEndpoints } from './RouteEndpoints';
+import { RouteOutcome } from './RouteOutcome';
+
+/** With the tab bar, which the window's height includes. */
+const SHEET_HEIGHT = 300;
+const MAX_SHEET_FRACTION = 0.5;
+
+interface DirectionsViewProps {
+  initialMode: TravelMode;
+  to: SearchCentre;
+  /** The origin when the current location is withheld. */
+  near: SearchCentre | null;
+}
+
+export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const { height } = useWindowDimensions();
+  const [mode, setMode] = useState(initialMode);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const origin = useChosenCentre('current', near);
+  const { centre: from, namedCentre } = origin;
+  const query = useStreetRoute(from && { mode, from, to });
+  const polyline = query.data?.polyline ?? [];
+  const destinationName = to.label[language];
+  const markers: MapMarker[] = [
+    {
+      id: 'to',
+      kind: 'pin',
+      color: colors.danger,
+      label: destinationName,
+      lat: to.lat,
+      lon: to.lon,
+    },
+  ];
+  if (namedCentre) {
+    const { lat, lon } = namedCentre;
+    markers.push({ id: 'from', kind: 'dot', color: colors.brand, lat, lon });
+  }
+  const openPicker = (): void => setIsPickerOpen(true);
+
+  return (
+    <MapSheetLayout
+      sheetFraction={Math.min(SHEET_HEIGHT / height, MAX_SHEET_FRACTION)}
+      map={{
+        accessibilityLabel: t('places.directions.mapLabel', { name: destinationName }),
+        focus: [from ?? to, to, ...polyline.map(([lat, lon]) => ({ lat, lon }))],
+        lines: query.data ? [{ polyline, color: colors.brand, isDotted: mode === 'walk' }] : [],
+        markers,
+        userPosition: origin.userPosition,
+      }}
+    >
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
+        <SegmentedControl
+          segments={TRAVEL_MODES.map((value) => ({
+            value,
+            label: t(`places.directions.modes.${value}`),
+          }))}
+          value={mode}
+          onChange={setMode}
+        />
+        <RouteOutcome {...{ mode, origin, to, near, query }} onChooseOrigin={openPicker} />
+        {(from || origin.isLocating) && (
+          <RouteEndpoints
+            originName={namedCentre?.label[language] ?? t('common.currentLocation')}
+            destinationName={destinationName}
+            onChooseOrigin={openPicker}
+          />
+        )}
+      </BottomSheetScrollView>
+      {isPickerOpen && (
+        <LocationPicker
+          title={t('places.directions.chooseOrigin')}
+          scope="hongKong"
+          hasCurrentLocation={origin.canUseLocation}
+          onSelect={origin.setChoice}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </MapSheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingHorizontal: 16, paddingBottom: 16 },
+});

@@ -1,0 +1,117 @@
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MapView } from '@/components/map/MapView';
+import type { MapMarker } from '@/components/map/types';
+import type { PlaceFilter } from '@/core/places/types';
+import type { ChosenCentre } from '@/hooks/useChosenCentre';
+import type { PlaceSearch } from '@/hooks/usePlaceSearch';
+import { metrics } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/theme';
+import { formatDistance } from '@/translations/format';
+
+import { FailureNotice } from '../FailureNotice';
+import { MarkerPlaces } from './MarkerPlaces';
+import { PlaceList } from './PlaceList';
+import { useClusterMap } from './useClusterMap';
+
+/** The collapsed sheet shows the controls, or the heading and one row of a selection. */
+const COLLAPSED_SHEET_HEIGHT = 136;
+const SNAP_POINTS = [COLLAPSED_SHEET_HEIGHT, '55%', '100%'];
+const CHIP_ROW_HEIGHT = 52;
+/** A drag this far sideways belongs to the slider, not to the sheet. */
+const DRAG_THRESHOLD: [number, number] = [-6, 6];
+
+interface PlacesMapProps {
+  filter: PlaceFilter;
+  search: PlaceSearch;
+  chosenCentre: ChosenCentre;
+  /** Floats over the top of the map. */
+  chips: ReactNode;
+  controls: ReactElement;
+  footer: ReactElement;
+}
+
+/** Every match as clusters inside the search circle, with the list in a bottom sheet. */
+export function PlacesMap({
+  filter,
+  search,
+  chosenCentre: { namedCentre, userPosition },
+  chips,
+  controls,
+  footer,
+}: PlacesMapProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const map = useClusterMap(filter);
+  const isEmpty = search.totalCount === 0;
+  const centreMarkers: MapMarker[] = namedCentre
+    ? [{ id: 'centre', kind: 'stop', color: colors.danger, lat: filter.lat, lon: filter.lon }]
+    : [];
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        {...map.mapProps}
+        markers={[...centreMarkers, ...(map.mapProps.markers ?? [])]}
+        userPosition={userPosition}
+        accessibilityLabel={t('places.results.mapLabel', {
+          radius: formatDistance(t, filter.radiusM),
+        })}
+        insets={{ top: chips ? CHIP_ROW_HEIGHT / 2 : 0, bottom: COLLAPSED_SHEET_HEIGHT }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.overlay}>
+        {chips}
+        {map.failure && (
+          <FailureNotice failure={map.failure} onRetry={map.retry} style={styles.notice} />
+        )}
+      </View>
+      <BottomSheet
+        index={isEmpty || (map.selection && map.selection.count > 1) ? 1 : 0}
+        snapPoints={SNAP_POINTS}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        activeOffsetY={DRAG_THRESHOLD}
+        failOffsetX={DRAG_THRESHOLD}
+        // Otherwise a screen reader treats the sheet as one element and cannot reach its content.
+        accessible={false}
+        backgroundStyle={styles.sheet}
+        handleIndicatorStyle={styles.handle}
+      >
+        {map.selection ? (
+          <MarkerPlaces
+            filter={filter}
+            cluster={map.selection}
+            near={namedCentre}
+            onClose={map.clearSelection}
+          />
+        ) : (
+          <PlaceList
+            ListComponent={BottomSheetFlatList}
+            places={search.places}
+            near={namedCentre}
+            header={controls}
+            footer={footer}
+            onEndReached={search.loadNextPage}
+          />
+        )}
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  overlay: { gap: 4, paddingTop: 8, pointerEvents: 'box-none' },
+  notice: { marginHorizontal: metrics.margin },
+  sheet: {
+    borderRadius: metrics.sheetRadius,
+    backgroundColor: colors.background,
+    boxShadow: `0 -2px 12px ${colors.shadow}`,
+  },
+  handle: { width: 38, backgroundColor: colors.outline },
+}));

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { SearchField } from '@/components/common/SearchField';
+import { BandLayout } from '@/components/layout/BandLayout';
+import { BandMenuButton } from '@/components/layout/BandMenuButton';
+import { LocationPicker } from '@/components/locations/LocationPicker';
+import { MicrophoneButton } from '@/components/speech/MicrophoneButton';
+import type { LocationChoice } from '@/core/searchCentre';
+import { useChosenCentre } from '@/hooks/useChosenCentre';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLocationsStore } from '@/stores/locationsStore';
+
+import { PlaceResults } from './PlaceResults';
+
+interface PlacesViewProps {
+  initialCentre: LocationChoice;
+  hasBackButton?: boolean;
+}
+
+/** The Places tab, and Places Results around a stop or a destination. */
+export function PlacesView({ initialCentre, hasBackButton }: PlacesViewProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const lastSearchedCentre = useLocationsStore((state) => state.recents.at(0) ?? null);
+  const chosenCentre = useChosenCentre(initialCentre, lastSearchedCentre);
+  const { namedCentre, canUseLocation } = chosenCentre;
+  const [inputText, setInputText] = useState('');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const unnamedTitle = canUseLocation ? t('places.nearYou') : t('common.tabs.places');
+  const fieldLabel = t('places.search');
+
+  return (
+    <BandLayout
+      hasBackButton={hasBackButton}
+      title={
+        <BandMenuButton
+          icon="location-outline"
+          label={namedCentre?.label[language] ?? unnamedTitle}
+          accessibilityHint={t('places.centre.hint')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      }
+      bandContent={
+        <Card>
+          <SearchField
+            label={fieldLabel}
+            value={inputText}
+            onChangeText={setInputText}
+            trailing={<MicrophoneButton fieldLabel={fieldLabel} onTranscript={setInputText} />}
+          />
+        </Card>
+      }
+    >
+      <PlaceResults
+        chosenCentre={chosenCentre}
+        inputText={inputText}
+        onChooseCentre={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <LocationPicker
+          title={t('places.centre.title')}
+          scope="world"
+          hasCurrentLocation={canUseLocation}
+          onSelect={chosenCentre.setChoice}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </BandLayout>
+  );
+}

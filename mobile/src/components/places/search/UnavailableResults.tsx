@@ -1,0 +1,77 @@
+import { openSettings } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { RowsCard } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { PillButton } from '@/components/common/PillButton';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { getDistanceM } from '@/core/geo';
+import { useCachedPlaces } from '@/hooks/useCachedPlaces';
+import type { ChosenCentre } from '@/hooks/useChosenCentre';
+import { metrics } from '@/theme/metrics';
+
+import { FailureNotice, FailureState } from '../FailureNotice';
+import { PlaceRow } from '../PlaceRow';
+
+interface OfflineResultsProps {
+  chosenCentre: ChosenCentre;
+  onRetry: () => void;
+}
+
+/** "Needs connection", and the places whose details are still in the cache. */
+export function OfflineResults({ chosenCentre, onRetry }: OfflineResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { centre, namedCentre } = chosenCentre;
+  const entries = useCachedPlaces();
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {entries.length === 0 ? (
+        <FailureState failure="unreachable" onRetry={onRetry} />
+      ) : (
+        <>
+          <FailureNotice failure="unreachable" onRetry={onRetry} />
+          <SectionTitle>{t('places.failure.saved')}</SectionTitle>
+          <RowsCard>
+            {entries.map(({ place }) => (
+              <PlaceRow
+                key={place.id}
+                place={place}
+                distanceM={centre && getDistanceM(centre, place)}
+                near={namedCentre}
+              />
+            ))}
+          </RowsCard>
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+/** Location is withheld, and the rider has never searched for a centre. */
+export function MissingCentre({ onChooseCentre }: { onChooseCentre: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="location"
+        title={t('places.centre.missingTitle')}
+        message={t('places.centre.missingMessage')}
+        action={{ label: t('places.centre.choose'), onPress: onChooseCentre }}
+      />
+      <PillButton
+        variant="text"
+        label={t('common.openSettings')}
+        onPress={() => void openSettings()}
+        style={styles.secondaryAction}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: metrics.margin },
+  secondaryAction: { alignSelf: 'center', marginTop: -22 },
+});

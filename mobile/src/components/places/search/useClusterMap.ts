@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { MapMarker, MapViewProps } from '@/components/map/types';
+import {
+  createCameraGrid,
+  createCircleGrid,
+  getCircleCorners,
+  type Camera,
+} from '@/core/places/clusterGrid';
+import { getPlaceName, type PlaceCluster, type PlaceFilter } from '@/core/places/types';
+import { useLanguage } from '@/hooks/useLanguage';
+import { getQueryFailure, type RequestFailure } from '@/query/failure';
+import { usePlaceClusters } from '@/query/places';
+import { useColors } from '@/theme/theme';
+
+/** The map fits a focus no closer than about this zoom, so a cluster there cannot be split. */
+const MAX_SPLIT_ZOOM = 16;
+
+interface ClusterMap {
+  mapProps: Pick<MapViewProps, 'focus' | 'markers' | 'circle' | 'onMarkerPress' | 'onCameraChange'>;
+  selection: PlaceCluster | null;
+  clearSelection: () => void;
+  failure: RequestFailure | null;
+  retry: () => void;
+}
+
+/** What the rider has tapped. It lapses when `filterKey` changes. */
+interface Taps {
+  filterKey: string;
+  zoomTarget?: PlaceCluster & { cellSizeM: number };
+  selection?: PlaceCluster;
+}
+
+function getMarkerId({ place, lat, lon }: PlaceCluster): string {
+  return place?.id ?? `${lat},${lon}`;
+}
+
+/** A tap zooms into a cluster. It selects a single place, or a cluster that cannot be split. */
+export function useClusterMap(filter: PlaceFilter): ClusterMap {
+  const colors = useColors();
+  const language = useLanguage();
+  const { width, height } = useWindowDimensions();
+  const [camera, setCamera] = useState<Camera | null>(null);
+  const filterKey = JSON.stringify(filter);
+  const [latestTaps, setTaps] = useState<Taps>({ filterKey });
+  const taps = latestTaps.filterKey === filterKey ? latestTaps : { filterKey };
+  const { zoomTarget, selection } = taps;
+  const grid = camera
+    ? createCameraGrid(camera, Math.max(width, height))
+    : createCircleGrid(filter.radiusM);
+  const query = usePlaceClusters(filter, grid);
+  const clusters = query.data ?? [];
+
+  function handleMarkerPress(markerId: string): void {
+    const cluster = clusters.find((candidate) => getMarkerId(candidate) === markerId);
+    if (!cluster) {
+      return;
+    }
+    const isZoomedIn =
+      (camera?.zoom ?? 0) >= MAX_SPLIT_ZOOM || (zoomTarget && getMarkerId(zoomTarget) === markerId);
+    if (cluster.place || isZoomedIn) {
+      setTaps({ ...taps, selection: cluster });
+    } else {
+      setTaps({ filterKey, zoomTarget: { ...cluster, cellSizeM: grid.cellSizeM } });
+    }
+  }
+
+  function createMarker(cluster: PlaceCluster): MapMarker {
+    const { lat, lon, count, place } = cluster;
+    const category = place?.category ?? filter.category;
+    const id = getMarkerId(cluster);
+    const isSelected = selection && getMarkerId(selection) === id;
+    const unselectedKind = place ? 'dot' : 'cluster';
+    return {
+      id,
+      lat,
+      lon,
+      kind: isSelected ? 'pin' : unselectedKind,
+      color: category ? colors.category[category] : colors.brand,
+      label: place ? getPlaceName(place)[language] : String(count),
+    };
+  }
+
+  return {
+    mapProps: {
+      focus: zoomTarget
+        ? getCircleCorners(zoomTarget, zoomTarget.cellSizeM / 2)
+        : getCircleCorners(filter, filter.radiusM),
+      circle: { centre: { lat: filter.lat, lon: filter.lon }, radiusM: filter.radiusM },
+      markers: clusters.map(createMarker),
+      onMarkerPress: handleMarkerPress,
+      onCameraChange: setCamera,
+    },
+    selection: selection ?? null,
+    clearSelection: () => setTaps({ filterKey, zoomTarget }),
+    failure: getQueryFailure(query),
+    retry: () => void query.refetch(),
+  };
+}
