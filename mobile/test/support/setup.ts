@@ -24,6 +24,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   useLocales: () => [{ languageCode: 'en' }],
