@@ -5,7 +5,7 @@ from fastapi import APIRouter, Header, HTTPException, Response, status
 from dimgo.db import SessionDependency
 from dimgo.schemas import ErrorResponse
 from dimgo.timetable.schemas import TimetableVersion
-from dimgo.timetable.service import find_published_feed, find_timetable_version
+from dimgo.timetable.service import FeedCache, find_timetable_version
 
 FEED_MEDIA_TYPE = "application/vnd.sqlite3"
 
@@ -18,6 +18,8 @@ _SHARED_RESPONSES: dict[int | str, dict[str, Any]] = {
 }
 
 IfNoneMatch = Annotated[str, Header(include_in_schema=False)]
+
+_feed_cache = FeedCache()
 
 router = APIRouter(prefix="/timetable", tags=["timetable"], responses=_SHARED_RESPONSES)
 
@@ -47,7 +49,7 @@ def get_timetable_feed(session: SessionDependency, if_none_match: IfNoneMatch = 
     if version and _matches_entity_tag(if_none_match, version.sha256):
         headers = _create_cache_headers(version.sha256)
         return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
-    feed = find_published_feed(session)
+    feed = _feed_cache.find_feed(session, version.sha256) if version else None
     if feed is None:
         raise _create_not_imported_error()
     headers = _create_cache_headers(feed.sha256) | {"Content-Encoding": "gzip"}

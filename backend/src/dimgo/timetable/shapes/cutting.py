@@ -1,5 +1,6 @@
 """Cuts a route line into the hops between a pattern's stops."""
 
+from operator import attrgetter
 from typing import NamedTuple
 
 import numpy as np
@@ -25,6 +26,10 @@ class _Projection(NamedTuple):
     points: FloatArray
     distances: FloatArray
 
+    @property
+    def mean_distance_m(self) -> float:
+        return float(np.minimum(self.distances, MAX_STOP_DISTANCE_M).mean())
+
 
 def cut_line(line: FloatArray, stops: FloatArray) -> list[FloatArray | None] | None:
     """Return the points between each two consecutive `stops`, all in metres.
@@ -33,10 +38,10 @@ def cut_line(line: FloatArray, stops: FloatArray) -> list[FloatArray | None] | N
     follow the stops in either direction.
     """
     line = _simplify(line, tolerance_m=1)
-    projection = min(
-        (_project_in_order(candidate, stops) for candidate in (line, line[::-1])),
-        key=lambda candidate: np.minimum(candidate.distances, MAX_STOP_DISTANCE_M).sum(),
-    )
+    projection = _project_in_order(line, stops)
+    if projection.mean_distance_m > ROADSIDE_DISTANCE_M:
+        reversed_projection = _project_in_order(line[::-1], stops)
+        projection = min(projection, reversed_projection, key=attrgetter("mean_distance_m"))
     is_missed = projection.distances > MAX_STOP_DISTANCE_M
     if is_missed.mean() > MAX_MISSED_STOP_SHARE:
         return None

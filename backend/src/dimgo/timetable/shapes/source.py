@@ -27,9 +27,13 @@ def read_route_lines(path: Path) -> dict[str, FloatArray]:
     if fields.keys() != set(_COLUMNS) or not metadata["crs"]:
         raise SourceError(path, f"features must have {_COLUMNS} and a coordinate system")
     transformer = Transformer.from_crs(metadata["crs"], "EPSG:4326", always_xy=True)
+    try:
+        route_ids, bounds = (fields[name].astype(np.int64) for name in _COLUMNS)
+    except (TypeError, ValueError) as error:
+        raise SourceError(path, f"{_COLUMNS} must be integers: {error}") from error
     lines = {}
     for route_id, bound, geometry in zip(
-        fields["ROUTE_ID"], fields["ROUTE_SEQ"], shapely.from_wkb(geometries), strict=True
+        route_ids, bounds, shapely.from_wkb(geometries), strict=True
     ):
         # The parts of a MultiLineString follow each other along the route.
         lons, lats = transformer.transform(*shapely.get_coordinates(geometry).T)
