@@ -12,6 +12,7 @@ from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 from functools import lru_cache
 from typing import get_args
+from uuid import UUID
 
 from sqlmodel import Session
 
@@ -23,6 +24,8 @@ from dimgo.directions.schemas import LatLon, StreetRoute
 from dimgo.directions.street_map import load_street_map
 
 MAX_CACHED_REGION_COUNT = 3
+
+ModeGraphs = dict[TravelMode, ModeGraph]
 
 
 class RouteProcess:
@@ -69,12 +72,21 @@ def tie_to_parent() -> None:
 
 
 @lru_cache(MAX_CACHED_REGION_COUNT)
-def load_graphs(database_url: str, region: RegionRevision) -> dict[TravelMode, ModeGraph]:
-    engine = create_database_engine(database_url)
-    with Session(engine) as session:
-        streets = load_street_map(session, region.name)
-    engine.dispose()
-    return {mode: ModeGraph(streets, mode) for mode in get_args(TravelMode)}
+def get_region_cache(region_name: str) -> dict[UUID, ModeGraphs]:
+    """Return the region's graphs by revision. It holds at most one revision."""
+    return {}
+
+
+def load_graphs(database_url: str, region: RegionRevision) -> ModeGraphs:
+    cache = get_region_cache(region.name)
+    if region.revision not in cache:
+        cache.clear()
+        engine = create_database_engine(database_url)
+        with Session(engine) as session:
+            streets = load_street_map(session, region.name)
+        engine.dispose()
+        cache[region.revision] = {mode: ModeGraph(streets, mode) for mode in get_args(TravelMode)}
+    return cache[region.revision]
 
 
 def preload_graphs(database_url: str, region: RegionRevision) -> None:

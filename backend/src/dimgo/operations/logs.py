@@ -32,9 +32,9 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn.access").disabled = True
 
 
-def format_exception_without_message(exception_info: ExcInfo) -> dict[str, object]:
+def format_exception_without_message(exc_info: ExcInfo) -> dict[str, object]:
     """Omit the message, since a database or validation error quotes the request's values."""
-    error_type, error, error_traceback = exception_info
+    error_type, error, error_traceback = exc_info
     frames = traceback.extract_tb(error_traceback)
     return {
         "type": error_type.__name__,
