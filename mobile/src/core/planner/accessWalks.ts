@@ -20,7 +20,7 @@ export interface AccessWalk extends WalkPath {
 
 /** An endpoint this close to a stop is at that stop. */
 const SAME_POINT_DISTANCE_M = 3;
-const SHORE_TOLERANCE_M = 60;
+const SHORE_TOLERANCE_M = 150;
 const NO_WALK = { points: [], distanceM: 0, seconds: 0, effortSeconds: 0 };
 
 /** The walks from `endpoint`, by stop index. */

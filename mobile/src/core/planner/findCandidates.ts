@@ -46,8 +46,8 @@ export function* findCandidates(context: PlanContext): Generator<Ride[][], void>
   yield [];
 
   const penalised = { costLimit: UNREACHED / 2, getSlackSeconds: () => PROFILE_SLACK_SECONDS };
-  const { balanced, leastWalking, avoidBuses, excludeRail } = profiles;
-  for (const profile of [balanced, leastWalking, avoidBuses, excludeRail]) {
+  const { balanced, leastWalking, avoidBuses, onlyRail, excludeRail } = profiles;
+  for (const profile of [balanced, leastWalking, avoidBuses, onlyRail, excludeRail]) {
     yield takeCandidates(
       search(profile, { ...primary, ...penalised, startSeconds, oppositeBounds }),
     );

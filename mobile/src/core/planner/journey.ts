@@ -1,6 +1,6 @@
 /** A timed ride sequence with the measures by which it is ranked. */
 import { getDistanceM } from '../geo';
-import type { Mode } from '../timetable/types';
+import type { Mode, Route } from '../timetable/types';
 import type { AccessWalk } from './accessWalks';
 import { getLeaveSeconds } from './chooseTrips';
 import { FARE_PENALTY_SECONDS_PER_HKD, RIDE_PENALTY_SECONDS } from './penalties';
@@ -21,6 +21,8 @@ import type { Ride } from './searchState';
 export interface Journey {
   /** Empty for a walk. */
   rides: Ride[];
+  /** The route of each ride. */
+  routes: Route[];
   startSeconds: number;
   endSeconds: number;
   /** From the requested time to the far end of the journey. */
@@ -28,7 +30,9 @@ export interface Journey {
   /** All walking, with the allowances of `AccessWalk`. */
   effortSeconds: number;
   walkM: number;
-  mainMode: Mode | 'walk';
+  /** With `hasFerry`, how riders would describe it. A ferry alone counts as `bus`. */
+  landMode: Exclude<Mode, 'ferry'> | 'walk';
+  hasFerry: boolean;
   fareHkd: number | null;
   /** Whether it has a short hop, or a walk that the streets probably do not allow. */
   isDoubtful: boolean;
@@ -41,22 +45,25 @@ const WALK_PENALTY = 0.8;
 const ROAD_PENALTY = 0.12;
 /** The share of the wait before leaving that the rider can put to use. */
 const INITIAL_WAIT_DISCOUNT = 0.35;
+const MAX_INITIAL_WAIT_DISCOUNT_SECONDS = 600;
 const SHORT_HOP_M = 500;
 const SHORT_HOP_PENALTY_SECONDS = 300;
 const DOUBTFUL_EXTRA_EFFORT_SECONDS = 600;
 const UNKNOWN_FARE_HKD = 10;
-const MAIN_MODE_SHARE = 0.2;
+const LAND_MODE_SHARE = 0.2;
 
 /** A walk can start at any time, so its times count from 0. */
 export function createWalkJourney(seconds: number, walkM: number): Journey {
   return {
     rides: [],
+    routes: [],
     startSeconds: 0,
     endSeconds: seconds,
     elapsedSeconds: seconds,
     effortSeconds: seconds,
     walkM,
-    mainMode: 'walk',
+    landMode: 'walk',
+    hasFerry: false,
     fareHkd: 0,
     isDoubtful: false,
     score: seconds * (1 + WALK_PENALTY),
@@ -75,6 +82,7 @@ export function createJourney(context: PlanContext, rides: Ride[]): Journey {
   const elapsedSeconds = context.isArriveBy
     ? context.requestSeconds - startSeconds
     : endSeconds - context.requestSeconds;
+  const initialWaitSeconds = elapsedSeconds - (endSeconds - startSeconds);
   const walkM = sum(walks.map((walk) => walk.distanceM));
   const effortSeconds =
     originWalk.effortSeconds +
@@ -86,20 +94,23 @@ export function createJourney(context: PlanContext, rides: Ride[]): Journey {
   ).length;
   const score =
     elapsedSeconds -
-    INITIAL_WAIT_DISCOUNT * (elapsedSeconds - (endSeconds - startSeconds)) +
+    Math.min(INITIAL_WAIT_DISCOUNT * initialWaitSeconds, MAX_INITIAL_WAIT_DISCOUNT_SECONDS) +
     WALK_PENALTY * effortSeconds +
     sum(rides.map((ride) => getRidePenaltySeconds(context, ride))) +
     SHORT_HOP_PENALTY_SECONDS * shortHopCount +
     FARE_PENALTY_SECONDS_PER_HKD * sum(fares.map(({ fareHkd }) => fareHkd ?? UNKNOWN_FARE_HKD));
 
+  const routes = rides.map((ride) => getRideRoute(context, ride));
   return {
     rides,
+    routes,
     startSeconds,
     endSeconds,
     elapsedSeconds,
     effortSeconds,
     walkM,
-    mainMode: getMainMode(context, rides),
+    landMode: getLandMode(context, rides),
+    hasFerry: routes.some(({ mode }) => mode === 'ferry'),
     fareHkd: sumFaresHkd(fares),
     isDoubtful: shortHopCount > 0 || [originWalk, destinationWalk].some(isDoubtfulWalk),
     score,
@@ -142,15 +153,13 @@ function getRidePenaltySeconds(context: PlanContext, ride: Ride): number {
   return RIDE_PENALTY_SECONDS[mode] + (isOnRoad ? ROAD_PENALTY * getRideSeconds(context, ride) : 0);
 }
 
-/** How riders would describe the journey: by its ferry, else by a train or tram that does real work. */
-function getMainMode(context: PlanContext, rides: Ride[]): Mode {
-  const sumSeconds = (someRides: Ride[]) =>
-    sum(someRides.map((ride) => getRideSeconds(context, ride)));
-  const getShare = (mode: Mode) =>
-    sumSeconds(rides.filter((ride) => getRideRoute(context, ride).mode === mode)) /
-    sumSeconds(rides);
-  if (getShare('ferry') > 0) return 'ferry';
-  return (['rail', 'tram'] as const).find((mode) => getShare(mode) >= MAIN_MODE_SHARE) ?? 'bus';
+/** A train or tram names the journey when it does a real share of the riding on land. */
+function getLandMode(context: PlanContext, rides: Ride[]): Journey['landMode'] {
+  const seconds = { bus: 0, tram: 0, rail: 0, ferry: 0 };
+  for (const ride of rides)
+    seconds[getRideRoute(context, ride).mode] += getRideSeconds(context, ride);
+  const minSeconds = LAND_MODE_SHARE * (seconds.bus + seconds.tram + seconds.rail);
+  return (['rail', 'tram'] as const).find((mode) => seconds[mode] > minSeconds) ?? 'bus';
 }
 
 /**

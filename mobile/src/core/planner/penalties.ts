@@ -32,12 +32,16 @@ export const getSearchProfiles = cachePerTimetable((timetable) => {
   const excludeRail = balanced.map((seconds, pattern) =>
     getMode(pattern) === 'rail' ? UNREACHED : seconds,
   );
+  const onlyRail = balanced.map((seconds, pattern) =>
+    getMode(pattern) === 'rail' ? seconds : UNREACHED,
+  );
   return {
     exact: { walkPenalty: 0, ridePenalties: new Int32Array(balanced.length) },
     balanced: { walkPenalty: 1, ridePenalties: balanced },
     leastWalking: { walkPenalty: 4, ridePenalties: balanced },
     avoidBuses: { walkPenalty: 1, ridePenalties: avoidBuses },
     excludeRail: { walkPenalty: 1, ridePenalties: excludeRail },
+    onlyRail: { walkPenalty: 1, ridePenalties: onlyRail },
   } satisfies Record<string, SearchProfile>;
 });
 

@@ -17,7 +17,7 @@ import { createWalkFinder } from './waterBarriers';
 
 /** The planner yields to the event loop once it has run for this long. */
 const TIME_SLICE_MS = 24;
-/** A short list also gets the next departure, if that is much later and waits little more. */
+/** A short list also gets a later departure, unless that waits much longer on the way. */
 const SHORT_LIST_LENGTH = 3;
 const MIN_DEPARTURE_GAP_SECONDS = 5 * 60;
 const MAX_EXTRA_WAIT_SECONDS = 10 * 60;
@@ -109,12 +109,15 @@ function chooseTrips(context: PlanContext, rides: Ride[]): Ride[] {
 function findNextJourney(context: PlanContext, selected: Journey[]): Journey | null {
   const best = selected.find((journey) => journey.rides.length > 0);
   if (!best || selected.length > SHORT_LIST_LENGTH || context.isArriveBy) return null;
-  const rides = takeEarliestTrips(context, best.rides, best.startSeconds + 1);
+  const rides = takeEarliestTrips(
+    context,
+    best.rides,
+    best.startSeconds + MIN_DEPARTURE_GAP_SECONDS,
+  );
   if (!rides) return null;
   const next = createJourney(context, postponeStart(context, rides));
   const endDelaySeconds = next.endSeconds - best.endSeconds;
   const extraSeconds = endDelaySeconds - (next.startSeconds - best.startSeconds);
-  const isUseful =
-    endDelaySeconds >= MIN_DEPARTURE_GAP_SECONDS && extraSeconds <= MAX_EXTRA_WAIT_SECONDS;
+  const isUseful = endDelaySeconds > 0 && extraSeconds <= MAX_EXTRA_WAIT_SECONDS;
   return isUseful && isAcceptable(context, next) ? next : null;
 }

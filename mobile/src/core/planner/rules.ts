@@ -31,8 +31,9 @@ const BOARDING_BUFFER_SECONDS = 60;
 /** The median walk along the streets is 1.4 times the straight line. */
 const WALK_DETOUR_SHARE = 0.4;
 
+/** At least a second, so that a walk between two stops at one point is still a leg. */
 export function getWalkSeconds(distanceM: number): number {
-  return Math.ceil((distanceM * 60) / WALK_METRES_PER_MINUTE);
+  return Math.ceil((distanceM * 60) / WALK_METRES_PER_MINUTE) || 1;
 }
 
 /** The margin between a straight-line walk of `distanceM` and the first ride. */

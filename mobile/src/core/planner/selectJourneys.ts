@@ -1,27 +1,36 @@
 /** Picks the few journeys that differ usefully from the many that the searches found. */
-import { getDistanceM } from '../geo';
+import {
+  hasFewerTransfers,
+  hasOtherMode,
+  hasSameRoutes,
+  isBusOnly,
+  isCheaper,
+  isFaster,
+  isPointless,
+  isRailOnly,
+  isVariant,
+  walksLess,
+} from './compareJourneys';
 import { findMinimum } from './findMinimum';
-import { getRideSeconds, sum, type Journey } from './journey';
-import { getRideRoute, getStopAt, type PlanContext } from './planContext';
+import type { Journey } from './journey';
+import type { PlanContext } from './planContext';
 import { MAX_ITINERARY_COUNT } from './rules';
-import type { Ride } from './searchState';
 
-/** What a journey must save to count as faster, as walking less or as cheaper. */
-const MIN_TIME_SAVING_SECONDS = 120;
-const MIN_TIME_SAVING_PER_TRANSFER_SECONDS = 240;
-const MIN_WALK_SAVING_M = 280;
-const MIN_FARE_SAVING_HKD = 3;
-const MIN_FARE_SAVING_SHARE = 0.25;
+/** How much worse than the best a journey may score. */
+interface Margin {
+  baseSeconds: number;
+  share: number;
+  maxSeconds: number;
+}
 
-/** How much worse than the best a journey may score: with an advantage, and as just another way. */
-const ADVANTAGE_MARGIN = { baseSeconds: 600, share: 0.35, maxSeconds: 2100 };
-const CORRIDOR_MARGIN = { baseSeconds: 360, share: 0.15, maxSeconds: 900 };
+const ADVANTAGE_MARGIN: Margin = { baseSeconds: 600, share: 0.35, maxSeconds: 2100 };
+const CORRIDOR_MARGIN: Margin = { baseSeconds: 360, share: 0.15, maxSeconds: 900 };
+/** Riders expect a fallback even when one way is clearly the best. */
+const FALLBACK_MARGIN: Margin = { baseSeconds: 1200, share: 0.5, maxSeconds: 2700 };
 
-/** Two rides of one mode are the same corridor when both their ends are this close. */
-const SAME_CORRIDOR_M = 400;
-/** Two journeys are variants of each other when they share this much of their riding time. */
-const VARIANT_SHARE = 0.5;
+const MIN_JOURNEY_COUNT = 3;
 const MAX_VARIANT_COUNT = 2;
+const MAX_FALLBACK_RIDE_COUNT = 2;
 
 /** Best first. */
 export function selectJourneys(context: PlanContext, journeys: Journey[]): Journey[] {
@@ -32,119 +41,56 @@ export function selectJourneys(context: PlanContext, journeys: Journey[]): Journ
 
   const [best] = ranked;
   const selected = [best];
-  const countVariants = (journey: Journey) =>
-    selected.filter((other) => isVariant(context, journey, other)).length;
-  const select = (journey: Journey | undefined) => {
-    if (journey && selected.length < MAX_ITINERARY_COUNT) selected.push(journey);
+  const select = (journey: Journey | undefined, maxCount = MAX_ITINERARY_COUNT) => {
+    if (journey && selected.length < maxCount) selected.push(journey);
   };
-  const plausible = ranked.filter(
-    (journey) => !journey.isDoubtful && isWithinMargin(journey, best, ADVANTAGE_MARGIN),
-  );
-  const findAdvantage = (hasAdvantage: (journey: Journey, other: Journey) => boolean) =>
-    plausible.filter(
+  /** The journeys within `margin` that `differs` tells apart from each selected one. */
+  const findDifferent = (differs: (journey: Journey, other: Journey) => boolean, margin: Margin) =>
+    ranked.filter(
       (journey) =>
-        selected.every((other) => hasAdvantage(journey, other)) &&
-        !selected.some((other) => hasSameRoutes(context, journey, other)) &&
-        countVariants(journey) < MAX_VARIANT_COUNT,
+        !journey.isDoubtful &&
+        isWithinMargin(journey, best, margin) &&
+        selected.every((other) => differs(journey, other) && !hasSameRoutes(journey, other)) &&
+        selected.filter((other) => isVariant(context, journey, other)).length < MAX_VARIANT_COUNT,
     );
+  const isOnlyByRail = (journey: Journey, other: Journey) =>
+    isRailOnly(journey) && !isRailOnly(other);
+  const hasOtherCorridor = (journey: Journey, other: Journey) =>
+    !isVariant(context, journey, other) && journey.rides.length <= Math.max(best.rides.length, 2);
 
   select(ranked.find((journey) => journey.rides.length === 0 && journey !== best));
-  select(findMinimum(findAdvantage(isFaster), getHurriedScore));
-  select(findAdvantage(hasFewerTransfers)[0]);
-  select(findAdvantage(hasOtherMode)[0]);
-  select(findAdvantage(walksLess)[0]);
-  select(findAdvantage(hasOtherMode)[0]);
-  select(findAdvantage(isCheaper)[0]);
-  for (const journey of plausible) {
-    const isClose = isWithinMargin(journey, best, CORRIDOR_MARGIN);
-    if (isClose && !selected.includes(journey) && countVariants(journey) === 0) select(journey);
+  select(findDifferent(isOnlyByRail, ADVANTAGE_MARGIN)[0]);
+  select(findMinimum(findDifferent(isFaster, ADVANTAGE_MARGIN), getHurriedScore));
+  for (const differs of [hasFewerTransfers, hasOtherMode, walksLess, hasOtherMode, isCheaper]) {
+    select(findDifferent(differs, ADVANTAGE_MARGIN)[0]);
+  }
+  for (let count = selected.length; count < MAX_ITINERARY_COUNT; count++) {
+    select(findDifferent(hasOtherCorridor, CORRIDOR_MARGIN)[0]);
+  }
+  if (best.rides.length > 0) {
+    for (const differs of [hasOtherMode, hasOtherMode, hasOtherCorridor]) {
+      const fallbacks = findDifferent(differs, FALLBACK_MARGIN);
+      const fallback = fallbacks.find((journey) => isSimpleFallback(journey, best));
+      select(fallback, MIN_JOURNEY_COUNT);
+    }
   }
   return selected.sort((left, right) => left.score - right.score);
 }
 
-function isWithinMargin(journey: Journey, best: Journey, margin: typeof CORRIDOR_MARGIN): boolean {
+function isWithinMargin(journey: Journey, best: Journey, margin: Margin): boolean {
   const marginSeconds = Math.min(margin.baseSeconds + margin.share * best.score, margin.maxSeconds);
   return journey.score <= best.score + marginSeconds;
 }
 
-/** A chain of three buses is not an option that riders look for. */
-function hasOtherMode(journey: Journey, other: Journey): boolean {
-  const isBusChain = journey.mainMode === 'bus' && journey.rides.length > 2;
-  return journey.mainMode !== other.mainMode && !isBusChain;
-}
-
-function getTransferCount(journey: Journey): number {
-  return Math.max(journey.rides.length - 1, 0);
-}
-
+/** Mostly time, with enough of the score to settle near ties. */
 function getHurriedScore(journey: Journey): number {
   return journey.elapsedSeconds + journey.score / 10;
 }
 
-function isFaster(journey: Journey, other: Journey): boolean {
-  const extraTransferCount = Math.max(getTransferCount(journey) - getTransferCount(other), 0);
+/** A journey with no advantage at all is offered only if it is about as simple as the best. */
+function isSimpleFallback(journey: Journey, best: Journey): boolean {
+  const extraRideCount = isBusOnly(journey) ? 0 : 1;
   return (
-    other.elapsedSeconds - journey.elapsedSeconds >=
-    MIN_TIME_SAVING_SECONDS + extraTransferCount * MIN_TIME_SAVING_PER_TRANSFER_SECONDS
-  );
-}
-
-function hasFewerTransfers(journey: Journey, other: Journey): boolean {
-  return other.rides.length === 0
-    ? journey.rides.length > 0
-    : getTransferCount(journey) < getTransferCount(other);
-}
-
-function walksLess(journey: Journey, other: Journey): boolean {
-  return (
-    other.walkM - journey.walkM >= MIN_WALK_SAVING_M && journey.effortSeconds < other.effortSeconds
-  );
-}
-
-function isCheaper(journey: Journey, other: Journey): boolean {
-  if (journey.fareHkd === null || other.fareHkd === null) return false;
-  const minSavingHkd = Math.max(MIN_FARE_SAVING_HKD, MIN_FARE_SAVING_SHARE * other.fareHkd);
-  return other.fareHkd - journey.fareHkd >= minSavingHkd;
-}
-
-/** Whether `journey` spends more rides than `other` on the same way and gains nothing by them. */
-function isPointless(journey: Journey, other: Journey): boolean {
-  if (journey.rides.length <= other.rides.length) return false;
-  if (other.rides.length === 0) {
-    const savesWalking = journey.walkM < other.walkM / 2 && walksLess(journey, other);
-    return !savesWalking && !isFaster(journey, other);
-  }
-  if (journey.score < other.score - MIN_TIME_SAVING_PER_TRANSFER_SECONDS) return false;
-  if (isFaster(journey, other) || walksLess(journey, other) || isCheaper(journey, other)) {
-    return false;
-  }
-  return journey.mainMode === other.mainMode;
-}
-
-function hasSameRoutes(context: PlanContext, journey: Journey, other: Journey): boolean {
-  const getKey = ({ rides }: Journey) => rides.map((ride) => getRideRoute(context, ride).id).join();
-  return getKey(journey) === getKey(other);
-}
-
-function isVariant(context: PlanContext, journey: Journey, other: Journey): boolean {
-  if (journey.rides.length === 0) return false;
-  const sumSeconds = (rides: Ride[]) => sum(rides.map((ride) => getRideSeconds(context, ride)));
-  const sharedRides = journey.rides.filter((ride) =>
-    other.rides.some((otherRide) => isSameCorridor(context, ride, otherRide)),
-  );
-  return sumSeconds(sharedRides) >= VARIANT_SHARE * sumSeconds(journey.rides);
-}
-
-function isSameCorridor(context: PlanContext, ride: Ride, other: Ride): boolean {
-  const route = getRideRoute(context, ride);
-  const otherRoute = getRideRoute(context, other);
-  if (route === otherRoute) return true;
-  const isNear = (position: number, otherPosition: number) =>
-    getDistanceM(getStopAt(context, position), getStopAt(context, otherPosition)) <=
-    SAME_CORRIDOR_M;
-  return (
-    route.mode === otherRoute.mode &&
-    isNear(ride.boardPosition, other.boardPosition) &&
-    isNear(ride.alightPosition, other.alightPosition)
+    journey.rides.length <= Math.min(best.rides.length + extraRideCount, MAX_FALLBACK_RIDE_COUNT)
   );
 }

@@ -104,6 +104,15 @@ describe('transfers', () => {
     expect(describeRides(first)[1]).toBe('2 D 10:20 C 10:25');
   });
 
+  test('keeps the walk between two stops at one point', async () => {
+    const [first] = await planOn({
+      stops: [...stops, { id: 'D', ...locate(3000) }],
+      routes: [feeder, createRoute('2', ['D', 'C'])],
+      transfers: [['B', 'D', 0]],
+    });
+    expect(first.legs.map((leg) => leg.mode)).toEqual(['bus', 'walk', 'bus']);
+  });
+
   test('takes a later first ride instead of waiting at the transfer', async () => {
     const routes = [
       createRoute('1', ['A', 'B']),

@@ -55,6 +55,24 @@ describe('alternatives', () => {
     expect(listRoutes(await planOn({ stops, routes }))).toEqual(['bus', 'train']);
   });
 
+  test('offers a clearly slower mode as a fallback', async () => {
+    const routes = [
+      createTrip('train', ['A', 'C'], 5, {}, { mode: 'rail' }),
+      createTrip('bus', ['A', 'C'], 18),
+    ];
+    expect(listRoutes(await planOn({ stops, routes }))).toEqual(['train', 'bus']);
+  });
+
+  test('offers the way by rail alone beside a faster bus and train', async () => {
+    const rail = { mode: 'rail' } as const;
+    const routes = [
+      createTrip('bus', ['A', 'B'], 5),
+      createTrip('feeder', ['A', 'B'], 15, {}, rail),
+      createTrip('trunk', ['B', 'C'], 10, { departures: ['10:08', '10:18'] }, rail),
+    ];
+    expect(listRoutes(await planOn({ stops, routes }))).toContain('feeder+trunk');
+  });
+
   test('lists routes that serve the same leg on that leg', async () => {
     const routes = [
       createTrip('1A', ['A', 'C'], 20),
