@@ -15,7 +15,8 @@ def upgrade() -> None:
 
 
 def create_place_tables() -> None:
-    # Lets one GiST index hold both the position and the category.
+    # These let one index combine a position with a category, or with trigrams.
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "place",
@@ -35,8 +36,12 @@ def create_place_tables() -> None:
         sa.Column("time_zone", sa.String),
         sa.Column("photos", JSONB, nullable=False),
     )
-    op.execute("CREATE INDEX ix_place_position ON place USING gist (st_point(lon, lat), category)")
-    op.execute("CREATE INDEX ix_place_search_text ON place USING gin (search_text gin_trgm_ops)")
+    op.execute("CREATE INDEX ix_place_position ON place USING gist (st_point(lon, lat))")
+    op.execute("CREATE INDEX ix_place_category ON place USING gist (category, st_point(lon, lat))")
+    op.execute(
+        "CREATE INDEX ix_place_search_text ON place"
+        " USING gin ((floor(lat) * 360 + floor(lon)), search_text gin_trgm_ops)"
+    )
     op.create_table(
         "place_source",
         sa.Column("source_id", sa.String, primary_key=True),

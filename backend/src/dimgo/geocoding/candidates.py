@@ -18,7 +18,8 @@ EXACT_MATCH_BONUS = 16
 COVERAGE_BONUS = 8
 MAX_QUALIFIED_TOKEN_COUNT = 12
 MAX_QUALIFIED_KEY_COUNT = 3000
-MIN_QUALIFIED_NAME_BYTES = 3
+MIN_LATIN_NAME_LENGTH = 3
+MIN_CHINESE_NAME_LENGTH = 2
 QUALIFIED_EXACT_BONUS = 6
 MIN_FUZZY_KEY_LENGTH = 4
 MIN_SIMILARITY = 0.4
@@ -27,8 +28,8 @@ BRANCH_RADIUS_M = 7000
 _PREFIX_QUERY = text(f"""
     SELECT entry_id, max(
         weight + {EXACT_MATCH_BONUS} * CAST(key = :key AS int)
-        + {COVERAGE_BONUS}.0 * length(:key) / length(key)
-    )::float AS score
+        + CAST({COVERAGE_BONUS} * length(:key) AS float) / length(key)
+    ) AS score
     FROM generate_series(0, {MAX_WEIGHT}) AS weights (value), LATERAL (
         SELECT * FROM geocode_key
         WHERE weight = value AND key >= :key AND key < :key || chr(1114111)
@@ -73,7 +74,7 @@ def match_qualified_name(session: Session, query_text: str) -> Scores:
         (name, qualifier)
         for head, tail in halves
         for name, qualifier in ((head, tail), (tail, head))
-        if len(name.encode()) >= MIN_QUALIFIED_NAME_BYTES
+        if len(name) >= (MIN_LATIN_NAME_LENGTH if name.isascii() else MIN_CHINESE_NAME_LENGTH)
     ]
     if not splits:
         return {}
@@ -98,7 +99,7 @@ def match_nearest_branches(session: Session, query_text: str, lat: float, lon: f
     if find_chain(query_text) is None:
         return {}
     query = PlaceSearchQuery(lat=lat, lon=lon, radius_m=BRANCH_RADIUS_M, keyword=query_text)
-    _, place_ids = find_nearest_place_ids(session, query)
+    place_ids = find_nearest_place_ids(session, query, query.radius_m)
     entry_ids = session.exec(
         select(GeocodeEntry.id).where(col(GeocodeEntry.place_id).in_(place_ids))
     )

@@ -26,40 +26,52 @@ _GENERIC_ENDING = re.compile(
 )
 # What people leave out of "The Peninsula Hong Kong" and "香港迪士尼樂園".
 _OMITTED_WORDS = re.compile("^(the)?(hongkong|香港)?|hongkong$")
-_STREET_ADDRESS_EN = re.compile(r"\b\d+[A-Z]? [A-Za-z' ]+? (Road|Street|Avenue|Lane)\b")
-_STREET_ADDRESS_ZH = re.compile(rf"([{HAN_RANGES}]{{1,5}}[道路街里][東南西北中]?) ?(\d+[A-Z]?號)")
+_STREET_ADDRESS_EN = re.compile(r"\b\d+[A-Z]? (?P<street>[A-Za-z' ]+? (Road|Street|Avenue|Lane))\b")
+_STREET_ADDRESS_ZH = re.compile(
+    rf"(?P<street>[{HAN_RANGES}]{{1,5}}[道路街里][東南西北中]?) ?(\d+[A-Z]?號)"
+)
 
 
 def list_weighted_keys(record: LocationRecord) -> dict[str, int]:
     prominence = min(record.prominence, MAX_WEIGHT)
-    weighted_keys = [(prominence - penalty, key) for penalty, key in _list_name_keys(record)]
+    weighted_keys = [(prominence - penalty, key) for penalty, key in _list_penalised_keys(record)]
     weighted_keys += [(ADDRESS_WEIGHT, key) for key in _list_address_keys(record)]
     # In ascending order, so that a key's highest weight remains.
     return {key[:MAX_KEY_LENGTH]: max(weight, 0) for weight, key in sorted(weighted_keys) if key}
 
 
 def build_context_keys(record: LocationRecord) -> str:
-    """Return the keys of what a query may add to a word of the name: place, kind, other words."""
+    """Return the keys that may accompany part of the name: area, street, kind and other words."""
     texts = [*record.context, *record.context_aliases, record.kind]
+    if match := _STREET_ADDRESS_EN.search(record.address.en):
+        texts.append(match["street"])
+    if match := _STREET_ADDRESS_ZH.search(record.address.zh):
+        texts.append(match["street"])
     keys = [key for text in texts for key in _list_context_keys(text)]
     if record.kind is not LocationKind.CITY:
         keys += [key[:MAX_KEY_LENGTH] for name in record.name for key in list_suffix_keys(name)]
     return "".join(f" {key}" for key in dict.fromkeys(keys))
 
 
-def _list_name_keys(record: LocationRecord) -> Iterator[tuple[int, str]]:
-    """Yield each key with its penalty."""
+def _list_penalised_keys(record: LocationRecord) -> Iterator[tuple[int, str]]:
     for name in filter(None, record.name):
-        full_key, *inner_keys = list_suffix_keys(name) or [""]
-        yield 0, full_key
-        if len(short_key := _OMITTED_WORDS.sub("", full_key)) > 1:
-            yield SHORT_FORM_PENALTY, short_key
-        for key in inner_keys:
-            if not _GENERIC_ENDING.fullmatch(key):
-                yield INNER_WORD_PENALTY, key
-    for key in map(make_search_key, record.aliases):
-        is_city_alias = record.kind is LocationKind.CITY and key.isascii()
-        yield CITY_ALIAS_PENALTY if is_city_alias else ALIAS_PENALTY, key
+        yield from _list_name_keys(name, 0)
+    for alias in set(record.aliases).difference(record.name):
+        if record.kind is not LocationKind.CITY:
+            yield from _list_name_keys(alias, ALIAS_PENALTY)
+        else:
+            key = make_search_key(alias)
+            yield CITY_ALIAS_PENALTY if key.isascii() else ALIAS_PENALTY, key
+
+
+def _list_name_keys(name: str, penalty: int) -> Iterator[tuple[int, str]]:
+    full_key, *inner_keys = list_suffix_keys(name) or [""]
+    yield penalty, full_key
+    if len(short_key := _OMITTED_WORDS.sub("", full_key)) > 1:
+        yield penalty + SHORT_FORM_PENALTY, short_key
+    for key in inner_keys:
+        if not _GENERIC_ENDING.fullmatch(key):
+            yield penalty + INNER_WORD_PENALTY, key
 
 
 @lru_cache(maxsize=4096)

@@ -14,13 +14,13 @@ MAX_ALIAS_COUNT = 4
 # The most prominent of each kind are taken. Stations and piers are in the feed as stops.
 _COUNTS_BY_KIND = {
     LocationKind.AIRPORT: 1,
-    LocationKind.BUILDING: 220,
-    LocationKind.DISTRICT: 220,
+    LocationKind.BUILDING: 130,
+    LocationKind.DISTRICT: 260,
     LocationKind.ESTATE: 620,
     LocationKind.HOSPITAL: 65,
-    LocationKind.HOTEL: 330,
-    LocationKind.LANDMARK: 200,
-    LocationKind.MALL: 320,
+    LocationKind.HOTEL: 380,
+    LocationKind.LANDMARK: 280,
+    LocationKind.MALL: 300,
     LocationKind.NATURE: 80,
     LocationKind.PARK: 110,
     LocationKind.STREET: 100,

@@ -3,12 +3,14 @@
 import re
 from typing import NamedTuple
 
+from dimgo.geocoding.kinds import LocationKind
 from dimgo.places.categories import PlaceCategory
 from dimgo.places.chain_table import CHAIN_NAMES
 from dimgo.places.records import LocationRecord
 from dimgo.search_key import make_search_key
 from dimgo.text import BilingualText
 
+_EATING = (PlaceCategory.FOOD, PlaceCategory.CAFE, PlaceCategory.RESTAURANT)
 _BRANCH_SEPARATOR = re.compile(r"[-–(（@|/,]|$")
 _TRADE_SUFFIX = re.compile(
     "(restaurants?|fastfood|coffee|company|supermarket|superstore|stores?|express|hongkong|"
@@ -50,4 +52,5 @@ def apply_chain(record: LocationRecord) -> None:
     chain = next(filter(None, map(find_chain_of_branch, record.list_names())), None)
     if chain:
         record.chain_id, record.name, record.category = chain.id, chain.name, chain.category
+        record.kind = LocationKind.RESTAURANT if chain.category in _EATING else LocationKind.SHOP
         record.aliases = list(chain.spellings[2:])

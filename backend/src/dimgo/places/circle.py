@@ -1,17 +1,22 @@
-"""SQL for "within a radius", on any table with `lat`, `lon` and an index on their point."""
+"""SQL for "within a radius", on a table with `lat` and `lon`."""
 
 import math
 from typing import NamedTuple
 
 from dimgo.geometry import EARTH_RADIUS_M, BoundingBox
 
-IN_BOUNDS_SQL = "st_point(lon, lat) && st_makeenvelope(:west, :south, :east, :north)"
-
 # The haversine of the angle to the centre. It grows with the distance, so it filters and sorts.
 HAVERSINE_SQL = """(
     sin(radians(lat - :lat) / 2) ^ 2
     + :cos_lat * cos(radians(lat)) * sin(radians(lon - :lon) / 2) ^ 2
 )"""
+IN_CIRCLE_SQL = f"{HAVERSINE_SQL} <= :max_haversine"
+
+# Two wider conditions, one of which must accompany IN_CIRCLE_SQL for an index to apply.
+IN_BOUNDS_SQL = "st_point(lon, lat) && st_makeenvelope(:west, :south, :east, :north)"
+# The number of the cell of one degree that a row lies in.
+CELL_SQL = "(floor(lat) * 360 + floor(lon))"
+IN_CELLS_SQL = f"{CELL_SQL} = ANY(:cells)"
 
 
 class Circle(NamedTuple):
@@ -30,9 +35,15 @@ class Circle(NamedTuple):
         return BoundingBox(-180.0, south, 180.0, north)
 
     def build_parameters(self) -> dict[str, object]:
-        """Return the parameters of the SQL above, and `max_haversine`, its value on the circle."""
+        """Return the parameters of the SQL above."""
+        bounds = self.compute_bounds()
         return {
-            **self.compute_bounds()._asdict(),
+            **bounds._asdict(),
+            "cells": [
+                float(row * 360 + column)
+                for row in range(math.floor(bounds.south), math.floor(bounds.north) + 1)
+                for column in range(math.floor(bounds.west), math.floor(bounds.east) + 1)
+            ],
             "lat": self.lat,
             "lon": self.lon,
             "cos_lat": math.cos(math.radians(self.lat)),

@@ -6,13 +6,17 @@ from sqlalchemy import DateTime, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
+from dimgo.places.circle import CELL_SQL
+
 
 class PlaceRow(SQLModel, table=True):
     __tablename__ = "place"
     __table_args__ = (
-        Index("ix_place_position", text("st_point(lon, lat)"), "category", postgresql_using="gist"),
+        Index("ix_place_position", text("st_point(lon, lat)"), postgresql_using="gist"),
+        Index("ix_place_category", "category", text("st_point(lon, lat)"), postgresql_using="gist"),
         Index(
             "ix_place_search_text",
+            text(CELL_SQL),
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},

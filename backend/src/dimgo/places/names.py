@@ -4,16 +4,18 @@ import re
 from collections import Counter, defaultdict
 from collections.abc import Iterable
 
-from dimgo.places.records import LocationRecord
+from dimgo.places.records import NO_TEXT, LocationRecord
 from dimgo.search_key import make_search_key, split_search_words
 from dimgo.text import BilingualText
 from dimgo.timetable.names.cleaning import clean_english
+
+MAX_ABBREVIATION_LENGTH = 4
+MIN_AGREEING_BRANCH_COUNT = 3
 
 HAN_RANGES = "\u3400-\u9fff\U00020000-\U0003ffff"
 HAN_CHARACTER = re.compile(f"[{HAN_RANGES}]")
 
 _CHINESE_THEN_ENGLISH = re.compile(rf"(.*[{HAN_RANGES}][)）]?)\s+([^{HAN_RANGES}]{{4,}})")
-MAX_ABBREVIATION_LENGTH = 4
 _AFTER_ACCENTED_CAPITAL = re.compile(r"(?<=[A-Za-z])[À-Þ][A-Za-z]*|(?<=[À-Þ])[A-Z]")
 # Words without a vowel, other than the surname Ng and abbreviations that are written as words.
 _ABBREVIATION = re.compile(
@@ -29,7 +31,7 @@ _FULL_WIDTH_ALPHANUMERICS = str.maketrans(
 
 
 def split_by_script(text: str) -> BilingualText:
-    """Split OpenStreetMap's `彌敦道 Nathan Road` form. Other text goes to the side of its script."""
+    """Split the form `彌敦道 Nathan Road`. Other text goes to the side of its script."""
     if match := _CHINESE_THEN_ENGLISH.fullmatch(text):
         return BilingualText(match[2], match[1])
     return BilingualText("", text) if HAN_CHARACTER.search(text) else BilingualText(text, "")
@@ -37,6 +39,8 @@ def split_by_script(text: str) -> BilingualText:
 
 def tidy_bilingual_text(en: str, zh: str) -> BilingualText:
     """Return readable text. Sources repeat one language in the other's field; that is dropped."""
+    if not (en or zh):
+        return NO_TEXT
     en, zh = (" ".join(text.translate(_FULL_WIDTH_ALPHANUMERICS).split()) for text in (en, zh))
     if HAN_CHARACTER.search(en):
         en, zh = split_by_script(en).en, zh if zh and zh != en else split_by_script(en).zh
@@ -70,14 +74,16 @@ def borrow_translations(records: Iterable[LocationRecord]) -> None:
     for record in records:
         counts = translations.get(make_search_key("".join(record.name)))
         if counts and not all(record.name):
-            name, count = counts.most_common(1)[0]
-            if count >= 3 and count * 2 > counts.total():
-                record.name = name
+            translation, count = counts.most_common(1)[0]
+            if count >= MIN_AGREEING_BRANCH_COUNT and count * 2 > counts.total():
+                record.name = translation
 
 
 def split_tokens(text: str) -> list[str]:
     """Return the folded words of `text`. Chinese has no spaces, so each character is a token."""
-    words = split_search_words(re.sub("['’]", "", text))
+    words = split_search_words(text.replace("'", "").replace("’", ""))
+    if text.isascii():
+        return words
     return [token for word in words for token in _TOKEN.findall(word)]
 
 

@@ -116,7 +116,9 @@ def _convert_features(features: Sequence[OsmFeature]) -> list[LocationRecord]:
     return sorted(records, key=lambda record: -record.prominence)
 
 
-def _merge_sources(*records: LocationRecord) -> list[LocationRecord]:
+def _merge_sources(*source_records: LocationRecord) -> list[LocationRecord]:
+    """A record that its source lists twice under one id counts once."""
+    records = list({record.source_ids[0]: record for record in source_records}.values())
     outlets = [record for record in records if record.kind in OUTLET_KINDS]
     for outlet in outlets:
         if outlet.category is not PlaceCategory.BIKE_POINT:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlmodel import Session, col, select, text
 
 from dimgo.geometry import EARTH_RADIUS_M
-from dimgo.places.circle import HAVERSINE_SQL, IN_BOUNDS_SQL, Circle
+from dimgo.places.circle import HAVERSINE_SQL, IN_BOUNDS_SQL, IN_CELLS_SQL, IN_CIRCLE_SQL, Circle
 from dimgo.places.models import PlaceRow
 from dimgo.places.parameters import PlaceClusterQuery, PlaceFilter, PlaceSearchQuery
 from dimgo.places.presentation import build_place_fields, measure_distance_m
@@ -16,6 +16,9 @@ from dimgo.places.search_text import list_keyword_patterns
 
 MAX_CLUSTER_COUNT = 400
 DEFAULT_CELLS_PER_RADIUS = 4
+# If the matches were evenly spread, the small circle would hold this many times the page.
+SMALL_CIRCLE_AREA_MARGIN = 6
+MAX_SMALL_CIRCLE_SHARE = 0.04
 
 
 class MatchQuery(NamedTuple):
@@ -26,7 +29,8 @@ class MatchQuery(NamedTuple):
 
 
 def search_places(session: Session, query: PlaceSearchQuery) -> PlaceSearchResult:
-    total_count, place_ids = find_nearest_place_ids(session, query)
+    total_count = count_places(session, query)
+    place_ids = _find_page(session, query, total_count)
     rows = session.exec(select(PlaceRow).where(col(PlaceRow.id).in_(place_ids)))
     rows_by_id = {row.id: row for row in rows}
     ratings = summarise_ratings(session, place_ids)
@@ -40,23 +44,36 @@ def search_places(session: Session, query: PlaceSearchQuery) -> PlaceSearchResul
     return PlaceSearchResult(total_count=total_count, places=places)
 
 
-def find_nearest_place_ids(session: Session, query: PlaceSearchQuery) -> tuple[int, list[str]]:
-    """Return the number of matches, and the ids of the requested page."""
-    matches = _build_match_query(query)
-    statement = text(f"""
-        WITH matches AS MATERIALIZED ({matches.sql})
-        SELECT
-            (SELECT count(*) FROM matches),
-            ARRAY(SELECT id FROM matches ORDER BY haversine, id LIMIT :limit OFFSET :offset)
-    """)
+def count_places(session: Session, place_filter: PlaceFilter) -> int:
+    matches = _build_match_query(place_filter, place_filter.radius_m)
+    statement = text(f"SELECT count(*) FROM ({matches.sql}) AS matches")
+    return int(session.connection().execute(statement, matches.parameters).scalar_one())
+
+
+def find_nearest_place_ids(session: Session, query: PlaceSearchQuery, radius_m: float) -> list[str]:
+    """Return the ids of the requested page, of the matches within `radius_m`."""
+    matches = _build_match_query(query, radius_m)
+    statement = text(f"{matches.sql} ORDER BY haversine, id LIMIT :limit OFFSET :offset")
     parameters = matches.parameters | {"limit": query.limit, "offset": query.offset}
-    total_count, place_ids = session.connection().execute(statement, parameters).one()
-    return total_count, place_ids
+    return list(session.connection().scalars(statement, parameters))
+
+
+def _find_page(session: Session, query: PlaceSearchQuery, total_count: int) -> list[str]:
+    """Among thousands of matches, a small circle usually holds the page, and is quicker to sort."""
+    if query.offset >= total_count:
+        return []
+    page_share = (query.offset + query.limit) / total_count
+    if page_share < MAX_SMALL_CIRCLE_SHARE:
+        radius_m = query.radius_m * math.sqrt(page_share * SMALL_CIRCLE_AREA_MARGIN)
+        place_ids = find_nearest_place_ids(session, query, radius_m)
+        if len(place_ids) == query.limit:
+            return place_ids
+    return find_nearest_place_ids(session, query, query.radius_m)
 
 
 def cluster_places(session: Session, query: PlaceClusterQuery) -> list[PlaceCluster]:
     """Group the matches in the viewport by the cells of a grid; the largest cells come first."""
-    matches = _build_match_query(query)
+    matches = _build_match_query(query, query.radius_m)
     statement = text(f"""
         SELECT cell.lat, cell.lon, cell.count, place.id, name_en, name_zh, category
         FROM (
@@ -65,7 +82,7 @@ def cluster_places(session: Session, query: PlaceClusterQuery) -> list[PlaceClus
             WHERE lat BETWEEN :view_south AND :view_north AND lon BETWEEN :view_west AND :view_east
             GROUP BY
                 round((lat - :lat) / :cell_height), round((lon - :lon) * :cos_lat / :cell_height)
-            ORDER BY count DESC, min(haversine)
+            ORDER BY count DESC, first_id
             LIMIT {MAX_CLUSTER_COUNT}
         ) AS cell
         JOIN place ON place.id = cell.first_id COLLATE "default"
@@ -90,9 +107,12 @@ def cluster_places(session: Session, query: PlaceClusterQuery) -> list[PlaceClus
     ]
 
 
-def _build_match_query(place_filter: PlaceFilter) -> MatchQuery:
-    circle = Circle(place_filter.lat, place_filter.lon, place_filter.radius_m)
-    conditions, parameters = [IN_BOUNDS_SQL], circle.build_parameters()
+def _build_match_query(place_filter: PlaceFilter, radius_m: float) -> MatchQuery:
+    circle = Circle(place_filter.lat, place_filter.lon, radius_m)
+    parameters = circle.build_parameters()
+    # PostGIS underestimates how many rows a box over a dense city holds. Offered the spatial
+    # index, the planner would test the keyword on all of them instead of using the trigram index.
+    conditions = [IN_CELLS_SQL if place_filter.keyword else IN_BOUNDS_SQL, IN_CIRCLE_SQL]
     if place_filter.category:
         conditions.append("category = :category")
         parameters["category"] = place_filter.category.value
@@ -103,12 +123,8 @@ def _build_match_query(place_filter: PlaceFilter) -> MatchQuery:
             alternatives.append(" AND ".join(f"search_text LIKE :{n}" for n in named_patterns))
             parameters |= named_patterns
         conditions.append(f"({' OR '.join(alternatives) or 'false'})")
-    # OFFSET 0 stops the planner from inlining the subquery and computing the haversine twice.
     sql = f"""
-        SELECT * FROM (
-            SELECT id, lat, lon, {HAVERSINE_SQL} AS haversine
-            FROM place WHERE {" AND ".join(conditions)} OFFSET 0
-        ) AS in_bounds
-        WHERE haversine <= :max_haversine
+        SELECT id, lat, lon, {HAVERSINE_SQL} AS haversine FROM place
+        WHERE {" AND ".join(conditions)}
     """
     return MatchQuery(sql, parameters)

@@ -75,7 +75,8 @@ _RULES: list[tuple[str, str, LocationClass]] = [
     ("natural", "beach", LocationClass(Kind.NATURE, 42)),
     ("natural", "peak bay water cape", LocationClass(Kind.NATURE, 32)),
     ("landuse", "residential", LocationClass(Kind.ESTATE, 40)),
-    ("landuse", "commercial retail industrial religious", LocationClass(Kind.BUILDING, 38)),
+    ("landuse", "commercial retail religious", LocationClass(Kind.BUILDING, 38)),
+    ("landuse", "industrial", LocationClass(Kind.BUILDING, 28)),
     ("building", "*", LocationClass(Kind.BUILDING, 33)),
 ]
 

@@ -8,7 +8,7 @@ from dimgo.text import BilingualText
 
 _ALIAS_KEYS = [
     key + language
-    for key in ("short_name", "alt_name", "official_name", "loc_name")
+    for key in ("name", "short_name", "alt_name", "official_name", "loc_name")
     for language in ("", ":en", ":zh")
 ]
 # Languages that nearly every Hong Kong feature has, and that so say nothing about its fame.
@@ -27,7 +27,7 @@ def read_bilingual_tag(tags: Tags, key: str) -> BilingualText:
 
 
 def read_aliases(tags: Tags) -> list[str]:
-    values = (value for key in ("name", *_ALIAS_KEYS) for value in tags.get(key, "").split(";"))
+    values = (value for key in _ALIAS_KEYS if key in tags for value in tags[key].split(";"))
     return list(dict.fromkeys(name for value in values for name in split_by_script(value) if name))
 
 
