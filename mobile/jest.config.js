@@ -23,6 +23,11 @@ module.exports = {
       roots: ['<rootDir>/test/app'],
       resolver: 'react-native-worklets/jest/resolver',
       transformIgnorePatterns,
+      // As Metro does. The worklets plugin does not recognise the gestures of the compiled file.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     },
     // The checks on the real timetable run only when FEED_FILE names one.
