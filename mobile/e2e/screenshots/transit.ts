@@ -9,6 +9,8 @@ const TAI_MO_SHAN_SLOPE = { latitude: 22.4105, longitude: 114.1245 };
 const CLEAR_WATER_BAY_HILLSIDE = { latitude: 22.2955, longitude: 114.2845 };
 const LONDON = { latitude: 51.5072, longitude: -0.1276 };
 
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function waitForLiveTime(page: Page): Promise<void> {
   await page
     .getByRole('button', { name: /live, in|實時/ })
@@ -65,7 +67,7 @@ test('frequent', async ({ page, t }) => {
 });
 
 test('route detail', async ({ page, t }) => {
-  await openApp(page, '/route/1053?direction=2');
+  await openApp(page, '/(tabs)/(routes)/route/1053?direction=2');
   await waitForLiveTime(page);
   await page.getByRole('button', { name: t('transit.route.pin') }).click();
   await captureScreen(page, 'route');
@@ -77,7 +79,7 @@ test('route detail', async ({ page, t }) => {
 });
 
 test('special departures', async ({ page, t }) => {
-  await openApp(page, '/route/1371');
+  await openApp(page, '/(tabs)/(routes)/route/1371');
   await page.getByRole('button', { name: /special|特別/ }).click();
   await captureScreen(page, 'route-special-departures');
   await page.getByRole('radio').last().click();
@@ -87,10 +89,10 @@ test('special departures', async ({ page, t }) => {
 });
 
 for (const [name, url] of Object.entries({
-  'route-rail': '/route/MTR-EAL',
-  'route-long-names': '/route/2007435',
-  'timetable-ferry': '/timetable/7005',
-  'timetable-no-service': '/timetable/1000035?direction=1',
+  'route-rail': '/(tabs)/(routes)/route/MTR-EAL',
+  'route-long-names': '/(tabs)/(routes)/route/2007435',
+  'timetable-ferry': '/(tabs)/(routes)/timetable/7005',
+  'timetable-no-service': '/(tabs)/(routes)/timetable/1000035?direction=1',
   'stop-station': '/stop/MTR-TST',
   'stop-long-name': '/stop/20016538',
 })) {

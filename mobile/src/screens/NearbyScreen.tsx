@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ const MODES: Mode[] = ['bus', 'rail', 'tram', 'ferry'];
 
 export function NearbyScreen(): ReactNode {
   const { t } = useTranslation();
-  const { status, position } = useCurrentLocation({ shouldRequestPermission: true });
+  // A link to a stop mounts this screen beneath it, which must not raise the permission prompt.
+  const { status, position } = useCurrentLocation({ shouldRequestPermission: useIsFocused() });
   const [typedKeyword, setTypedKeyword] = useState('');
   const [mode, setMode] = useState<Mode | null>(null);
   const keyword = useDebouncedValue(typedKeyword);

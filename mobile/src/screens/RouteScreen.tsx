@@ -20,6 +20,7 @@ import { findNearestVisit, findVisit } from '@/core/timetable/routeDetail';
 import { getPatternServices } from '@/core/timetable/stopServices';
 import type { Pattern } from '@/core/timetable/types';
 import { useArrivals } from '@/hooks/useArrivals';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLocalPosition } from '@/hooks/useLocalPosition';
 import { usePatternChoice } from '@/hooks/usePatternChoice';
 import { useTimetable } from '@/hooks/useTimetable';
@@ -52,6 +53,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const timetable = useTimetable();
+  const isShortScreen = useIsShortScreen();
   const position = useLocalPosition();
   const [pattern, setPattern] = usePatternChoice(linkedPattern);
   const route = timetable.routes[pattern.routeIndex];
@@ -83,7 +85,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
   return (
     <MapSheetLayout
       map={{ ...map, userPosition: position }}
-      sheetFraction={0.64}
+      sheetFraction={isShortScreen ? 0.68 : 0.6}
       actions={
         <>
           <GetOffReminderButton

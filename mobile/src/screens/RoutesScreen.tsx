@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { BandLayout } from '@/components/layout/BandLayout';
@@ -12,18 +12,16 @@ import { RouteKeypad } from '@/components/routes/RouteKeypad';
 import { SearchCard } from '@/components/routes/SearchCard';
 import type { SearchMode } from '@/core/search/searchTimetable';
 import { useFrequentBoards } from '@/hooks/useFrequentBoards';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useKeypad } from '@/hooks/useKeypad';
 import { useRouteSearch } from '@/hooks/useRouteSearch';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openNearbyTab } from '@/navigation/navigate';
 
-/** Below this height, the full keypad would leave no room for results. */
-const MIN_FULL_KEYPAD_SCREEN_HEIGHT = 720;
-
 export function RoutesScreen(): ReactNode {
   const { t } = useTranslation();
   const { routes } = useTimetable();
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_KEYPAD_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const [mode, setMode] = useState<SearchMode>('routeNumber');
   const [typedText, setTypedText] = useState('');
   const keypad = useKeypad();

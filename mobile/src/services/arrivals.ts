@@ -19,7 +19,7 @@ export interface ArrivalsSource {
 type ApiSchemas = components['schemas'];
 
 /** The server's limit for one request. */
-export const MAX_STOPS_PER_REQUEST = 10;
+const MAX_STOPS_PER_REQUEST = 10;
 
 const instantSchema = z.iso.datetime({ offset: true });
 const recordSchema = z.object({
@@ -63,8 +63,9 @@ export function createArrivalsSource(api: AxiosInstance): ArrivalsSource {
     const responses = await Promise.all(
       requests.map((params) => api.get<unknown>(path, { params, signal })),
     );
+    const records = responses.flatMap(({ data }) => z.array(itemSchema).parse(data));
     responses.forEach(readServerTime);
-    return responses.flatMap(({ data }) => z.array(itemSchema).parse(data));
+    return records;
   }
 
   return {

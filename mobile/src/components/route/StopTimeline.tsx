@@ -4,14 +4,12 @@ import { RefreshControl, type ScrollView } from 'react-native-gesture-handler';
 
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import type { Arrivals } from '@/hooks/useArrivals';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 import { SheetScrollView } from './SheetScrollView';
 import { TimelineRow } from './TimelineRow';
-
-/** Leaves part of the previous row in view, which shows that the route starts earlier. */
-const SCROLL_MARGIN = 36;
 
 interface StopTimelineProps {
   /** By `seq - 1`, as `fares`. */
@@ -36,11 +34,13 @@ export function StopTimeline({
 }: StopTimelineProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  // Where there is room, the previous stop stays in view.
+  const scrollMargin = useIsShortScreen() ? 0 : metrics.rowHeight;
   const isOffsetFinal = useRef(false);
 
   function scrollToFocus(rowY: number): void {
     if (!isOffsetFinal.current) {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, rowY - SCROLL_MARGIN), animated: false });
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, rowY - scrollMargin), animated: false });
     }
   }
 

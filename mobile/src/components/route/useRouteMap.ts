@@ -12,7 +12,7 @@ import { useTimetable } from '@/hooks/useTimetable';
 import { openStop } from '@/navigation/navigate';
 
 const FOCUS_STOPS_BEFORE = 1;
-const FOCUS_STOPS_AFTER = 3;
+const FOCUS_STOPS_AFTER = 1;
 
 /** The line and its stops. The camera fits the stops around `focusSeq`, or else the whole line. */
 export function useRouteMap(pattern: Pattern, color: string, focusSeq?: number): MapViewProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { formatNextRun, formatStatus } from '@/components/transit/arrivalText';
+import { formatDayAndTime } from '@/components/transit/arrivalText';
 import { RouteBadge } from '@/components/transit/RouteBadge';
 import {
   formatHeadway,
@@ -68,16 +68,16 @@ export const RouteResultRow = memo(function RouteResultRow({
 /** How often the route runs now, or when it next does. */
 function formatService(t: TFunction, timetable: Timetable, route: Route, nowMs: number): string {
   const status = getRouteStatus(timetable, route, nowMs);
-  switch (status.kind) {
-    case 'running': {
-      // Railways and trams overlay several patterns, so that one pattern's headway overstates the wait.
-      const isBusOrFerry = route.mode === 'bus' || route.mode === 'ferry';
-      const headway = isBusOrFerry && findCurrentHeadway(timetable, route.patterns[0], nowMs);
-      return headway ? formatHeadway(t, headway) : '';
-    }
-    case 'startsLater':
-      return joinDetails(t('transit.routes.notRunningNow'), formatStatus(t, status, route.mode));
-    default:
-      return joinDetails(formatStatus(t, status, route.mode), formatNextRun(t, status, nowMs));
+  if (status.kind !== 'running') {
+    const { nextDepartureMs } = status;
+    const time = nextDepartureMs !== null && formatDayAndTime(t, nextDepartureMs, nowMs);
+    return joinDetails(
+      t('transit.routes.notRunningNow'),
+      time && t('transit.arrivals.nextAt', { time }),
+    );
   }
+  // Railways and trams overlay several patterns, so one pattern's headway overstates the wait.
+  const isBusOrFerry = route.mode === 'bus' || route.mode === 'ferry';
+  const headway = isBusOrFerry && findCurrentHeadway(timetable, route.patterns[0], nowMs);
+  return headway ? formatHeadway(t, headway) : '';
 }

@@ -14,7 +14,7 @@ import { useTimetable } from '@/hooks/useTimetable';
 import { openStop } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 
-const MAX_ROUTE_NAME_COUNT = 5;
+const MAX_ROUTE_NAME_COUNT = 4;
 
 interface StopResultRowProps {
   stop: Stop;
@@ -29,11 +29,10 @@ export const StopResultRow = memo(function StopResultRow({
   const language = useLanguage();
   const colors = useColors();
   const timetable = useTimetable();
-  const stopDetails = joinDetails(
-    // A terminus has a code for each of its poles.
-    stop.codes.find((code) => code === normalizeCode(searchText)) ?? getPublicCode(stop),
-    formatStopOperators(language, timetable, stop),
-  );
+  // A terminus has a code for each of its poles.
+  const typedCode = stop.codes.find((code) => code === normalizeCode(searchText));
+  const stopDetails =
+    typedCode ?? getPublicCode(stop) ?? formatStopOperators(language, timetable, stop);
   const routeNames = uniq(
     getStopRoutes(timetable, stop).map((route) => getRouteName(route, language)),
   ).filter((name) => name !== stopDetails);

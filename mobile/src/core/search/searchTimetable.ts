@@ -1,5 +1,5 @@
 import type { Route, Stop, Timetable } from '../timetable/types';
-import { MAX_RESULT_COUNT, shareLimit } from './resultLimit';
+import { getReservedCount, MAX_RESULT_COUNT } from './resultLimit';
 import { findRoutesByName, findRoutesByNumber } from './routeSearch';
 import { findStopsByCode, findStopsByName } from './stopSearch';
 
@@ -31,12 +31,10 @@ export function searchTimetable(
     case 'stopNumber':
       return { routes: [], stops: findStopsByCode(timetable, searchText, agencyIds) };
     case 'stopName': {
-      const [stops, routes] = shareLimit(
-        findStopsByName(timetable, searchText, agencyIds),
-        findRoutesByName(timetable, searchText, agencyIds),
-        MAX_RESULT_COUNT,
-      );
-      return { routes, stops };
+      const routes = findRoutesByName(timetable, searchText, agencyIds);
+      const stopLimit = MAX_RESULT_COUNT - getReservedCount(routes.length, MAX_RESULT_COUNT);
+      const stops = findStopsByName(timetable, searchText, agencyIds, stopLimit);
+      return { routes: routes.slice(0, MAX_RESULT_COUNT - stops.length), stops };
     }
   }
 }

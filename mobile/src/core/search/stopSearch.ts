@@ -1,15 +1,26 @@
+import chunk from 'lodash/chunk';
+
 import { cachePerTimetable } from '../timetable/cachePerTimetable';
 import type { Stop, Timetable } from '../timetable/types';
 import { createStopFilter } from './companyFilter';
-import { MAX_RESULT_COUNT, shareLimit } from './resultLimit';
+import { getReservedCount, MAX_RESULT_COUNT } from './resultLimit';
 import { makeSearchKey, makeSpellingKey, normalizeCode } from './searchKey';
 
 type StopPredicate = (stop: Stop) => boolean;
 
 const HAN_RUN = /[\u3400-\u9fff]+/;
 
+const STOPS_PER_BLOCK = 64;
+
 const getSortedStops = cachePerTimetable(({ stops }) =>
   stops.slice().sort((left, right) => left.nameRank - right.nameRank),
+);
+/** Alphabetical blocks with their keys joined, so that one native scan rules out a whole block. */
+const getStopBlocks = cachePerTimetable((timetable) =>
+  chunk(getSortedStops(timetable), STOPS_PER_BLOCK).map((stops) => ({
+    stops,
+    searchKeys: stops.map((stop) => stop.searchKeys).join('|'),
+  })),
 );
 const getStations = cachePerTimetable((timetable) => getSortedStops(timetable).filter(isStation));
 const getStopsByKey = cachePerTimetable((timetable) =>
@@ -54,16 +65,22 @@ export function findStopsByName(
   const seen = new Set(exact);
   const asTyped: Stop[] = [];
   const variants: Stop[] = [];
-  const stations = getStations(timetable).filter((stop) => hasKeyPrefix(stop, key));
-  for (const candidates of [stations, getSortedStops(timetable)]) {
-    for (let index = 0; index < candidates.length && asTyped.length < limit; index++) {
-      const stop = candidates[index];
-      if (!stop.searchKeys.includes(key) || !isAccepted(stop) || seen.has(stop)) continue;
-      seen.add(stop);
-      (isSpelledAsTyped(stop) ? asTyped : variants).push(stop);
-    }
+  function addMatch(stop: Stop): void {
+    if (!isAccepted(stop) || !stop.searchKeys.includes(key) || seen.has(stop)) return;
+    seen.add(stop);
+    (isSpelledAsTyped(stop) ? asTyped : variants).push(stop);
   }
-  return exact.concat(...shareLimit(asTyped, variants, limit - exact.length));
+  for (const station of getStations(timetable)) {
+    if (hasKeyPrefix(station, key)) addMatch(station);
+  }
+  for (const block of getStopBlocks(timetable)) {
+    if (asTyped.length >= limit) break;
+    if (block.searchKeys.includes(key)) block.stops.forEach(addMatch);
+  }
+
+  const remainingCount = limit - exact.length;
+  const asTypedCount = remainingCount - getReservedCount(variants.length, remainingCount);
+  return exact.concat(asTyped.slice(0, asTypedCount), variants).slice(0, limit);
 }
 
 /** Search keys hold no punctuation, so text such as `'` is looked for in the names themselves. */

@@ -81,7 +81,17 @@ export function getNextDepartures(
 
 /** The routes that call at `stop`, each once, in order of number. */
 export function getStopRoutes(timetable: Timetable, stop: Stop): Route[] {
-  return [...new Set(getStopServices(timetable, stop).map(({ route }) => route))];
+  const { arrays, patterns } = timetable;
+  const routes: Route[] = [];
+  const end = arrays.stopVisitStarts[stop.index + 1];
+  for (let visit = arrays.stopVisitStarts[stop.index]; visit < end; visit++) {
+    const patternIndex = arrays.stopVisitPatterns[visit];
+    const position = arrays.patternStopStarts[patternIndex] + arrays.stopVisitPositions[visit];
+    const route = timetable.routes[patterns[patternIndex].routeIndex];
+    const isServed = arrays.patternStopFlags[position] !== 0;
+    if (isServed && routes[routes.length - 1] !== route) routes.push(route);
+  }
+  return routes;
 }
 
 function isSameDirection(left: Pattern, right: Pattern): boolean {

@@ -48,7 +48,7 @@ export function getDaySchedules(
     dayMask,
     firstSeconds: departures[0],
     lastSeconds: departures[departures.length - 1],
-    periods: groupIntoPeriods(departures),
+    periods: groupIntoPeriods(departures, timetable.routes[pattern.routeIndex].mode),
   }));
 }
 
@@ -78,6 +78,7 @@ export function findCurrentHeadway(
   nowMs: number,
 ): HeadwayRange | null {
   const { dayMask, seconds } = getServiceTime(timetable, pattern, nowMs);
-  const periods = groupIntoPeriods(expandDepartures(timetable, pattern, dayMask));
+  const { mode } = timetable.routes[pattern.routeIndex];
+  const periods = groupIntoPeriods(expandDepartures(timetable, pattern, dayMask), mode);
   return findCurrentPeriod(periods, seconds)?.headway ?? null;
 }

@@ -15,7 +15,7 @@ export const transit = {
     liveIn: 'live, in {{count}} min',
     then: 'then {{times}}',
     updated: 'updated {{count}} min ago',
-    platform: 'Platform {{platform}}',
+    platform: 'Platform\u00a0{{platform}}',
     last: { bus: 'Last bus', tram: 'Last tram', ferry: 'Last ferry', rail: 'Last train' },
     ended: {
       bus: 'Last bus has left',
@@ -24,7 +24,7 @@ export const transit = {
       rail: 'Last train has left',
     },
     startsAt: 'From {{time}}',
-    nextAt: 'Next {{time}}',
+    nextAt: 'Next: {{time}}',
     notRunningToday: 'Not running today',
     suspended: 'Suspended',
     dropOffOnly: 'Drop-off only',

@@ -1,0 +1,205 @@
+import { screen } from '@testing-library/react-native';
+
+import { synchronizeClock } from '@/services/clock';
+import { lightColors } from '@/theme/colors';
+
+import type { FakeArrivalsSource } from '../../fakes/FakeArrivalsSource';
+import { advanceTime, renderApp, setAppInForeground, setConnected } from '../../support/renderApp';
+import { getRecordBuilders, pressButton, TEST_TIME_MS } from '../../support/transitSample';
+
+let records: Awaited<ReturnType<typeof getRecordBuilders>>;
+
+beforeAll(async () => {
+  records = await getRecordBuilders('1001', '4001');
+});
+
+async function openStop(answer: Partial<FakeArrivalsSource>, now?: string) {
+  const app = await renderApp({
+    url: '/stop/4001',
+    now,
+    prepare: ({ arrivals }) => Object.assign(arrivals, answer),
+  });
+  await advanceTime(0);
+  return app;
+}
+
+const getRow = () => screen.getByRole('button', { name: /^1 to / });
+
+describe('live times', () => {
+  test('shows the next three as countdowns, rounded down', async () => {
+    await openStop({ predictions: [119, 540, 1020].map((seconds) => records.predict(seconds)) });
+
+    expect(getRow()).toHaveTextContent(/1 min.*9, 17 min/);
+  });
+
+  test('labels a time that the operator does not track as scheduled', async () => {
+    await openStop({ predictions: [records.predict(360, { source: 'scheduled' })] });
+
+    expect(getRow()).toHaveTextContent(/09:47.*scheduled/);
+  });
+
+  test('greys a value older than 2 minutes', async () => {
+    await openStop({ predictions: [records.predict(600)] });
+    expect(screen.getByText('10 min')).toHaveStyle({ color: lightColors.realtime });
+
+    await advanceTime(125_000);
+
+    expect(screen.getByText('7 min')).toHaveStyle({ color: lightColors.secondaryText });
+    expect(getRow()).toHaveTextContent(/updated 2 min ago/);
+  });
+
+  test('shows a past time as "Departed"', async () => {
+    await openStop({ predictions: [records.predict(8), records.predict(600)] });
+
+    await advanceTime(10_000);
+
+    expect(getRow()).toHaveTextContent(/Departed.*9 min/);
+  });
+
+  test("shows the vehicle's own terminus and platform", async () => {
+    await openStop({
+      predictions: [
+        records.predict(300, { destination: { en: 'Lok Ma Chau', zh: '落馬洲' }, platform: '2' }),
+      ],
+    });
+
+    expect(getRow()).toHaveTextContent(/to Lok Ma Chau.*Platform 2/);
+  });
+
+  test("counts down by the server's clock when the device is 5 minutes fast", async () => {
+    await openStop({ predictions: [records.predict(190)] }, '2027-01-13T09:46:00+08:00');
+
+    synchronizeClock(TEST_TIME_MS);
+    await advanceTime(5000);
+
+    expect(getRow()).toHaveTextContent(/3 min/);
+  });
+});
+
+describe('falling back to the timetable', () => {
+  test('shows scheduled times at once while the answer is delayed', async () => {
+    await openStop({ predictions: [records.predict(310)], delayMs: 3000 });
+    expect(getRow()).toHaveTextContent(/09:45.*scheduled/);
+
+    await advanceTime(3100);
+
+    expect(getRow()).toHaveTextContent(/5 min/);
+  });
+
+  test('drops live times when a refresh fails', async () => {
+    const { services } = await openStop({ predictions: [records.predict(600)] });
+
+    services.arrivals.error = new Error('timeout of 8000ms exceeded');
+    await advanceTime(30_100);
+
+    expect(getRow()).toHaveTextContent(/09:45.*scheduled/);
+  });
+
+  test('offers a retry after a failure', async () => {
+    const { services, user } = await openStop({
+      predictions: [records.predict(630)],
+      error: new Error('Network Error'),
+    });
+
+    services.arrivals.error = null;
+    await pressButton(user, 'Try again');
+
+    expect(await screen.findByText('10 min')).toBeOnTheScreen();
+  });
+
+  test('says so when the connection is lost', async () => {
+    await openStop({ predictions: [records.predict(600)] });
+
+    await setConnected(false);
+
+    expect(screen.getByText('No connection. Showing scheduled times.')).toBeOnTheScreen();
+    expect(getRow()).toHaveTextContent(/scheduled/);
+  });
+});
+
+describe('when no bus will come', () => {
+  test('shows a suspension and no time', async () => {
+    await openStop({ predictions: [records.predict(300)], alerts: [records.alert('suspension')] });
+
+    expect(screen.getByText('1: Typhoon signal No. 8 is in force')).toBeOnTheScreen();
+    expect(getRow()).toHaveAccessibleName('1 to Star Ferry, KMB, Suspended');
+  });
+
+  test('keeps a suspension when the next refresh fails', async () => {
+    const { services } = await openStop({ alerts: [records.alert('suspension')] });
+
+    services.arrivals.error = new Error('Network Error');
+    await advanceTime(30_100);
+
+    expect(getRow()).toHaveTextContent(/Suspended/);
+  });
+
+  test('says that the last bus has left, and when the first comes', async () => {
+    await openStop({}, '2027-01-13T23:50:00+08:00');
+
+    expect(getRow()).toHaveTextContent(/Last bus has left.*Next: tomorrow 05:35/);
+  });
+
+  test('says that a route is not running today, and when it next does', async () => {
+    await renderApp({ url: '/stop/4051', now: '2027-01-16T10:00:00+08:00' });
+
+    expect(screen.getByRole('button', { name: /^287P to/ })).toHaveTextContent(
+      /Not running today.*Next: Mon 07:20/,
+    );
+  });
+});
+
+describe('polling', () => {
+  test('asks every 30 s', async () => {
+    const { services } = await openStop({});
+
+    await advanceTime(61_000);
+
+    expect(services.arrivals.queries).toHaveLength(3);
+  });
+
+  test('stops while the app is in the background', async () => {
+    const { services } = await openStop({});
+
+    await setAppInForeground(false);
+    await advanceTime(120_000);
+
+    expect(services.arrivals.queries).toHaveLength(1);
+  });
+
+  test('resumes at once when the app returns', async () => {
+    const { services } = await openStop({});
+    await setAppInForeground(false);
+    await advanceTime(120_000);
+
+    await setAppInForeground(true);
+    await advanceTime(0);
+
+    expect(services.arrivals.queries).toHaveLength(2);
+  });
+
+  test('stops while another screen covers the stop', async () => {
+    const { services, user } = await openStop({});
+
+    await pressButton(user, /^1 to /);
+    await advanceTime(61_000);
+
+    expect(services.arrivals.queries.filter((query) => 'stopIds' in query)).toHaveLength(1);
+  });
+});
+
+test.each([
+  ['Hong Kong', -480, 0],
+  ['London', 0, 1],
+  ['Los Angeles', 480, 1],
+])(
+  'gives Hong Kong times on a device in %s, labelled only abroad',
+  async (_, offset, labelCount) => {
+    const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
+    await openStop({});
+
+    expect(getRow()).toHaveTextContent(/09:45/);
+    expect(screen.queryAllByText('Times are Hong Kong time')).toHaveLength(labelCount);
+    getOffset.mockRestore();
+  },
+);

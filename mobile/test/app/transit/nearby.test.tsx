@@ -1,0 +1,175 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+
+import type { Coordinate } from '@/core/geo';
+
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import {
+  getButtonLabels,
+  getRecordBuilders,
+  pressButton,
+  typeAndPause,
+} from '../../support/transitSample';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+const MONG_KOK = { lat: 22.3193, lon: 114.1694 };
+
+const getStopNames = () => getButtonLabels(/, \d+ m$/).map((label) => label.split(',')[0]);
+
+function openNearby(changes: Partial<FakeServices['location']> = {}) {
+  return renderApp({ url: '/nearby', prepare: ({ location }) => Object.assign(location, changes) });
+}
+
+async function moveTo({ location }: FakeServices, position: Coordinate) {
+  await act(async () => location.moveTo(position));
+}
+
+function scrollTo(y: number) {
+  const size = { width: 390, height: 600 };
+  fireEvent.scroll(screen.getByLabelText('Nearby stops'), {
+    nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
+  });
+}
+
+describe('the list', () => {
+  test('opens a tapped stop', async () => {
+    const { user } = await openNearby();
+
+    await pressButton(user, /^Tsim Sha Tsui, MTR/);
+
+    expect(screen.getByRole('heading', { name: 'Tsim Sha Tsui' })).toBeOnTheScreen();
+  });
+
+  test("shows a stop's live departures", async () => {
+    const { predict } = await getRecordBuilders('MTR-TWL', 'MTR-TST');
+    await renderApp({
+      url: '/nearby',
+      prepare: ({ arrivals }) => (arrivals.predictions = [predict(70)]),
+    });
+
+    expect(
+      await screen.findByRole('button', { name: /^Tsuen Wan Line to Tsuen Wan.*live, in 1 min/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('polls only the first cards, in one request', async () => {
+    const { services } = await openNearby();
+
+    expect(getStopNames().length).toBeGreaterThan(4);
+    expect(services.arrivals.queries).toMatchObject([{ stopIds: { length: 4 } }]);
+  });
+
+  test('widens to 1 km and says so', async () => {
+    await openNearby({ position: { lat: 22.2025, lon: 114.0285 } });
+
+    expect(screen.getByText('No stops within 500 m. Showing stops within 1 km.')).toBeOnTheScreen();
+    expect(getStopNames()).toEqual(['Cheung Chau Ferry Pier']);
+  });
+
+  test('says when there is no stop within 1 km', async () => {
+    await openNearby({ position: { lat: 22.41, lon: 114.3 } });
+
+    expect(screen.getByText('No stops within 1 km')).toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  test('by stop name', async () => {
+    const { user } = await openNearby();
+
+    await typeAndPause(user, 'Stop name or route number', 'middle');
+
+    expect(getStopNames()).toEqual(['Middle Road', 'Middle Road']);
+  });
+
+  test('by route number, listing only that route', async () => {
+    const { user } = await openNearby();
+
+    await typeAndPause(user, 'Stop name or route number', '1a');
+
+    expect(new Set(getButtonLabels(/^\w+ to /).map((label) => label.split(' ')[0]))).toEqual(
+      new Set(['1A']),
+    );
+  });
+
+  test('by mode', async () => {
+    const { user } = await openNearby();
+
+    await pressButton(user, 'MTR');
+
+    expect(getStopNames()).toEqual(['Tsim Sha Tsui', 'East Tsim Sha Tsui']);
+  });
+
+  test('can be cleared when nothing matches', async () => {
+    const { user } = await openNearby();
+    await pressButton(user, 'Tram');
+
+    await pressButton(user, 'Clear filters');
+
+    expect(getStopNames()[0]).toBe('Tsim Sha Tsui');
+  });
+});
+
+describe('as the rider moves', () => {
+  test('the list follows', async () => {
+    const { services } = await openNearby();
+
+    await moveTo(services, MONG_KOK);
+
+    expect(getStopNames()[0]).toMatch(/^Mong Kok/);
+  });
+
+  test('the list holds still under a finger, and follows once it lifts', async () => {
+    const { services } = await openNearby();
+    fireEvent(screen.getByLabelText('Nearby stops'), 'touchStart');
+
+    await moveTo(services, MONG_KOK);
+    expect(getStopNames()[0]).toBe('Tsim Sha Tsui');
+    fireEvent(screen.getByLabelText('Nearby stops'), 'touchEnd');
+    await advanceTime(0);
+    expect(getStopNames()[0]).toMatch(/^Mong Kok/);
+  });
+
+  test('a scrolled list holds still and offers an update', async () => {
+    const { services } = await openNearby();
+    scrollTo(300);
+
+    await moveTo(services, MONG_KOK);
+
+    expect(getStopNames()[0]).toBe('Tsim Sha Tsui');
+    expect(screen.getByRole('button', { name: 'You’ve moved. Update list' })).toBeOnTheScreen();
+  });
+});
+
+describe('without a position in Hong Kong', () => {
+  test('asks for the permission on first use', async () => {
+    await openNearby({ permission: 'undetermined' });
+
+    expect(await screen.findByRole('button', { name: /^Tsim Sha Tsui, MTR/ })).toBeOnTheScreen();
+  });
+
+  test('offers the system settings when the permission is denied', async () => {
+    const { user } = await openNearby({ permission: 'denied' });
+
+    await pressButton(user, 'Open settings');
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('says when the device has no position', async () => {
+    await openNearby({ position: null });
+
+    expect(screen.getByText('Can’t find your location')).toBeOnTheScreen();
+  });
+
+  test('says when the rider is abroad', async () => {
+    await openNearby({ position: { lat: 51.5072, lon: -0.1276 } });
+
+    expect(screen.getByText('You’re outside Hong Kong')).toBeOnTheScreen();
+  });
+});

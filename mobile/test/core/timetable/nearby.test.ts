@@ -1,0 +1,66 @@
+import {
+  filterNearbyStops,
+  findNearbyStops,
+  selectNearbyServices,
+  type NearbyFilter,
+} from '@/core/timetable/nearby';
+
+import { buildTimetable, locate } from '../../support/buildTimetable';
+
+const timetable = buildTimetable({
+  stops: [
+    { id: 'Pier 1', ...locate(0, 480), mode: 'ferry' },
+    { id: 'Middle Road', ...locate(100), codes: ['YT119'] },
+    { id: 'Canton Road', ...locate(-300) },
+    { id: 'Far', ...locate(520) },
+  ],
+  routes: [
+    { id: '1A', patterns: [{ stops: ['Middle Road', 'Far'] }] },
+    { id: '6', patterns: [{ stops: ['Middle Road', 'Canton Road', 'Far'] }] },
+  ],
+});
+
+function findNearby(eastM: number) {
+  const { radiusM, stops } = findNearbyStops(timetable, locate(eastM));
+  return [radiusM, stops.map(({ stop }) => stop.id)];
+}
+
+function filter(changes: Partial<NearbyFilter>) {
+  const { stops } = findNearbyStops(timetable, locate(0));
+  return filterNearbyStops(timetable, stops, { keyword: '', mode: null, ...changes }).map(
+    ({ stop }) => stop.id,
+  );
+}
+
+it('lists the stops within 500 m, nearest first', () => {
+  expect(findNearby(0)).toEqual([500, ['Middle Road', 'Canton Road', 'Pier 1']]);
+});
+
+it('widens to 1 km when no stop is within 500 m', () => {
+  expect(findNearby(1400)).toEqual([1000, ['Far']]);
+});
+
+it('finds nothing beyond 1 km', () => {
+  expect(findNearby(2000)).toEqual([1000, []]);
+});
+
+it('filters by mode', () => {
+  expect(filter({ mode: 'ferry' })).toEqual(['Pier 1']);
+});
+
+it('filters by part of a stop name', () => {
+  expect(filter({ keyword: 'canton' })).toEqual(['Canton Road']);
+});
+
+it('filters by stop code', () => {
+  expect(filter({ keyword: 'yt119' })).toEqual(['Middle Road']);
+});
+
+it('reads a number as a route, not as part of a stop name', () => {
+  expect(filter({ keyword: '1' })).toEqual(['Middle Road']);
+});
+
+it('lists only the matching routes under a stop found by route', () => {
+  const services = selectNearbyServices(timetable, timetable.stopsById.get('Middle Road')!, '1a');
+  expect(services.map(({ route }) => route.id)).toEqual(['1A']);
+});
