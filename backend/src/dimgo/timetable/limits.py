@@ -17,7 +17,7 @@ class ImportLimits:
     min_stop_count: int = 7_000
     # Variants count as routes, as they do in the source.
     min_route_count: int = 1_800
-    min_weekly_departure_count: int = 800_000
+    min_weekly_departure_count: int = 900_000
     min_fare_count: int = 650_000
     min_rail_stop_count: int = 160
     min_rail_route_count: int = 20
