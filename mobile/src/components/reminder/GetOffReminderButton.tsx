@@ -20,7 +20,8 @@ interface GetOffReminderButtonProps {
   /** Without it, the rider picks the stop. */
   toSeq?: number;
   boardingTimeMs?: number;
-  variant?: 'compact' | 'pill';
+  /** `compact` and `floating` are round; `floating` sits over a map. */
+  variant?: 'compact' | 'floating' | 'pill';
 }
 
 /** Starts a get-off reminder for this ride, or cancels the one that it has. */
@@ -56,13 +57,16 @@ export function GetOffReminderButton({
   const buttonProps = {
     icon: isActive ? 'notifications' : 'notifications-outline',
     label: t(isActive ? 'reminder.turnOff' : 'reminder.start'),
-    variant: 'tonal',
     onPress: handlePress,
   } as const;
 
   return (
     <>
-      {variant === 'pill' ? <PillButton {...buttonProps} /> : <RoundButton {...buttonProps} />}
+      {variant === 'pill' ? (
+        <PillButton {...buttonProps} variant="tonal" />
+      ) : (
+        <RoundButton {...buttonProps} variant={variant === 'floating' ? 'floating' : 'tonal'} />
+      )}
       {isPicking && (
         <ReminderStopSheet
           pattern={pattern}

@@ -49,6 +49,27 @@ function getMaxStartAlongM({ boardingTimeMs }: Ride, progress: Progress, nowMs: 
   return STOP_AREA_RADIUS_M + sinceBoardingMs * MAX_SPEED_M_PER_MS;
 }
 
+/** The earliest candidate that is advancing decides, so that doubt never skips a part of the ride. */
+function findConfirmedCandidate(
+  ride: Ride,
+  progress: Progress,
+  fix: PositionFix,
+  candidates: Candidate[],
+): Candidate | null {
+  const maxStartAlongM = getMaxStartAlongM(ride, progress, fix.timeMs);
+  const minAdvanceM = Math.min(MIN_ADVANCE_M + fix.accuracyM, getLengthM(ride) / 2);
+  const leader = candidates.find(
+    (candidate) =>
+      getAdvanceM(candidate) >= minAdvanceM / 2 && candidate.startAlongM <= maxStartAlongM,
+  );
+  if (!leader) {
+    return null;
+  }
+  // Skipping ahead takes twice the evidence: the end of a loop often winds around its start.
+  const isSkipping = leader.startAlongM > progress.alongM + STOP_AREA_RADIUS_M;
+  return getAdvanceM(leader) >= (isSkipping ? 2 : 1) * minAdvanceM ? leader : null;
+}
+
 export function applyFix(ride: Ride, progress: Progress, fix: PositionFix): Progress {
   if (fix.accuracyM > MAX_ACCURACY_M || fix.timeMs <= (progress.lastFixMs ?? -Infinity)) {
     return progress;
@@ -56,12 +77,7 @@ export function applyFix(ride: Ride, progress: Progress, fix: PositionFix): Prog
   const candidates = findPassesAlongM(ride, fix)
     .filter((alongM) => alongM >= progress.alongM - JITTER_M - fix.accuracyM)
     .map((alongM) => continueCandidate(progress, fix, alongM));
-  const maxStartAlongM = getMaxStartAlongM(ride, progress, fix.timeMs);
-  const minAdvanceM = Math.min(MIN_ADVANCE_M + fix.accuracyM, getLengthM(ride) / 2);
-  // The earliest wins, so that doubt never skips a part of the ride.
-  const confirmed = candidates.find(
-    (candidate) => getAdvanceM(candidate) >= minAdvanceM && candidate.startAlongM <= maxStartAlongM,
-  );
+  const confirmed = findConfirmedCandidate(ride, progress, fix, candidates);
 
   if (confirmed) {
     return {

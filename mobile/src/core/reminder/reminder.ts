@@ -46,7 +46,9 @@ function getSignalTimeoutMs({ progress }: Reminder): number {
 
 function scheduleAlert(reminder: Reminder, nowMs: number): ReminderStep {
   const estimatedMs = estimateTimeMs(reminder, getAlertAlongM(reminder.ride));
-  const dueAtMs = Math.max(estimatedMs, getSignalTimeoutMs(reminder), nowMs);
+  // The first fix gets as long to arrive as any other.
+  const firstFixTimeoutMs = reminder.startedAtMs + SIGNAL_TIMEOUT_MS;
+  const dueAtMs = Math.max(estimatedMs, firstFixTimeoutMs, getSignalTimeoutMs(reminder), nowMs);
   return {
     reminder: { ...reminder, pendingAlert: { dueAtMs, scheduledAtMs: nowMs } },
     alert: { basis: 'time', delayMs: dueAtMs - nowMs },
