@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getNowMs } from '@/services/clock';
+import { getNowMs, subscribeToClock } from '@/services/clock';
 
 import { useIsScreenVisible } from './useIsScreenVisible';
 
@@ -18,7 +18,11 @@ export function useNowMs(): number {
     const updateNow = (): void => setNowMs(getNowMs());
     updateNow();
     const interval = setInterval(updateNow, TICK_INTERVAL_MS);
-    return () => clearInterval(interval);
+    const unsubscribe = subscribeToClock(updateNow);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
   }, [isVisible]);
 
   return nowMs;

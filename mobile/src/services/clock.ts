@@ -4,6 +4,7 @@
 const MIN_OFFSET_MS = 5000;
 
 let serverOffsetMs = 0;
+const listeners = new Set<() => void>();
 
 export function getNowMs(): number {
   return Date.now() + serverOffsetMs;
@@ -12,4 +13,11 @@ export function getNowMs(): number {
 export function synchronizeClock(serverNowMs: number): void {
   const offsetMs = serverNowMs - Date.now();
   serverOffsetMs = Math.abs(offsetMs) >= MIN_OFFSET_MS ? offsetMs : 0;
+  listeners.forEach((listener) => listener());
+}
+
+/** Calls `listener` after each synchronisation. Returns a function that stops. */
+export function subscribeToClock(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
