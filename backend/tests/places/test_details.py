@@ -73,6 +73,13 @@ def test_keeps_only_http_and_https_websites(get_cafe, website, expected):
     assert get_cafe(website=website)["website"] == expected
 
 
+@pytest.mark.parametrize(
+    ("phone", "expected"), [("+852 2000 0001, +852 2000 0002", "+852 2000 0001"), ("+852", None)]
+)
+def test_keeps_one_phone_number_that_can_be_dialled(get_cafe, phone, expected):
+    assert get_cafe(phone=phone)["phone"] == expected
+
+
 def test_credits_a_tagged_photo_by_its_commons_page(get_cafe):
     [photo] = get_cafe(wikimedia_commons="File:Harbour Beans.jpg")["photos"]
     assert photo["pageUrl"] == "https://commons.wikimedia.org/wiki/File:Harbour_Beans.jpg"

@@ -4,13 +4,14 @@ from functools import cache
 
 from babel import Locale
 
+from dimgo.search_key import make_search_key
 from dimgo.text import BilingualText
 
 HONG_KONG_CODE = "HK"
 
 _NAMES_EN: dict[str, str] = dict(Locale("en").territories)
 _NAMES_ZH: dict[str, str] = dict(Locale.parse("zh_Hant_HK").territories)
-_CODES_BY_NAME = {name.casefold(): code for code, name in _NAMES_EN.items() if code.isalpha()}
+_CODES_BY_NAME = {make_search_key(name): code for code, name in _NAMES_EN.items() if code.isalpha()}
 # CLDR has the official long forms of these.
 _SHORT_NAMES = {"HK": BilingualText("Hong Kong", "香港"), "MO": BilingualText("Macau", "澳門")}
 
@@ -24,4 +25,4 @@ def get_country_name(country_code: str) -> BilingualText:
 
 def find_country_code(name_en: str) -> str:
     """Return "" for anything but the English name of one country."""
-    return _CODES_BY_NAME.get(name_en.casefold(), "")
+    return _CODES_BY_NAME.get(make_search_key(name_en), "")

@@ -33,6 +33,8 @@ def import_places(
 ) -> int:
     """Replace Hong Kong, the world and the street pictures. Return Hong Kong's place count."""
     landmarks = read_landmark_records(files.landmarks)
+    if min_place_count and not landmarks:
+        raise SourceError(files.landmarks, "has no landmarks")
     cities = read_city_records(files.cities)
     records = build_hong_kong_records(files, landmarks)
     place_count = sum(record.category is not None for record in records)

@@ -57,7 +57,7 @@ def _identify_article(row: dict[str, Any]) -> tuple[object, ...]:
 
 
 def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
-    title = " ".join(row["name_en"].split())
+    title = re.sub(r"[\s\x00-\x1f]+", " ", row["name_en"]).strip()
     chinese_names = [name.strip() for name in (row["names_zh"] or "").split("|") if name.strip()]
     wikidata_id = (row["wikidata_id"] or "").upper()
     if not WIKIDATA_ID.fullmatch(wikidata_id):

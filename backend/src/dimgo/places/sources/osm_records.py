@@ -78,7 +78,7 @@ def convert_osm_feature(feature: OsmFeature) -> LocationRecord | None:
         descriptors=osm_tags.read_descriptors(tags),
         address=osm_tags.read_address(tags),
         website=normalise_website(tags.get("website") or tags.get("contact:website", "")),
-        phone=(tags.get("phone") or tags.get("contact:phone", "")).split(";")[0].strip(),
+        phone=osm_tags.read_phone(tags),
         opening_hours=tags.get("opening_hours", ""),
         wikidata_id=tags.get("wikidata", ""),
         photo_files=list_tagged_photo_files(tags),

@@ -16,6 +16,7 @@ _FOREIGN_NAME_KEY = re.compile(r"name:(?!zh|yue|en|cmn)[a-z]{2,3}")
 MAX_FOREIGN_NAME_BONUS = 12
 WIKIDATA_BONUS = 5
 WIKIPEDIA_BONUS = 3
+MIN_PHONE_DIGIT_COUNT = 7
 
 
 def read_bilingual_tag(tags: Tags, key: str) -> BilingualText:
@@ -45,6 +46,12 @@ def read_address(tags: Tags) -> BilingualText:
         ", ".join(filter(None, [building.en, street_en])) if street.en else "",
         street_zh + building.zh if street.zh else "",
     )
+
+
+def read_phone(tags: Tags) -> str:
+    """Return the first number, since the app dials the text."""
+    phone = re.split("[;,/]", tags.get("phone") or tags.get("contact:phone", ""))[0].strip()
+    return phone if sum(map(str.isdigit, phone)) >= MIN_PHONE_DIGIT_COUNT else ""
 
 
 def read_descriptors(tags: Tags) -> list[str]:
