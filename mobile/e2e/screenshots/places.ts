@@ -89,6 +89,7 @@ test('places map', async ({ page, t }) => {
   await page.getByRole('radio', { name: t('places.results.map') }).click();
   await captureScreen(page, 'places-map');
   await dragRadius(page, t, 1);
+  await page.getByText(t('places.results.searching')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'places-map-7km');
 });
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useColors } from '@/theme/theme';
 
 interface PlaceRefreshControlProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
@@ -10,6 +11,7 @@ interface PlaceRefreshControlProps extends Omit<RefreshControlProps, 'refreshing
 /** Spins only for a reload that the rider pulled for. Android passes the list in as `children`. */
 export function PlaceRefreshControl({ reload, ...props }: PlaceRefreshControlProps): ReactNode {
   const colors = useColors();
+  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refresh(): void {
@@ -20,7 +22,8 @@ export function PlaceRefreshControl({ reload, ...props }: PlaceRefreshControlPro
   return (
     <RefreshControl
       {...props}
-      refreshing={isRefreshing}
+      // Offline, the reload waits until the connection returns.
+      refreshing={isRefreshing && isOnline}
       onRefresh={refresh}
       tintColor={colors.brand}
       colors={[colors.brand]}

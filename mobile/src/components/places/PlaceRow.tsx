@@ -8,7 +8,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { joinPhrases } from '@/components/transit/routeText';
 import { getOpeningStatus } from '@/core/places/openingHours';
-import { getPlaceName, type Place } from '@/core/places/types';
+import { getPlaceAddress, getPlaceName, type Place } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openPlace } from '@/navigation/navigate';
@@ -24,12 +24,16 @@ interface PlaceRowProps {
   distanceM: number | null;
   /** The search centre, unless it is the current location. */
   near: SearchCentre | null;
+  /** Tells the branches of a chain apart. */
+  shouldShowAddress?: boolean;
 }
 
-export function PlaceRow({ place, distanceM, near }: PlaceRowProps): ReactNode {
+export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRowProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const name = getPlaceName(place)[useLanguage()];
+  const language = useLanguage();
+  const name = getPlaceName(place)[language];
+  const address = shouldShowAddress && getPlaceAddress(place)?.[language];
   const category = t(`places.categories.${place.category}.one`);
   const distance = distanceM !== null && formatDistance(t, distanceM);
   const status = getOpeningStatus(place, getNowMs());
@@ -37,7 +41,14 @@ export function PlaceRow({ place, distanceM, near }: PlaceRowProps): ReactNode {
 
   return (
     <ListRow
-      label={joinPhrases(name, category, distance, describeRating(t, place), opening?.state)}
+      label={joinPhrases(
+        name,
+        category,
+        distance,
+        describeRating(t, place),
+        opening?.state,
+        address,
+      )}
       title={name}
       subtitle={
         <>
@@ -59,6 +70,7 @@ export function PlaceRow({ place, distanceM, near }: PlaceRowProps): ReactNode {
               {opening.state}
             </AppText>
           )}
+          {address && `\n${address}`}
         </>
       }
       leading={

@@ -16,6 +16,8 @@ import { CATEGORY_ICONS } from '../categoryIcons';
 import { describeRating, getOtherName } from '../placeText';
 import { Stars } from '../reviews/Stars';
 
+const LONG_NAME_LENGTH = 45;
+
 interface PlaceHeadingProps {
   place: Place;
   near: SearchCentre | null;
@@ -27,17 +29,24 @@ export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): 
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
+  const name = getPlaceName(place)[language];
   const otherName = getOtherName(place, language);
   const origin = near ?? userPosition;
-  const distance = origin && formatDistance(t, getDistanceM(origin, place));
+  const distanceM = origin ? Math.round(getDistanceM(origin, place)) : 0;
+  const distance = formatDistance(t, distanceM);
   const distanceText = near
     ? t('places.detail.awayFrom', { distance, name: near.label[language] })
-    : distance && t('places.detail.away', { distance });
+    : t('places.detail.away', { distance });
 
   return (
     <View style={styles.heading}>
-      <AppText variant="title" role="heading" selectable maxFontSizeMultiplier={1.5}>
-        {getPlaceName(place)[language]}
+      <AppText
+        variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+        role="heading"
+        selectable
+        maxFontSizeMultiplier={1.5}
+      >
+        {name}
       </AppText>
       {otherName && (
         <AppText color={colors.secondaryText} selectable>
@@ -53,7 +62,7 @@ export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): 
         <AppText variant="secondary" style={styles.details}>
           {joinDetails(
             t(`places.categories.${place.category}.one`),
-            distanceText,
+            distanceM > 0 && distanceText,
             place.rating === null && t('places.rating.none'),
           )}
         </AppText>

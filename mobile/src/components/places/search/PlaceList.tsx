@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
@@ -30,6 +31,7 @@ export function PlaceList({
   ListComponent = FlatList,
   ...listProps
 }: PlaceListProps): ReactNode {
+  const countsByName = countBy(places, 'nameEn');
   return (
     <ListComponent
       {...listProps}
@@ -41,7 +43,12 @@ export function PlaceList({
           isLast={index === places.length - 1}
           style={styles.inset}
         >
-          <PlaceRow place={item} distanceM={item.distanceM} near={near} />
+          <PlaceRow
+            place={item}
+            distanceM={item.distanceM}
+            near={near}
+            shouldShowAddress={countsByName[item.nameEn] > 1}
+          />
         </CardSegment>
       )}
       ListHeaderComponent={header}

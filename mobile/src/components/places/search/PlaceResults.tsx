@@ -85,5 +85,5 @@ export function PlaceResults({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6, paddingTop: 10 },
+  header: { gap: 8, paddingTop: 10 },
 });

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapView } from '@/components/map/MapView';
 import type { MapMarker } from '@/components/map/types';
@@ -17,10 +17,13 @@ import { MarkerPlaces } from './MarkerPlaces';
 import { PlaceList } from './PlaceList';
 import { useClusterMap } from './useClusterMap';
 
-/** The collapsed sheet shows the controls, or the heading and one row of a selection. */
-const COLLAPSED_SHEET_HEIGHT = 136;
-const SNAP_POINTS = [COLLAPSED_SHEET_HEIGHT, '55%', '100%'];
-const CHIP_ROW_HEIGHT = 52;
+/** Shows the controls, or the heading and one row of a selection. */
+const SHORT_SHEET_HEIGHT = 132;
+/** Also shows the first results, on a screen with room for both them and the circle. */
+const TALL_SHEET_HEIGHT = 210;
+const TALL_SCREEN_HEIGHT = 760;
+/** With the map's own margin, keeps the circle below the chips. */
+const TOP_INSET = 16;
 /** A drag this far sideways belongs to the slider, not to the sheet. */
 const DRAG_THRESHOLD: [number, number] = [-6, 6];
 
@@ -47,6 +50,8 @@ export function PlacesMap({
   const colors = useColors();
   const styles = useStyles();
   const map = useClusterMap(filter);
+  const { height } = useWindowDimensions();
+  const sheetHeight = height >= TALL_SCREEN_HEIGHT ? TALL_SHEET_HEIGHT : SHORT_SHEET_HEIGHT;
   const isEmpty = search.totalCount === 0;
   const centreMarkers: MapMarker[] = namedCentre
     ? [{ id: 'centre', kind: 'stop', color: colors.danger, lat: filter.lat, lon: filter.lon }]
@@ -61,7 +66,7 @@ export function PlacesMap({
         accessibilityLabel={t('places.results.mapLabel', {
           radius: formatDistance(t, filter.radiusM),
         })}
-        insets={{ top: chips ? CHIP_ROW_HEIGHT / 2 : 0, bottom: COLLAPSED_SHEET_HEIGHT }}
+        insets={{ top: TOP_INSET, bottom: sheetHeight }}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.overlay}>
@@ -72,7 +77,7 @@ export function PlacesMap({
       </View>
       <BottomSheet
         index={isEmpty || (map.selection && map.selection.count > 1) ? 1 : 0}
-        snapPoints={SNAP_POINTS}
+        snapPoints={[sheetHeight, '70%', '100%']}
         enableDynamicSizing={false}
         animateOnMount={false}
         activeOffsetY={DRAG_THRESHOLD}

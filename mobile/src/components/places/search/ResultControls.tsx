@@ -63,8 +63,8 @@ export function ResultControls({
       <View style={styles.row}>
         <LimitLabel distanceM={MIN_RADIUS_M} />
         <Slider
-          aria-label={t('places.results.radius')}
-          aria-valuetext={radius}
+          accessibilityLabel={t('places.results.radius')}
+          accessibilityValue={{ text: radius }}
           minimumValue={MIN_RADIUS_M}
           maximumValue={MAX_RADIUS_M}
           step={RADIUS_STEP_M}
@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
   switch: { width: 100 },
-  slider: { flexGrow: 1, height: metrics.touchTarget },
+  slider: { flex: 1, height: metrics.touchTarget },
 });
