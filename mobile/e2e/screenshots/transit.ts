@@ -16,6 +16,7 @@ async function waitForLiveTime(page: Page): Promise<void> {
     .getByRole('button', { name: /live, in|實時/ })
     .first()
     .waitFor();
+  await expect(page.getByRole('heading').first()).toBeInViewport();
 }
 
 async function searchBy(page: Page, t: TFunction, mode: 'stopNumber' | 'stopName', text: string) {
@@ -93,11 +94,12 @@ for (const [name, url] of Object.entries({
   'route-long-names': '/(tabs)/(routes)/route/2007435',
   'timetable-ferry': '/(tabs)/(routes)/timetable/7005',
   'timetable-no-service': '/(tabs)/(routes)/timetable/1000035?direction=1',
-  'stop-station': '/stop/MTR-TST',
-  'stop-long-name': '/stop/20016538',
+  'stop-station': '/(tabs)/(routes)/stop/MTR-TST',
+  'stop-long-name': '/(tabs)/(routes)/stop/20016538',
 })) {
   test(name, async ({ page, t }) => {
     await openApp(page, url);
+    await expect(page.getByRole('heading').first()).toBeInViewport();
     if (name === 'timetable-no-service') {
       await page.getByRole('radio', { name: t('transit.timetable.dayTypes.sunday') }).click();
     }
@@ -106,7 +108,7 @@ for (const [name, url] of Object.entries({
 }
 
 test('stop detail', async ({ page, context, t }) => {
-  await openApp(page, '/stop/4025');
+  await openApp(page, '/(tabs)/(routes)/stop/4025');
   await waitForLiveTime(page);
   await captureScreen(page, 'stop');
   await context.setOffline(true);
@@ -127,7 +129,7 @@ test('suspension', async ({ page }) => {
     fetchedAt: '2027-01-13T10:00:00+08:00',
   };
   await page.route('**/alerts?*', (route) => route.fulfill({ json: [alert] }));
-  await openApp(page, '/stop/4025');
+  await openApp(page, '/(tabs)/(routes)/stop/4025');
   await waitForLiveTime(page);
   await captureScreen(page, 'stop-suspended');
 });

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { MapSheetLayout } from '@/components/layout/MapSheetLayout';
 import { GetOffReminderButton } from '@/components/reminder/GetOffReminderButton';
@@ -89,6 +90,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
       actions={
         <>
           <GetOffReminderButton
+            variant="floating"
             pattern={pattern}
             fromSeq={(isRiderOnRoute ? nearest.seq : linkedSeq) ?? 1}
           />
@@ -108,11 +110,13 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
           nowMs={arrivals.context.nowMs}
           onChangePattern={setPattern}
         />
-        <ArrivalNotices
-          arrivals={arrivals}
-          alerts={boards.map(({ board }) => board.alert)}
-          style={styles.notices}
-        />
+        <ScrollView style={styles.noticeArea}>
+          <ArrivalNotices
+            arrivals={arrivals}
+            alerts={boards.map(({ board }) => board.alert)}
+            style={styles.notices}
+          />
+        </ScrollView>
       </View>
       <StopTimeline
         key={pattern.index}
@@ -129,6 +133,8 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { gap: 6, paddingBottom: 6, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  notices: { marginHorizontal: metrics.margin },
+  header: { gap: 4, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  // Long alerts scroll, so that the stops stay in view.
+  noticeArea: { flexGrow: 0, maxHeight: 110 },
+  notices: { marginHorizontal: metrics.margin, marginBottom: 8 },
 }));

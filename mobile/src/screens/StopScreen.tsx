@@ -1,12 +1,12 @@
-import { BottomSheetFlatList, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { SearchField } from '@/components/common/SearchField';
 import { MapSheetLayout } from '@/components/layout/MapSheetLayout';
+import { RouteFilterField } from '@/components/stop/RouteFilterField';
 import { StopHeader } from '@/components/stop/StopHeader';
 import { useStopMap } from '@/components/stop/useStopMap';
 import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
@@ -16,6 +16,7 @@ import { createKeywordMatcher } from '@/core/search/keyword';
 import { getStopServices } from '@/core/timetable/stopServices';
 import type { Stop } from '@/core/timetable/types';
 import { createStopsQuery, useArrivals } from '@/hooks/useArrivals';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLocalPosition } from '@/hooks/useLocalPosition';
 import { useTimetable } from '@/hooks/useTimetable';
 import { metrics } from '@/theme/metrics';
@@ -33,6 +34,7 @@ function StopDetail({ stop }: { stop: Stop }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const timetable = useTimetable();
+  const isShortScreen = useIsShortScreen();
   const position = useLocalPosition();
   const map = useStopMap(stop);
   const [keyword, setKeyword] = useState('');
@@ -49,14 +51,7 @@ function StopDetail({ stop }: { stop: Stop }): ReactNode {
   const header = (
     <View style={styles.header}>
       <StopHeader stop={stop} position={position} />
-      <SearchField
-        variant="filled"
-        icon="filter"
-        label={t('transit.stop.filter')}
-        value={keyword}
-        onChangeText={setKeyword}
-        InputComponent={BottomSheetTextInput}
-      />
+      <RouteFilterField value={keyword} onChangeText={setKeyword} />
       <ArrivalNotices arrivals={arrivals} alerts={boards.map(({ board }) => board.alert)} />
     </View>
   );
@@ -72,7 +67,10 @@ function StopDetail({ stop }: { stop: Stop }): ReactNode {
     );
 
   return (
-    <MapSheetLayout map={{ ...map, userPosition: position }} sheetFraction={0.68}>
+    <MapSheetLayout
+      map={{ ...map, userPosition: position }}
+      sheetFraction={isShortScreen ? 0.74 : 0.68}
+    >
       <BottomSheetFlatList<ServiceBoard>
         data={boards}
         keyExtractor={({ service }) => `${service.route.id} ${service.pattern.direction}`}
@@ -85,6 +83,7 @@ function StopDetail({ stop }: { stop: Stop }): ReactNode {
         ListEmptyComponent={emptyState}
         refreshing={arrivals.isRefreshing}
         onRefresh={arrivals.refresh}
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -14,16 +14,25 @@ import { getRouteName, joinDetails, joinPhrases } from '@/components/transit/rou
 import { ServiceRow } from '@/components/transit/ServiceRow';
 import { formatStopDetails } from '@/components/transit/stopText';
 import type { BoardContext } from '@/core/arrivals/arrivalBoard';
-import { listBoardsByTime, type ServiceBoard } from '@/core/arrivals/boardOrder';
+import {
+  listBoardsByStatus,
+  listBoardsByTime,
+  type ServiceBoard,
+} from '@/core/arrivals/boardOrder';
 import { getDistanceM, type Coordinate } from '@/core/geo';
+import { WALK_METRES_PER_MINUTE } from '@/core/planner/rules';
+import { MS_PER_MINUTE } from '@/core/time';
 import { selectNearbyServices } from '@/core/timetable/nearby';
 import type { StopWithDistance } from '@/core/timetable/stopsWithin';
+import type { Mode } from '@/core/timetable/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openStop } from '@/navigation/navigate';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 
-const MAX_ROW_COUNT = 2;
+/** A stop with more routes than `MAX_ROW_COUNTS` allows lists this many, then the others' numbers. */
+const SUMMARY_ROW_COUNT = 2;
+const MAX_ROW_COUNTS: Record<Mode, number> = { bus: 3, tram: 3, ferry: 3, rail: 4 };
 
 interface NearbyCardProps extends StopWithDistance {
   position: Coordinate;
@@ -48,9 +57,12 @@ export const NearbyCard = memo(function NearbyCard({
     () => selectNearbyServices(timetable, stop, keyword),
     [keyword, stop, timetable],
   );
-  const boards = listBoardsByTime(context, services);
-  // A third row takes the place of "1 more route".
-  const rowCount = boards.length === MAX_ROW_COUNT + 1 ? boards.length : MAX_ROW_COUNT;
+  const walkMs = (distanceM / WALK_METRES_PER_MINUTE) * MS_PER_MINUTE;
+  const hasRoomForAll = services.length <= MAX_ROW_COUNTS[stop.mode];
+  const boards = hasRoomForAll
+    ? listBoardsByStatus(context, services)
+    : listBoardsByTime(context, services, walkMs);
+  const rowCount = hasRoomForAll ? boards.length : SUMMARY_ROW_COUNT;
   const entrances = timetable.entrancesByStopIndex.get(stop.index);
   const exitLabel = minBy(entrances, (entrance) => getDistanceM(position, entrance))?.label;
   const details = joinDetails(

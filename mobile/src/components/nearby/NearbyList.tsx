@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { PillButton } from '@/components/common/PillButton';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
+import { listNotices } from '@/core/arrivals/liveData';
 import { getDistanceM, type Coordinate } from '@/core/geo';
 import {
   filterNearbyStops,
@@ -62,6 +63,8 @@ export function NearbyList({
   );
   const arrivals = useArrivals(createStopsQuery(visibleStops));
   const context = useHeldValue(arrivals.context, isTouched);
+  // Notices stand above the cards, and would push them down.
+  const headerData = useHeldValue(context.liveData, isScrolled);
   const hasMoved = isScrolled && getDistanceM(position, latestPosition) > NOTICEABLE_MOVE_M;
 
   const updateVisibleIndexes = useCallback(
@@ -72,7 +75,11 @@ export function NearbyList({
 
   const header = stops.length > 0 && (
     <>
-      <ArrivalNotices arrivals={arrivals} style={styles.notice} />
+      <ArrivalNotices
+        arrivals={arrivals}
+        alerts={listNotices(headerData, context.nowMs)}
+        style={styles.notice}
+      />
       {nearby.radiusM > NEARBY_RADIUS_M && (
         <Notice icon="expand" message={t('transit.nearby.widened')} style={styles.notice} />
       )}

@@ -35,10 +35,13 @@ export function RouteChips(props: RouteChipsProps): ReactNode {
   const variantCount = getPatternChoices(route, pattern.direction).length - 1;
   const closeSheet = (): void => setOpenSheet(null);
 
+  const variantsLabel =
+    route.mode === 'rail'
+      ? t('transit.route.branches')
+      : t('transit.routes.specialDepartures', { count: variantCount });
   const patternChip: Chip = {
     icon: 'git-branch-outline',
-    label:
-      pattern.label?.[language] ?? t('transit.routes.specialDepartures', { count: variantCount }),
+    label: pattern.label?.[language] ?? variantsLabel,
     isSelected: pattern.kind === 'variant',
     onPress: () => setOpenSheet('pattern'),
   };

@@ -40,9 +40,9 @@ export function TimelineRow(props: TimelineRowProps): ReactNode {
     distanceM !== undefined &&
       t('transit.route.nearest', { distance: formatDistance(t, distanceM) }),
     getPublicCode(stop),
-    isLast ? t('transit.route.terminus') : fare,
     formatOtherDestination(t, language, serviceBoard, pattern.destination),
     formatArrivalNotes(t, language, serviceBoard),
+    isLast ? t('transit.route.terminus') : fare,
   );
   const isRealtime = serviceBoard.board.arrivals.at(0)?.source === 'realtime';
 

@@ -56,7 +56,7 @@ export function FrequentRow({ row, nowMs, hasTime }: FrequentRowProps): ReactNod
     language
   ];
   const details = joinDetails(
-    stop ? stop.name[language] : formatOperator(t, language, timetable, route),
+    stop ? stop.name[language] : formatOperator(language, timetable, route),
     distanceM !== undefined && formatDistance(t, distanceM),
     serviceBoard && formatArrivalNotes(t, language, serviceBoard),
   );

@@ -37,7 +37,8 @@ export const RouteResultRow = memo(function RouteResultRow({
   const destination = pattern.destination[language];
   const isTwoWay = findOppositePattern(route, pattern) !== undefined;
   const details = joinDetails(
-    formatOperator(t, language, timetable, route),
+    formatOperator(language, timetable, route),
+    route.region && t(`transit.regions.${route.region}`),
     route.isCircular && t('transit.circular'),
     formatService(t, timetable, route, nowMs),
   );

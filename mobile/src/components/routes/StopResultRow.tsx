@@ -1,10 +1,9 @@
-import uniq from 'lodash/uniq';
 import { memo, type ReactNode } from 'react';
 
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { MODE_ICONS } from '@/components/transit/modeIcons';
-import { getRouteName, joinDetails, joinPhrases } from '@/components/transit/routeText';
+import { joinDetails, joinPhrases, listRouteNames } from '@/components/transit/routeText';
 import { formatStopOperators, getPublicCode } from '@/components/transit/stopText';
 import { normalizeCode } from '@/core/search/searchKey';
 import { getStopRoutes } from '@/core/timetable/stopServices';
@@ -13,8 +12,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openStop } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
-
-const MAX_ROUTE_NAME_COUNT = 4;
 
 interface StopResultRowProps {
   stop: Stop;
@@ -33,14 +30,8 @@ export const StopResultRow = memo(function StopResultRow({
   const typedCode = stop.codes.find((code) => code === normalizeCode(searchText));
   const stopDetails =
     typedCode ?? getPublicCode(stop) ?? formatStopOperators(language, timetable, stop);
-  const routeNames = uniq(
-    getStopRoutes(timetable, stop).map((route) => getRouteName(route, language)),
-  ).filter((name) => name !== stopDetails);
-  const ellipsis = routeNames.length > MAX_ROUTE_NAME_COUNT ? '…' : '';
-  const details = joinDetails(
-    stopDetails,
-    routeNames.slice(0, MAX_ROUTE_NAME_COUNT).join(', ') + ellipsis,
-  );
+  const routeNames = listRouteNames(getStopRoutes(timetable, stop), language);
+  const details = joinDetails(stopDetails, routeNames !== stopDetails && routeNames);
 
   return (
     <ListRow

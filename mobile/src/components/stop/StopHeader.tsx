@@ -16,6 +16,9 @@ import { openPlacesNear, openPlan } from '@/navigation/navigate';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
 
+/** Minibus stops have names of up to 120 characters, which would fill the sheet. */
+const MAX_TITLE_LENGTH = 36;
+
 interface StopHeaderProps {
   stop: Stop;
   position: Coordinate | null;
@@ -33,7 +36,12 @@ export function StopHeader({ stop, position }: StopHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.names}>
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.name}>
+        <AppText
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          style={stop.name[language].length > MAX_TITLE_LENGTH ? styles.longName : styles.name}
+        >
           {stop.name[language]}
         </AppText>
         <AppText variant="secondary">
@@ -91,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: { gap: 12 },
   names: { gap: 2, paddingHorizontal: 2 },
   name: { fontSize: 22, lineHeight: 27 },
+  longName: { fontSize: 17, lineHeight: 22 },
   actions: { flexDirection: 'row', gap: 8 },
   tile: {
     flex: 1,

@@ -1,6 +1,5 @@
 import { openURL } from 'expo-linking';
 import groupBy from 'lodash/groupBy';
-import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -12,7 +11,7 @@ import type { Arrivals } from '@/hooks/useArrivals';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 
-import { getRouteName } from './routeText';
+import { listRouteNames } from './routeText';
 
 interface ArrivalNoticesProps {
   arrivals: Arrivals;
@@ -56,8 +55,8 @@ export function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): R
   );
 
   return Object.entries(alertsByText).map(([text, group]) => {
-    const routes = uniq(group.flatMap(({ routeId }) => routesById.get(routeId) ?? []));
-    const routeNames = routes.map((route) => getRouteName(route, language)).join(', ');
+    const routes = group.flatMap(({ routeId }) => routesById.get(routeId) ?? []);
+    const routeNames = listRouteNames(routes, language);
     const { kind, url } = group[0];
     return (
       <Notice

@@ -8,8 +8,8 @@ import { metrics } from '@/theme/metrics';
 
 import { ArrivalCaption, ArrivalHeadline, ArrivalTime } from './ArrivalTime';
 
-/** With less room than this beside it, the time moves to a line of its own. */
-const MIN_TEXT_WIDTH = 64;
+/** With less room beside it, the time moves to its own line. Large text needs disproportionately more. */
+const MIN_TEXT_WIDTH = 52;
 
 interface ArrivalRowProps extends Omit<PressableProps, 'style' | 'children'> {
   leading?: ReactNode;
@@ -82,7 +82,13 @@ const styles = StyleSheet.create({
   },
   compactRow: { minHeight: 58 },
   lines: { flex: 1, paddingVertical: 7 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+  },
   secondLine: { alignItems: 'flex-start' },
   text: { flexGrow: 1, flexShrink: 1 },
 });

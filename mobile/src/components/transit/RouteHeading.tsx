@@ -30,7 +30,7 @@ export function RouteHeading({ pattern, note, onChangePattern }: RouteHeadingPro
   const oppositePattern = findOppositePattern(route, pattern);
   const destination = pattern.destination[language];
   const details = joinDetails(
-    formatOperator(t, language, timetable, route),
+    formatOperator(language, timetable, route),
     route.isCircular && t('transit.circular'),
     t('transit.route.from', { origin: pattern.origin[language] }),
     note,

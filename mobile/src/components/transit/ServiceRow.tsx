@@ -27,7 +27,7 @@ export function ServiceRow({ serviceBoard, nowMs, isCompact = false }: ServiceRo
   const { route, pattern, stop } = serviceBoard.service;
   const destination = getNextDestination(serviceBoard)[language];
   const details = joinDetails(
-    formatOperator(t, language, timetable, route),
+    formatOperator(language, timetable, route),
     route.isCircular && t('transit.circular'),
     pattern.destination[language] === destination && pattern.label?.[language],
     formatArrivalNotes(t, language, serviceBoard),

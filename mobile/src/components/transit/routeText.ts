@@ -5,6 +5,8 @@ import type { Language } from '@/core/language';
 import type { HeadwayRange } from '@/core/timetable/servicePeriods';
 import type { Route, Timetable } from '@/core/timetable/types';
 
+const MAX_LISTED_NAME_COUNT = 4;
+
 type OptionalText = string | false | null | undefined;
 
 /** Joins the parts of a secondary line, skipping the missing ones. */
@@ -22,20 +24,22 @@ export function getRouteName(route: Route, language: Language): string {
   return route.shortName || (route.lineName ?? route.longName)[language];
 }
 
-/** The line's name, else its operators with a minibus's region: `KMB + Citybus`. */
-export function formatOperator(
-  t: TFunction,
-  language: Language,
-  { agencies }: Timetable,
-  route: Route,
-): string {
+/** The first few distinct names of `routes`: `1, 1A, 2, 6…`. */
+export function listRouteNames(routes: Route[], language: Language): string {
+  const names = [...new Set(routes.map((route) => getRouteName(route, language)))];
+  const ellipsis = names.length > MAX_LISTED_NAME_COUNT ? '…' : '';
+  return names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') + ellipsis;
+}
+
+/** The line's name, else its operators: `KMB + Citybus`. */
+export function formatOperator(language: Language, { agencies }: Timetable, route: Route): string {
   if (route.shortName === '' && route.lineName) {
     return route.lineName[language];
   }
   const names = agencies
     .filter(({ id }) => route.agencyIds.includes(id))
     .map(({ name }) => name[language]);
-  return joinDetails(names.join(' + '), route.region && t(`transit.regions.${route.region}`));
+  return names.join(' + ');
 }
 
 /** For example `every 8–10 min`. */

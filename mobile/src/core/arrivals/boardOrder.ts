@@ -24,10 +24,15 @@ export function listBoardsByStatus(context: BoardContext, services: StopService[
   return sortBy(boards, ({ board }) => STATUS_RANKS[board.status.kind]);
 }
 
-/** Running routes by their next arrival, then the others. */
-export function listBoardsByTime(context: BoardContext, services: StopService[]): ServiceBoard[] {
+/** Running routes by their first arrival that a rider `walkMs` away can catch, then the others. */
+export function listBoardsByTime(
+  context: BoardContext,
+  services: StopService[],
+  walkMs = 0,
+): ServiceBoard[] {
   return sortBy(
     listBoardsByStatus(context, services),
-    ({ board }) => board.arrivals.find(({ hasDeparted }) => !hasDeparted)?.etaMs ?? Infinity,
+    ({ board }) =>
+      board.arrivals.find(({ etaMs }) => etaMs >= context.nowMs + walkMs)?.etaMs ?? Infinity,
   );
 }

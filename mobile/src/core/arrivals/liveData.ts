@@ -51,6 +51,14 @@ export function selectAlerts(
   return selectRecords(liveData.alerts, service, nowMs - MAX_ALERT_AGE_MS);
 }
 
+/** The current alerts that have something to tell riders, of every route and stop. */
+export function listNotices({ alerts }: LiveData, nowMs: number): ServiceAlert[] {
+  return Object.values(alerts)
+    .flatMap((group) => group ?? [])
+    .filter(({ kind }) => kind !== 'serviceEnded' && kind !== 'notRunningToday')
+    .filter(({ fetchedMs }) => nowMs - fetchedMs <= MAX_ALERT_AGE_MS);
+}
+
 function makeKey(routeId: string, direction: number, stopId: string): string {
   return `${routeId}|${direction}|${stopId}`;
 }

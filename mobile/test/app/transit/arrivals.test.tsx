@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { synchronizeClock } from '@/services/clock';
 import { lightColors } from '@/theme/colors';
@@ -69,8 +69,7 @@ describe('live times', () => {
   test("counts down by the server's clock when the device is 5 minutes fast", async () => {
     await openStop({ predictions: [records.predict(190)] }, '2027-01-13T09:46:00+08:00');
 
-    synchronizeClock(TEST_TIME_MS);
-    await advanceTime(5000);
+    act(() => synchronizeClock(TEST_TIME_MS));
 
     expect(getRow()).toHaveTextContent(/3 min/);
   });

@@ -57,6 +57,16 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
+  test("shows an operator's notice above the cards", async () => {
+    const { alert } = await getRecordBuilders('MTR-TWL', 'MTR-TST');
+    await renderApp({
+      url: '/nearby',
+      prepare: ({ arrivals }) => (arrivals.alerts = [alert('suspension')]),
+    });
+
+    expect(await screen.findByText(/^Tsuen Wan Line: Typhoon signal/)).toBeOnTheScreen();
+  });
+
   test('polls only the first cards, in one request', async () => {
     const { services } = await openNearby();
 
@@ -67,7 +77,7 @@ describe('the list', () => {
   test('widens to 1 km and says so', async () => {
     await openNearby({ position: { lat: 22.2025, lon: 114.0285 } });
 
-    expect(screen.getByText('No stops within 500 m. Showing stops within 1 km.')).toBeOnTheScreen();
+    expect(screen.getByText('No stops within 500 m. Widened to 1 km.')).toBeOnTheScreen();
     expect(getStopNames()).toEqual(['Cheung Chau Ferry Pier']);
   });
 

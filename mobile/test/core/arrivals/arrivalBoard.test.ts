@@ -170,6 +170,10 @@ describe('order', () => {
     ).toEqual(['2', '3', '1']);
   });
 
+  it('passes over a bus that leaves before the rider can walk to the stop', () => {
+    expect(listBoardsByTime(createContext(), services, 5 * 60_000)[0].service.route.id).toBe('2');
+  });
+
   it('can put the soonest route first', () => {
     expect(
       listBoardsByTime(createContext(), services).map((item) => item.service.route.id),
