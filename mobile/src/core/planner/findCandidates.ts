@@ -1,10 +1,12 @@
 /** Runs the searches of one plan and collects their ride sequences. */
 import { UNREACHED } from './departureTable';
+import { computeLastRideBounds } from './lastRideBounds';
 import { getSearchProfiles, type SearchProfile } from './penalties';
 import { getLeadSeconds, type PlanContext } from './planContext';
 import { runSearch, type SearchResult } from './raptor';
 import { MAX_RIDE_COUNT, SEARCH_HORIZON_SECONDS } from './rules';
-import type { Ride, SearchQuery } from './searchState';
+import type { SearchNetwork } from './searchNetwork';
+import type { Ride, SearchQuery, Terminal } from './searchState';
 
 /** How many arrivals a search contributes, by the number of rides less one. */
 const CANDIDATE_COUNTS = [8, 5, 3, 2];
@@ -76,11 +78,15 @@ function getDirections(context: PlanContext) {
     seconds: walk.seconds,
     effortSeconds: walk.effortSeconds,
   }));
-  const forward = { network: context.forward, sources: origins, targets: destinations };
-  const backward = { network: context.backward, sources: destinations, targets: origins };
+  const forward = createDirection(context.forward, origins, destinations);
+  const backward = createDirection(context.backward, destinations, origins);
   return context.isArriveBy
     ? { primary: backward, opposite: forward }
     : { primary: forward, opposite: backward };
+}
+
+function createDirection(network: SearchNetwork, sources: Terminal[], targets: Terminal[]) {
+  return { network, sources, targets, lastRideBounds: computeLastRideBounds(network, targets) };
 }
 
 function excludePatterns(profile: SearchProfile, patterns: Set<number>): SearchProfile {

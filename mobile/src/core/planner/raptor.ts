@@ -81,19 +81,18 @@ function scanOtherPatterns(state: SearchState): void {
   const { visitStarts, visitPatterns, visitPositions } = state.network;
   const { scanStarts, isTargetPattern } = state.buffers;
   const { boardStops } = state;
+  const patterns: number[] = [];
   scanStarts.fill(UNREACHED);
   for (let index = 0; index < boardStops.length; index++) {
     const end = visitStarts[boardStops[index] + 1];
     for (let visit = visitStarts[boardStops[index]]; visit < end; visit++) {
       const pattern = visitPatterns[visit];
-      if (visitPositions[visit] < scanStarts[pattern]) scanStarts[pattern] = visitPositions[visit];
+      if (visitPositions[visit] >= scanStarts[pattern]) continue;
+      if (scanStarts[pattern] === UNREACHED && !isTargetPattern[pattern]) patterns.push(pattern);
+      scanStarts[pattern] = visitPositions[visit];
     }
   }
-  for (let pattern = 0; pattern < scanStarts.length; pattern++) {
-    if (scanStarts[pattern] < UNREACHED && !isTargetPattern[pattern]) {
-      scanPattern(state, pattern, scanStarts[pattern]);
-    }
-  }
+  for (const pattern of patterns) scanPattern(state, pattern, scanStarts[pattern]);
 }
 
 /** The innermost loop. It is one function because calls are costly on an engine without a JIT. */
@@ -201,6 +200,8 @@ function relaxTransfers(state: SearchState): void {
   const { boardCosts, boardSeconds, boardLabels, boardRounds } = buffers;
   const costPerSecond = 1 + state.query.walkPenalty;
   const nextRound = state.round + 1;
+  // With only the last ride left, a stop is useless unless that ride can end within the limit.
+  const bounds = nextRound === MAX_RIDE_COUNT - 1 ? state.query.lastRideBounds : undefined;
   state.boardStops = [];
 
   const lowerBoardCost = (stop: number, cost: number, seconds: number, label: number) => {
@@ -214,7 +215,7 @@ function relaxTransfers(state: SearchState): void {
 
   for (const stop of state.alightStops) {
     const alightCost = buffers.alightCosts[stop];
-    if (alightCost >= costLimit) continue;
+    if (alightCost + (bounds?.[stop] ?? 0) >= costLimit) continue;
     const label = state.round * state.stopCount + stop;
     const offset = state.network.positionOffsets[buffers.labelAlightPositions[label]];
     const alightSeconds = buffers.labelTripSeconds[label] + offset;

@@ -101,12 +101,15 @@ function computeTransferSeconds({ arrays, stops }: Timetable): Uint16Array {
   const margins = arrays.stopPlatformSeconds.map(
     (seconds, stop) => seconds + TRANSFER_BUFFER_SECONDS[stops[stop].mode],
   );
+  // Few distinct lengths occur, so each is converted once.
+  const walkSecondsByMetres = new Uint16Array(2 ** 16);
   const transferSeconds = new Uint16Array(transferStops.length);
   for (let stop = 0; stop < stops.length; stop++) {
     const end = stopTransferStarts[stop + 1];
     for (let transfer = stopTransferStarts[stop]; transfer < end; transfer++) {
-      transferSeconds[transfer] =
-        margins[stop] + getWalkSeconds(transferMetres[transfer]) + margins[transferStops[transfer]];
+      const metres = transferMetres[transfer];
+      const walkSeconds = (walkSecondsByMetres[metres] ||= getWalkSeconds(metres));
+      transferSeconds[transfer] = margins[stop] + walkSeconds + margins[transferStops[transfer]];
     }
   }
   return transferSeconds;

@@ -23,6 +23,8 @@ export interface SearchQuery {
   startSeconds: number;
   sources: Terminal[];
   targets: Terminal[];
+  /** From `computeLastRideBounds` for these targets. */
+  lastRideBounds: Int32Array;
   /** Only lower costs are explored. */
   costLimit: number;
   /** The penalty for each second of a transfer or of a terminal's effort. An integer. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { computeLastRideBounds } from '../../../src/core/planner/lastRideBounds';
 import { planJourney } from '../../../src/core/planner/planJourney';
 import { runSearch } from '../../../src/core/planner/raptor';
 import { getSearchNetworks } from '../../../src/core/planner/searchNetwork';
@@ -30,11 +31,14 @@ function searchExactly(
   seconds: number,
 ) {
   const sign = direction === 'forward' ? 1 : -1;
+  const network = getSearchNetworks(timetable, DAY_NUMBER)[direction];
+  const targets = [{ stopIndex: target, seconds: 0, effortSeconds: 0 }];
   const { arrivals } = runSearch({
-    network: getSearchNetworks(timetable, DAY_NUMBER)[direction],
+    network,
     startSeconds: sign * seconds,
     sources: [{ stopIndex: source, seconds: 0, effortSeconds: 0 }],
-    targets: [{ stopIndex: target, seconds: 0, effortSeconds: 0 }],
+    targets,
+    lastRideBounds: computeLastRideBounds(network, targets),
     costLimit: sign * seconds + HORIZON_SECONDS,
     walkPenalty: 0,
     ridePenalties: new Int32Array(timetable.patterns.length),
