@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode, Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -21,8 +21,6 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** `filled` draws its own background, for use outside a card. */
   variant?: 'plain' | 'filled';
   trailing?: ReactNode;
-  /** Pass `BottomSheetTextInput` inside a bottom sheet, so that the sheet avoids the keyboard. */
-  InputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
 }
 
@@ -33,7 +31,6 @@ export function SearchField({
   isClearable = true,
   variant = 'plain',
   trailing,
-  InputComponent = TextInput,
   ...inputProps
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +39,7 @@ export function SearchField({
   return (
     <View style={[styles.field, variant === 'filled' && styles.filled]}>
       <Icon name={icon} color={iconColor ?? colors.brand} />
-      <InputComponent
+      <TextInput
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
