@@ -36,24 +36,41 @@ export function createPersistedStore<State extends object>(
 ): PersistedStore<State> {
   const store = create<State>(() => stateSchema.parse({}));
 
+  const damagedTextKey = `${storageKey}.damaged`;
+  // While the stored text cannot be read, saving the defaults over it would destroy it.
+  let isStoredTextUnread = false;
+
   async function load(): Promise<void> {
+    isStoredTextUnread = true;
     const storedText = await AsyncStorage.getItem(storageKey);
+    isStoredTextUnread = false;
     if (storedText === null) {
       return;
     }
     try {
       store.setState(stateSchema.parse(envelopeSchema.parse(JSON.parse(storedText)).state));
     } catch {
-      await AsyncStorage.setItem(`${storageKey}.damaged`, storedText);
+      await AsyncStorage.setItem(damagedTextKey, storedText);
     }
   }
 
+  function reset(): void {
+    isStoredTextUnread = false;
+    store.setState(stateSchema.parse({}));
+    AsyncStorage.removeItem(damagedTextKey).catch(reportSaveFailure);
+  }
+
   store.subscribe((state) => {
+    if (isStoredTextUnread) {
+      return reportSaveFailure();
+    }
     const text = JSON.stringify({ version: STORAGE_FORMAT_VERSION, state });
-    AsyncStorage.setItem(storageKey, text).catch(() =>
-      showToast({ message: i18n.t('common.saveFailed') }),
-    );
+    AsyncStorage.setItem(storageKey, text).catch(reportSaveFailure);
   });
 
-  return Object.assign(store, { load, reset: () => store.setState(store.getInitialState()) });
+  return Object.assign(store, { load, reset });
+}
+
+function reportSaveFailure(): void {
+  showToast({ message: i18n.t('common.saveFailed') });
 }
