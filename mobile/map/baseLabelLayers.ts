@@ -67,7 +67,7 @@ const LABEL_GROUPS: LabelGroup[] = [
     id: 'city-names',
     sourceLayer: 'places',
     filter: matchPlaceTypes('city'),
-    zoomRange: [0, 12],
+    zoomRange: [0, 9.5],
     color: 'label',
     layout: DISTRICT_LAYOUT,
   },

@@ -55,19 +55,21 @@ export function buildLineLayers(colors: MapColors): LayerSpecification[] {
       layout: ROUND_LINE,
       paint: { 'line-color': FEATURE_COLOR, 'line-width': scaleByZoom({ 10: 4, 17: 7 }) },
     },
-    // Symbols stay round at every zoom, which the dots of a dash pattern do not.
+    // Symbols stay round at every zoom, which the dots of a dash pattern do not. Along a solid line
+    // they are invisible, and keep the names of the street map from running under it.
     {
-      id: 'dotted-lines',
+      id: 'line-dots',
       type: 'symbol',
       source,
-      filter: matchKinds('dottedLine'),
+      filter: matchKinds('line', 'dottedLine'),
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 8,
         'icon-image': getIconId('dot', colors.casing),
         'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
+        'icon-padding': 0,
       },
+      paint: { 'icon-opacity': ['case', matchKinds('dottedLine'), 1, 0] },
     },
   ];
 }
@@ -113,7 +115,7 @@ export function buildMarkerLayers(colors: MapColors): LayerSpecification[] {
         'text-size': 12,
         'text-max-width': 9,
         'text-variable-anchor': ['top', 'left', 'right'],
-        'text-radial-offset': ['match', ['get', 'kind'], 'pin', 0.5, 1],
+        'text-radial-offset': 0.9,
         'text-justify': 'auto',
       },
       paint: {
@@ -145,6 +147,7 @@ export function buildMarkerLayers(colors: MapColors): LayerSpecification[] {
         'icon-image': getIconId('pin', colors.casing),
         'icon-anchor': 'bottom',
         'icon-offset': [0, 3],
+        'icon-padding': 0,
         'icon-allow-overlap': true,
       },
     },

@@ -29,7 +29,7 @@ export function buildStyle(scene: MapScene, backdrop: Backdrop): StyleSpecificat
       ...(hasArchive && { archive: { type: 'vector', url: ARCHIVE_URL } }),
       world: { type: 'geojson', data: backdrop.isWorldShown ? WORLD_URL : NO_FEATURES },
       network: { type: 'geojson', data: { type: 'MultiLineString', coordinates: networkLines } },
-      overlay: { type: 'geojson', data: buildOverlayFeatures(scene) },
+      overlay: { type: 'geojson', data: buildOverlayFeatures(scene), tolerance: 0.1 },
     },
     layers: [
       {

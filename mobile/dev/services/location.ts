@@ -36,9 +36,13 @@ export function createBrowserRideTracker(): RideTracker {
   let interval: number | undefined;
 
   function reportPosition(): void {
-    navigator.geolocation.getCurrentPosition(({ coords: { latitude, longitude, accuracy } }) => {
-      void listener([{ lat: latitude, lon: longitude, accuracyM: accuracy, timeMs: getNowMs() }]);
-    });
+    navigator.geolocation.getCurrentPosition(
+      ({ coords: { latitude, longitude, accuracy } }) => {
+        void listener([{ lat: latitude, lon: longitude, accuracyM: accuracy, timeMs: getNowMs() }]);
+      },
+      null,
+      { maximumAge: Infinity },
+    );
   }
 
   return {

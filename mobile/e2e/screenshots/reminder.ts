@@ -11,7 +11,7 @@ async function openStopChoices(page: Page, t: TFunction, url: string) {
 }
 
 test('get-off reminder', async ({ page, t }) => {
-  const choices = await openStopChoices(page, t, '/route/1053?direction=1');
+  const choices = await openStopChoices(page, t, '/route/1053?direction=2');
   await captureScreen(page, 'reminder-stops');
   await choices.nth(5).click();
   await page.getByText(t('reminder.banner.remaining.position', { count: 6 })).waitFor();

@@ -4,6 +4,8 @@ const TAB_BY_FIRST_SEGMENT = new Map([
   ['stop', 'nearby'],
   ['place', 'places'],
   ['places-near', 'places'],
+  ['directions', 'places'],
+  ['street-view', 'places'],
 ]);
 
 /** Every tab's stack has the detail screens, so a link must name the tab that it opens in. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,8 @@ export function TimetableCard(): ReactNode {
   const { t } = useTranslation();
   const publishedAtMs = getDayStartMs(parseDayNumber(useTimetable().feedDate));
   const { state, checkedAtMs, startUpdate } = useFeedUpdate();
+  // A success is news only to a rider who asked for the update.
+  const [isRequested, setIsRequested] = useState(false);
   const isUpdating = state.status === 'checking' || state.status === 'downloading';
 
   return (
@@ -34,7 +36,7 @@ export function TimetableCard(): ReactNode {
           </AppText>
         </View>
       </View>
-      {(state.status === 'current' || state.status === 'updated') && (
+      {isRequested && (state.status === 'current' || state.status === 'updated') && (
         <Notice icon="checkmark-circle" message={t(`settings.update.${state.status}`)} />
       )}
       {state.status === 'failed' && (
@@ -52,7 +54,10 @@ export function TimetableCard(): ReactNode {
           variant="tonal"
           icon="refresh"
           label={t('settings.timetable.updateNow')}
-          onPress={startUpdate}
+          onPress={() => {
+            setIsRequested(true);
+            startUpdate();
+          }}
         />
       )}
     </Card>

@@ -16,8 +16,8 @@ export const reminder = {
     remaining: {
       position_one: '{{count}} stop to go',
       position_other: '{{count}} stops to go',
-      time_one: 'About {{count}} stop · no position, going by time',
-      time_other: 'About {{count}} stops · no position, going by time',
+      time_one: 'About {{count}} stop · going by time',
+      time_other: 'About {{count}} stops · going by time',
     },
     getReady: {
       position: 'Get ready to get off',

@@ -23,8 +23,8 @@ export const settings = {
       newerFormat: 'The latest timetable needs a newer DimGo. Please update the app.',
     },
   },
-  language: { title: 'Language', system: 'Automatic', en: 'English', zh: '繁體中文' },
-  theme: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'Auto', en: 'English', zh: '繁體中文' },
+  theme: { title: 'Appearance', system: 'Auto', light: 'Light', dark: 'Dark' },
   timetable: {
     title: 'Timetable',
     feedDate: 'Published {{date}}',
@@ -38,7 +38,7 @@ export const settings = {
     summary: 'Frequent routes, saved places, history and settings',
     question: 'Clear your data?',
     message:
-      'This removes your Frequent routes, saved places, history and settings from this phone, and can’t be undone. The timetable stays.',
+      'This removes your Frequent routes, saved places, history and settings from this phone, and can’t be undone. The timetable and the reviews you’ve posted stay.',
     confirm: 'Clear data',
     done: 'Your data has been cleared.',
   },

@@ -18,7 +18,7 @@ export const reminder: Translation<typeof en> = {
     nextStop: '下一站：{{stop}}',
     remaining: {
       position_other: '尚餘 {{count}} 個站',
-      time_other: '約餘 {{count}} 個站 · 未能定位，按時間估計',
+      time_other: '約餘 {{count}} 個站 · 按時間估計',
     },
     getReady: {
       position: '請準備落車',

@@ -39,7 +39,8 @@ export const settings: Translation<typeof en> = {
     title: '清除我的資料',
     summary: '常用路線、已儲存地點、記錄及設定',
     question: '清除你的資料？',
-    message: '這會從手機移除常用路線、已儲存地點、記錄及設定，而且無法復原。時間表會保留。',
+    message:
+      '這會從手機移除常用路線、已儲存地點、記錄及設定，而且無法復原。時間表及你發表過的評論會保留。',
     confirm: '清除資料',
     done: '已清除你的資料。',
   },
