@@ -36,48 +36,57 @@ export function StopTimeline({
   const scrollViewRef = useRef<ScrollView>(null);
   // Where there is room, the previous stop stays in view.
   const scrollMargin = useIsShortScreen() ? 0 : metrics.rowHeight;
-  const isOffsetFinal = useRef(false);
+  const focusOffset = useRef(0);
+  const hasBeenTouched = useRef(false);
+  const earlierCount = (focusSeq ?? 1) - 1;
 
-  function scrollToFocus(rowY: number): void {
-    if (!isOffsetFinal.current) {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, rowY - scrollMargin), animated: false });
+  /** Runs after every layout until the rider takes over, because the sheet sizes the list late. */
+  function scrollToFocus(): void {
+    if (!hasBeenTouched.current) {
+      const y = Math.max(0, focusOffset.current - scrollMargin);
+      scrollViewRef.current?.scrollTo({ y, animated: false });
     }
   }
+
+  const rows = boards.map((serviceBoard, index) => {
+    const seq = index + 1;
+    return (
+      <View key={seq} style={seq === focusSeq && styles.focusedRow}>
+        <TimelineRow
+          serviceBoard={serviceBoard}
+          nowMs={arrivals.context.nowMs}
+          fare={fares[index]}
+          lineColor={lineColor}
+          isFirst={seq === 1}
+          isLast={seq === boards.length}
+          isFocused={seq === focusSeq}
+          isPinned={serviceBoard.service.stop.id === pinnedStopId}
+          distanceM={seq === nearest?.seq ? nearest.distanceM : undefined}
+        />
+      </View>
+    );
+  });
 
   return (
     <SheetScrollView
       ref={scrollViewRef}
-      // The list follows the focused stop only until the rider touches it.
-      onTouchStart={() => (isOffsetFinal.current = true)}
+      onLayout={scrollToFocus}
+      onContentSizeChange={scrollToFocus}
+      onTouchStart={() => (hasBeenTouched.current = true)}
       refreshControl={
         <RefreshControl refreshing={arrivals.isRefreshing} onRefresh={arrivals.refresh} />
       }
       contentContainerStyle={styles.content}
     >
-      {boards.map((serviceBoard, index) => {
-        const seq = index + 1;
-        const isFocused = seq === focusSeq;
-        return (
-          <View
-            // A new key makes the row report its layout when it gains the focus.
-            key={`${seq} ${isFocused}`}
-            onLayout={isFocused ? (event) => scrollToFocus(event.nativeEvent.layout.y) : undefined}
-            style={isFocused && styles.focusedRow}
-          >
-            <TimelineRow
-              serviceBoard={serviceBoard}
-              nowMs={arrivals.context.nowMs}
-              fare={fares[index]}
-              lineColor={lineColor}
-              isFirst={seq === 1}
-              isLast={seq === boards.length}
-              isFocused={isFocused}
-              isPinned={serviceBoard.service.stop.id === pinnedStopId}
-              distanceM={seq === nearest?.seq ? nearest.distanceM : undefined}
-            />
-          </View>
-        );
-      })}
+      <View
+        onLayout={({ nativeEvent }) => {
+          focusOffset.current = nativeEvent.layout.height;
+          scrollToFocus();
+        }}
+      >
+        {rows.slice(0, earlierCount)}
+      </View>
+      {rows.slice(earlierCount)}
     </SheetScrollView>
   );
 }

@@ -29,9 +29,10 @@ interface FrequentRowProps {
   row: FrequentBoard;
   nowMs: number;
   hasTime: boolean;
+  isDisabled: boolean;
 }
 
-export function FrequentRow({ row, nowMs, hasTime }: FrequentRowProps): ReactNode {
+export function FrequentRow({ row, nowMs, hasTime, isDisabled }: FrequentRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useColors();
@@ -63,6 +64,7 @@ export function FrequentRow({ row, nowMs, hasTime }: FrequentRowProps): ReactNod
 
   return (
     <ArrivalRow
+      disabled={isDisabled}
       leading={<RouteBadge route={route} />}
       title={<DestinationText destination={destination} />}
       subtitle={
