@@ -1,8 +1,9 @@
 /** The walks between a journey's endpoint and the stops around it. */
+import minBy from 'lodash/minBy';
+
 import { getDistanceM, type Coordinate } from '../geo';
 import { findStopsWithin } from '../timetable/stopsWithin';
 import type { Entrance, Stop, Timetable } from '../timetable/types';
-import { findMinimum } from './findMinimum';
 import { getWalkSeconds, MAX_ACCESS_WALK_M } from './rules';
 import type { JourneyEndpoint } from './types';
 import { estimateExtraEffortM } from './walkEffort';
@@ -70,5 +71,5 @@ export function findNearestEntrance(
   point: Coordinate,
 ): Entrance | null {
   const entrances = timetable.entrancesByStopIndex.get(stop.index) ?? [];
-  return findMinimum(entrances, (entrance) => getDistanceM(entrance, point)) ?? null;
+  return minBy(entrances, (entrance) => getDistanceM(entrance, point)) ?? null;
 }

@@ -1,8 +1,10 @@
 /** Turns a journey into the legs that the screens show. */
+import sum from 'lodash/sum';
+
 import type { Coordinate, Polyline } from '../geo';
 import { MS_PER_MINUTE } from '../time';
 import { findNearestEntrance, type AccessWalk } from './accessWalks';
-import { sum, type Journey } from './journey';
+import type { Journey } from './journey';
 import {
   getAlightSeconds,
   getDestinationWalk,

@@ -1,6 +1,8 @@
 /** The ways in which one journey can be worth offering beside another. */
+import sum from 'lodash/sum';
+
 import { getDistanceM } from '../geo';
-import { getRideSeconds, sum, type Journey } from './journey';
+import { getRideSeconds, type Journey } from './journey';
 import { getRideRoute, getStopAt, type PlanContext } from './planContext';
 import type { Ride } from './searchState';
 

@@ -1,4 +1,6 @@
 /** A timed ride sequence with the measures by which it is ranked. */
+import sum from 'lodash/sum';
+
 import { getDistanceM } from '../geo';
 import type { Mode, Route } from '../timetable/types';
 import type { AccessWalk } from './accessWalks';
@@ -137,10 +139,6 @@ export function isAcceptable(context: PlanContext, journey: Journey): boolean {
 
 export function getRideSeconds(context: PlanContext, ride: Ride): number {
   return getAlightSeconds(context, ride) - getBoardSeconds(context, ride);
-}
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function isDoubtfulWalk(walk: AccessWalk): boolean {

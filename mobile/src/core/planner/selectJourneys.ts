@@ -1,4 +1,6 @@
 /** Picks the few journeys that differ usefully from the many that the searches found. */
+import minBy from 'lodash/minBy';
+
 import {
   hasFewerTransfers,
   hasOtherMode,
@@ -11,7 +13,6 @@ import {
   isVariant,
   walksLess,
 } from './compareJourneys';
-import { findMinimum } from './findMinimum';
 import type { Journey } from './journey';
 import type { PlanContext } from './planContext';
 import { MAX_ITINERARY_COUNT } from './rules';
@@ -60,7 +61,7 @@ export function selectJourneys(context: PlanContext, journeys: Journey[]): Journ
 
   select(ranked.find((journey) => journey.rides.length === 0 && journey !== best));
   select(findDifferent(isOnlyByRail, ADVANTAGE_MARGIN)[0]);
-  select(findMinimum(findDifferent(isFaster, ADVANTAGE_MARGIN), getHurriedScore));
+  select(minBy(findDifferent(isFaster, ADVANTAGE_MARGIN), getHurriedScore));
   for (const differs of [hasFewerTransfers, hasOtherMode, walksLess, hasOtherMode, isCheaper]) {
     select(findDifferent(differs, ADVANTAGE_MARGIN)[0]);
   }
