@@ -129,6 +129,13 @@ def test_a_hong_kong_landmark_is_one_place(sources, search_names):
     assert search_names() == ["Clock Tower"]
 
 
+def test_a_landmark_merges_by_the_title_of_its_article(sources, search_names):
+    sources.add_node("Clock Tower", tourism="attraction", wikipedia="en:Railway Campanile (1915)")
+    sources.add_landmark("Railway Campanile (1915)", locate((20, 0)))
+    sources.run_import()
+    assert search_names() == ["Clock Tower"]
+
+
 @pytest.fixture
 def paris_extract(sources, session, tmp_path):
     sources.add_landmark("Pont Neuf", PARIS, wikidata_id="Q1")

@@ -63,6 +63,11 @@ def strip_company_suffix(name: BilingualText) -> BilingualText:
     return BilingualText(*(_COMPANY_SUFFIX.sub("", text) for text in name))
 
 
+def strip_title_qualifier(title: str) -> str:
+    """Drop what disambiguates a Wikipedia title: `Black Hill, Hong Kong`, `The Men (statue)`."""
+    return re.sub(r" \([^()]*\)$|, [^,]+$", "", title)
+
+
 def borrow_translations(records: Iterable[LocationRecord]) -> None:
     """Give a one-language name the translation that other branches of that name agree on."""
     records = list(records)

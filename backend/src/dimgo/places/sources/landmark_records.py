@@ -10,6 +10,7 @@ from dimgo.geocoding.countries import find_country_code
 from dimgo.geocoding.kinds import LocationKind
 from dimgo.places.categories import PlaceCategory
 from dimgo.places.chinese_names import choose_chinese_name
+from dimgo.places.names import strip_title_qualifier
 from dimgo.places.photos import WIKIDATA_ID
 from dimgo.places.records import LocationRecord
 from dimgo.sources.csv_table import ColumnType, read_csv_table
@@ -28,9 +29,6 @@ LANDMARK_COLUMNS: dict[str, ColumnType] = {
 # An article's coordinates can be anywhere on a mountain or a lake.
 LANDMARK_EXTENT_M = 400
 MIN_DISTINCTIVE_SITELINK_COUNT = 25
-
-# The disambiguation of a Wikipedia title: "Black Hill, Hong Kong", "The Men (statue)".
-_TITLE_QUALIFIER = re.compile(r" \([^()]*\)$|, [^,]+$")
 
 
 def read_landmark_records(path: Path) -> list[LocationRecord]:
@@ -64,7 +62,7 @@ def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
         wikidata_id = ""
     return LocationRecord(
         source_ids=[f"wd-{wikidata_id}" if wikidata_id else _make_title_id(title, row)],
-        name=BilingualText(_TITLE_QUALIFIER.sub("", title), choose_chinese_name(chinese_names)),
+        name=BilingualText(strip_title_qualifier(title), choose_chinese_name(chinese_names)),
         lat=row["latitude"],
         lon=row["longitude"],
         kind=LocationKind.LANDMARK,

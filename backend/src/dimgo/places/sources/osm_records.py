@@ -65,6 +65,9 @@ def convert_osm_feature(feature: OsmFeature) -> LocationRecord | None:
     prominence = (
         location_class.prominence + osm_tags.compute_fame_bonus(tags) + _compute_area_bonus(area_m2)
     )
+    aliases = osm_tags.read_aliases(tags)
+    if location_class.kind is LocationKind.LANDMARK:
+        aliases += osm_tags.read_article_titles(tags)
     return LocationRecord(
         source_ids=[make_osm_source_id(feature)],
         name=name,
@@ -74,7 +77,7 @@ def convert_osm_feature(feature: OsmFeature) -> LocationRecord | None:
         prominence=prominence,
         category=location_class.category,
         extent_m=math.sqrt(area_m2 / math.pi),
-        aliases=osm_tags.read_aliases(tags),
+        aliases=aliases,
         descriptors=osm_tags.read_descriptors(tags),
         address=osm_tags.read_address(tags),
         website=normalise_website(tags.get("website") or tags.get("contact:website", "")),

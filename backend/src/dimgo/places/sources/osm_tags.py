@@ -2,7 +2,12 @@
 
 import re
 
-from dimgo.places.names import HAN_CHARACTER, split_by_script, tidy_bilingual_text
+from dimgo.places.names import (
+    HAN_CHARACTER,
+    split_by_script,
+    strip_title_qualifier,
+    tidy_bilingual_text,
+)
 from dimgo.sources.osm import Tags
 from dimgo.text import BilingualText
 
@@ -30,6 +35,12 @@ def read_bilingual_tag(tags: Tags, key: str) -> BilingualText:
 def read_aliases(tags: Tags) -> list[str]:
     values = (value for key in _ALIAS_KEYS if key in tags for value in tags[key].split(";"))
     return list(dict.fromkeys(name for value in values for name in split_by_script(value) if name))
+
+
+def read_article_titles(tags: Tags) -> list[str]:
+    """Return the English Wikipedia title, if any: the name that `landmarks.csv` knows."""
+    language, _, title = tags.get("wikipedia", "").partition(":")
+    return [strip_title_qualifier(title)] if language == "en" else []
 
 
 def read_address(tags: Tags) -> BilingualText:
