@@ -82,13 +82,16 @@ test('a result opens its details, and Walk gives a route and a time', async ({ p
   await waitForMaps(page);
 });
 
-test('a swipe turns to the next photo', async ({ page }) => {
+test('a slow drag turns to the next photo', async ({ page }) => {
   await openApp(page, CLOCK_TOWER_URL);
   await page.getByText('1 / 3').waitFor();
 
   await page.mouse.move(340, 170);
   await page.mouse.down();
   await page.mouse.move(60, 170, { steps: 8 });
+  // The pause takes the velocity out of the drag.
+  await page.waitForTimeout(400);
+  await page.mouse.move(58, 170);
   await page.mouse.up();
 
   await expect(page.getByText('2 / 3')).toBeVisible();

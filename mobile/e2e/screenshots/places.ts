@@ -69,6 +69,8 @@ async function openFirstMatch(page: Page, t: TFunction, keyword: string): Promis
   await getButton(page, t('common.share')).waitFor();
 }
 
+// Without it, the bottom sheet is still moving when a resized screen is captured.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.beforeEach(({ page }) => isolateNetwork(page));
 
 test('places search', async ({ page, t }) => {
@@ -106,13 +108,13 @@ test('places map selection', async ({ page, t }) => {
 });
 
 test('places abroad', async ({ page, t }) => {
-  await openApp(page, '/places-near?near=48.8566,2.3522&nearName=Paris&nearNameZh=巴黎');
+  await openApp(page, '/(places)/places-near?near=48.8566,2.3522&nearName=Paris&nearNameZh=巴黎');
   await getPlaceRows(page).first().waitFor();
   await captureScreen(page, 'places-abroad');
   await getPlaceRows(page).first().click();
   await getButton(page, t('common.share')).waitFor();
   await captureScreen(page, 'place-abroad');
-  await openApp(page, '/places-near?near=64.18,-51.6&nearName=Nuuk&nearNameZh=努克');
+  await openApp(page, '/(places)/places-near?near=64.18,-51.6&nearName=Nuuk&nearNameZh=努克');
   await page.getByText(t('places.results.abroadTitle')).waitFor();
   await captureScreen(page, 'places-abroad-empty');
 });
@@ -142,7 +144,7 @@ test('places loading', async ({ page }) => {
   await page.route(`${PREVIEW_API_URL}/places/**`, () => undefined);
   await openApp(page, '/places');
   await captureScreen(page, 'places-loading');
-  await openApp(page, '/place/osm-n1');
+  await openApp(page, '/(places)/place/osm-n1');
   await captureScreen(page, 'place-loading');
 });
 
@@ -153,7 +155,7 @@ test.describe('with location denied', () => {
     await openApp(page, '/places');
     await page.getByText(t('places.centre.missingTitle')).waitFor();
     await captureScreen(page, 'places-denied');
-    await openApp(page, `/directions?mode=walk&${KOWLOON_PARK}`);
+    await openApp(page, `/(places)/directions?mode=walk&${KOWLOON_PARK}`);
     await page.getByText(t('places.directions.noOrigin.title')).waitFor();
     await captureScreen(page, 'directions-denied');
   });
@@ -169,7 +171,10 @@ test('place with little data', async ({ page, t }) => {
 });
 
 test('place with a long name', async ({ page, t }) => {
-  await openApp(page, '/places-near?near=22.31879,114.26957&nearName=Haven of Hope Hospital');
+  await openApp(
+    page,
+    '/(places)/places-near?near=22.31879,114.26957&nearName=Haven of Hope Hospital',
+  );
   await getPlaceRows(page).first().waitFor();
   await getButton(page, t('places.categories.hospital.many')).click();
   await captureScreen(page, 'places-long-names');
@@ -201,12 +206,12 @@ test('place with everything', async ({ page, t }) => {
 });
 
 test('directions', async ({ page, t }) => {
-  await openApp(page, `/directions?mode=walk&${KOWLOON_PARK}`);
+  await openApp(page, `/(places)/directions?mode=walk&${KOWLOON_PARK}`);
   await page.getByText(/\d\d:\d\d/).waitFor();
   await captureScreen(page, 'directions-walk');
   await page.getByRole('radio', { name: t('places.directions.modes.cycle') }).click();
   await captureScreen(page, 'directions-cycle');
-  await openApp(page, `/directions?mode=walk&${CENTRAL}`);
+  await openApp(page, `/(places)/directions?mode=walk&${CENTRAL}`);
   await page.getByText(t('places.directions.noPath.walk')).waitFor();
   await captureScreen(page, 'directions-no-path');
 });

@@ -1,7 +1,9 @@
 /** The grid by which the server groups places for the map. */
 import clamp from 'lodash/clamp';
+import orderBy from 'lodash/orderBy';
 
-import { METRES_PER_LATITUDE_DEGREE, type Coordinate } from '../geo';
+import { getDistanceM, METRES_PER_LATITUDE_DEGREE, type Coordinate } from '../geo';
+import type { PlaceCluster } from './types';
 
 /** The viewport's bounds are optional; without them the grid covers the whole search circle. */
 export interface ClusterGrid {
@@ -20,6 +22,7 @@ export interface Camera {
 const CELL_SIZE_PX = 64;
 const CELL_SIZE_LIMITS_M = [5, 14_000] as const;
 const CELLS_PER_RADIUS = 2.5;
+const MIN_GAP_IN_CELLS = 0.62;
 /** MapLibre's world is 512 px wide at zoom 0. */
 const EQUATOR_METRES_PER_PX = (360 * METRES_PER_LATITUDE_DEGREE) / 512;
 
@@ -56,4 +59,26 @@ export function createCameraGrid({ centre, zoom }: Camera, viewSizePx: number): 
     east: northEast.lon,
     north: northEast.lat,
   };
+}
+
+/**
+ * Each marker sits at the mean of its cell's places, so those of neighbouring cells can overlap.
+ * This adds such a marker to the larger one. Two single places are small enough to stay apart.
+ */
+export function mergeOverlappingClusters(
+  clusters: PlaceCluster[],
+  cellSizeM: number,
+): PlaceCluster[] {
+  const merged: PlaceCluster[] = [];
+  for (const cluster of orderBy(clusters, 'count', 'desc')) {
+    const neighbour = merged.find(
+      (other) => other.count > 1 && getDistanceM(other, cluster) < cellSizeM * MIN_GAP_IN_CELLS,
+    );
+    if (neighbour) {
+      neighbour.count += cluster.count;
+    } else {
+      merged.push({ ...cluster });
+    }
+  }
+  return merged;
 }

@@ -1,5 +1,9 @@
-import { getDistanceM, HONG_KONG_CENTRE } from '@/core/geo';
-import { createCameraGrid, getCircleCorners } from '@/core/places/clusterGrid';
+import { getDistanceM, HONG_KONG_CENTRE, METRES_PER_LATITUDE_DEGREE } from '@/core/geo';
+import {
+  createCameraGrid,
+  getCircleCorners,
+  mergeOverlappingClusters,
+} from '@/core/places/clusterGrid';
 
 const createGrid = (zoom: number, centre = HONG_KONG_CENTRE) =>
   createCameraGrid({ centre, zoom }, 800);
@@ -26,5 +30,30 @@ test('a view of the whole world stays within the limits of the API', () => {
     south: -90,
     east: 180,
     north: 90,
+  });
+});
+
+describe('mergeOverlappingClusters', () => {
+  const CELL_SIZE_M = 1000;
+  const createCluster = (northM: number, count: number) => ({
+    lat: northM / METRES_PER_LATITUDE_DEGREE,
+    lon: 0,
+    count,
+    place: null,
+  });
+
+  test('adds a marker to the larger one that it overlaps', () => {
+    const clusters = [createCluster(0, 3), createCluster(300, 20), createCluster(1500, 4)];
+
+    expect(mergeOverlappingClusters(clusters, CELL_SIZE_M)).toEqual([
+      createCluster(300, 23),
+      createCluster(1500, 4),
+    ]);
+  });
+
+  test('keeps two single places apart', () => {
+    const clusters = [createCluster(0, 1), createCluster(300, 1)];
+
+    expect(mergeOverlappingClusters(clusters, CELL_SIZE_M)).toEqual(clusters);
   });
 });

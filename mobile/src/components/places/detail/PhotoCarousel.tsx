@@ -17,6 +17,8 @@ import { openLink } from './openLink';
 
 /** A drag must go this far sideways to turn the page; a vertical one scrolls the screen. */
 const SWIPE_THRESHOLD: [number, number] = [-10, 10];
+/** How long a flick's velocity carries on before the nearest photo is chosen. */
+const FLICK_DURATION_SECONDS = 0.2;
 
 interface PhotoCarouselProps {
   photos: Photo[];
@@ -43,6 +45,9 @@ export function PhotoCarousel({
         data={photos}
         keyExtractor={(photo) => photo.url}
         loop={false}
+        // The default mode turns back after a slow drag, however far it went.
+        snapMode="nearest"
+        snapMomentum={FLICK_DURATION_SECONDS}
         scrollEnabled={total > 1}
         renderWindowSize={3}
         itemSize={width}
@@ -59,6 +64,7 @@ export function PhotoCarousel({
             })}
             source={{ uri: item.url }}
             transition={150}
+            draggable={false}
             onError={() => onLoadError(item)}
             style={StyleSheet.absoluteFill}
           />
@@ -133,7 +139,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 12,
     pointerEvents: 'box-none',
   },
-  credit: { flexShrink: 1, justifyContent: 'flex-end' },
+  credit: { flexShrink: 1, alignItems: 'flex-start', justifyContent: 'flex-end' },
   caption: {
     paddingHorizontal: 8,
     paddingVertical: 3,

@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
@@ -17,6 +16,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useNowMs } from '@/hooks/useNowMs';
 import { openPlan } from '@/navigation/navigate';
 import { getQueryFailure } from '@/query/failure';
+import { useColors } from '@/theme/theme';
 import { formatDistance, formatDuration } from '@/translations/format';
 
 import { FailureNotice } from '../FailureNotice';
@@ -90,7 +90,7 @@ export function RouteOutcome({
       </Explanation>
     );
   }
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.time} />;
+  return <RouteTimeSkeleton />;
 }
 
 /** The app's clock shows Hong Kong time, which would mislead as an arrival time abroad. */
@@ -119,6 +119,17 @@ function RouteTime({
   );
 }
 
+function RouteTimeSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  const color = { backgroundColor: useColors().field };
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.time}>
+      <View style={[styles.skeletonFigure, color]} />
+      <View style={[styles.skeletonLine, color]} />
+    </View>
+  );
+}
+
 function Explanation({
   title,
   message,
@@ -139,4 +150,6 @@ function Explanation({
 
 const styles = StyleSheet.create({
   time: { gap: 2, minHeight: 46, paddingHorizontal: 2 },
+  skeletonFigure: { width: 72, height: 22, marginVertical: 3, borderRadius: 8 },
+  skeletonLine: { width: 150, height: 12, borderRadius: 6 },
 });

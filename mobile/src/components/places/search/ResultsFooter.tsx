@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -56,7 +55,6 @@ export function ResultsFooter({ filter, search, onChooseCentre }: ResultsFooterP
   if (search.hasNextPage) {
     return (
       <View style={styles.end}>
-        <ActivityIndicator size={18} aria-label={t('common.loading')} />
         <AppText variant="secondary">
           {t('places.results.shown', { shownCount: places.length, totalCount })}
         </AppText>

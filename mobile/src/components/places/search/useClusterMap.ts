@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '@/components/map/types';
@@ -6,6 +6,7 @@ import {
   createCameraGrid,
   createCircleGrid,
   getCircleCorners,
+  mergeOverlappingClusters,
   type Camera,
 } from '@/core/places/clusterGrid';
 import { getPlaceName, type PlaceCluster, type PlaceFilter } from '@/core/places/types';
@@ -50,7 +51,11 @@ export function useClusterMap(filter: PlaceFilter): ClusterMap {
     ? createCameraGrid(camera, Math.max(width, height))
     : createCircleGrid(filter.radiusM);
   const query = usePlaceClusters(filter, grid);
-  const clusters = query.data ?? [];
+  const { cellSizeM } = grid;
+  const clusters = useMemo(
+    () => mergeOverlappingClusters(query.data ?? [], cellSizeM),
+    [query.data, cellSizeM],
+  );
 
   function handleMarkerPress(markerId: string): void {
     const cluster = clusters.find((candidate) => getMarkerId(candidate) === markerId);
@@ -62,7 +67,7 @@ export function useClusterMap(filter: PlaceFilter): ClusterMap {
     if (cluster.place || isZoomedIn) {
       setTaps({ ...taps, selection: cluster });
     } else {
-      setTaps({ filterKey, zoomTarget: { ...cluster, cellSizeM: grid.cellSizeM } });
+      setTaps({ filterKey, zoomTarget: { ...cluster, cellSizeM } });
     }
   }
 
