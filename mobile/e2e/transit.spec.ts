@@ -7,9 +7,7 @@ test('finds a route with the keypad, stars it, and swipes it out of Frequent', a
   await page.getByRole('button', { name: 'A', exact: true }).click();
   await page.getByRole('button', { name: /^1A, / }).click();
 
-  await expect(
-    page.getByRole('button', { name: /Nearest, .*live, in|Nearest, .*Due/ }),
-  ).toBeInViewport();
+  await expect(page.getByRole('button', { name: /Nearest, .*live, / })).toBeInViewport();
   await page.getByRole('button', { name: 'Pin to Frequent' }).click();
   await openApp(page);
 
@@ -26,7 +24,7 @@ test('finds a route with the keypad, stars it, and swipes it out of Frequent', a
 
 test('goes from Nearby to a stop, a route and its timetable', async ({ page }) => {
   await openApp(page, '/nearby');
-  await expect(page.getByRole('button', { name: /live, in/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /live, / }).first()).toBeVisible();
   await page.getByRole('textbox', { name: 'Stop name or route number' }).fill('middle');
   await page.getByRole('button', { name: /^Middle Road, YT570/ }).click();
 

@@ -13,7 +13,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function waitForLiveTime(page: Page): Promise<void> {
   await page
-    .getByRole('button', { name: /live, in|實時/ })
+    .getByRole('button', { name: /live, |實時/ })
     .first()
     .waitFor();
   await expect(page.getByRole('heading').first()).toBeInViewport();
@@ -44,7 +44,7 @@ test('routes', async ({ page, t }) => {
 
 test('frequent', async ({ page, t }) => {
   const entries = [
-    { routeId: '1053', direction: 2, pinned: true },
+    { routeId: '1053', direction: 1, pinned: true },
     { routeId: 'MTR-TWL', direction: 1, pinned: true },
     { routeId: '7030', direction: 1, pinned: false },
     { routeId: '1695', direction: 1, pinned: false },
@@ -68,7 +68,7 @@ test('frequent', async ({ page, t }) => {
 });
 
 test('route detail', async ({ page, t }) => {
-  await openApp(page, '/(tabs)/(routes)/route/1053?direction=2');
+  await openApp(page, '/(tabs)/(routes)/route/1053?direction=1');
   await waitForLiveTime(page);
   await page.getByRole('button', { name: t('transit.route.pin') }).click();
   await captureScreen(page, 'route');
@@ -108,7 +108,7 @@ for (const [name, url] of Object.entries({
 }
 
 test('stop detail', async ({ page, context, t }) => {
-  await openApp(page, '/(tabs)/(routes)/stop/4025');
+  await openApp(page, '/(tabs)/(routes)/stop/4076');
   await waitForLiveTime(page);
   await captureScreen(page, 'stop');
   await context.setOffline(true);
@@ -121,15 +121,15 @@ test('suspension', async ({ page }) => {
     kind: 'suspension',
     routeId: '1001',
     direction: 2,
-    stopId: '4025',
-    seq: 1,
+    stopId: '4076',
+    seq: 3,
     textEn: 'Service is suspended while Typhoon Signal No. 8 is in force.',
     textZh: '八號風球生效期間暫停服務。',
     url: 'https://example.com/notice',
     fetchedAt: '2027-01-13T10:00:00+08:00',
   };
   await page.route('**/alerts?*', (route) => route.fulfill({ json: [alert] }));
-  await openApp(page, '/(tabs)/(routes)/stop/4025');
+  await openApp(page, '/(tabs)/(routes)/stop/4076');
   await waitForLiveTime(page);
   await captureScreen(page, 'stop-suspended');
 });

@@ -10,6 +10,7 @@ import { PinButton } from '@/components/route/PinButton';
 import { RouteChips } from '@/components/route/RouteChips';
 import { StopTimeline } from '@/components/route/StopTimeline';
 import { useBoardingFares } from '@/components/route/useBoardingFares';
+import { useLineColor } from '@/components/route/useLineColor';
 import { useRouteMap } from '@/components/route/useRouteMap';
 import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
 import { RouteHeading } from '@/components/transit/RouteHeading';
@@ -27,7 +28,6 @@ import { usePatternChoice } from '@/hooks/usePatternChoice';
 import { useTimetable } from '@/hooks/useTimetable';
 import { parseRouteParams } from '@/navigation/routeParams';
 import { recordRouteUse, useFrequentStore } from '@/stores/frequentStore';
-import { getLiveryColors } from '@/theme/liveries';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -58,7 +58,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
   const position = useLocalPosition();
   const [pattern, setPattern] = usePatternChoice(linkedPattern);
   const route = timetable.routes[pattern.routeIndex];
-  const [lineColor] = getLiveryColors(route);
+  const lineColor = useLineColor(route);
   const frequentEntry = useFrequentStore(({ entries }) =>
     entries.find((entry) => isEntryOf(timetable, entry, pattern)),
   );

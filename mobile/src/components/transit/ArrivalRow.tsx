@@ -49,7 +49,7 @@ export function ArrivalRow({
       {leading}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="row" numberOfLines={3} style={textStyle}>
+          <AppText variant="row" style={textStyle}>
             {title}
           </AppText>
           {serviceBoard && !isCompact && <ArrivalHeadline {...serviceBoard} />}
@@ -59,7 +59,7 @@ export function ArrivalRow({
         </View>
         {!isCompact && (
           <View style={[styles.line, styles.secondLine]}>
-            <AppText variant="secondary" numberOfLines={3} style={textStyle}>
+            <AppText variant="secondary" style={textStyle}>
               {subtitle}
             </AppText>
             {serviceBoard && (

@@ -129,6 +129,6 @@ function describeArrival(t: TFunction, arrival: Arrival): string {
     return t('transit.arrivals.scheduledAt', { time: formatClockTime(arrival.etaMs) });
   }
   return arrival.minutes === 0
-    ? t('transit.arrivals.due')
+    ? t('transit.arrivals.liveDue')
     : t('transit.arrivals.liveIn', { count: arrival.minutes });
 }

@@ -12,6 +12,7 @@ export const transit = {
     scheduledAt: '{{time}} scheduled',
     departed: 'Departed',
     due: 'Due',
+    liveDue: 'live, due now',
     liveIn: 'live, in {{count}} min',
     then: 'then {{times}}',
     updated: 'updated {{count}} min ago',

@@ -23,6 +23,7 @@ export const transit: Translation<typeof en> = {
     scheduledAt: '原定 {{time}}',
     departed: '已開出',
     due: '即將到達',
+    liveDue: '實時，即將到達',
     liveIn: '實時，{{count}} 分鐘後到達',
     then: '其後 {{times}}',
     updated: '{{count}} 分鐘前更新',
@@ -67,7 +68,7 @@ export const transit: Translation<typeof en> = {
   },
   frequent: {
     title: '常用',
-    hint: '為路線加上星號，就會保留在這裏',
+    hint: '加了星號的路線會留在這裏',
     hintDetail: '以後一打開點去，即見下一班車。',
     findNearby: '查看附近車站',
     pinned: '已加星號',
@@ -99,7 +100,7 @@ export const transit: Translation<typeof en> = {
   timetable: {
     title: '時間表',
     departuresFrom: '由{{origin}}開出',
-    dayTypes: { weekday: '平日', saturday: '星期六', sunday: '星期日及假期' },
+    dayTypes: { weekday: '平日', saturday: '週六', sunday: '週日及假期' },
     holiday: '公眾假期',
     first: '頭班',
     last: '尾班',
