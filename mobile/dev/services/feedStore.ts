@@ -6,6 +6,7 @@ import { formatHex } from '@/core/hex';
 import type { FeedStore } from '@/services/feedStore';
 
 const sqlite = initSqlJs({
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's way to name an asset
   locateFile: () => Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri,
 });
 const cache = caches.open('dimgo-feeds');

@@ -1,5 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  focusManager,
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { MS_PER_DAY } from '@/core/time';
@@ -12,6 +17,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useFeedCheckStore } from '@/stores/feedCheckStore';
 
 const CHECK_INTERVAL_MS = 7 * MS_PER_DAY;
+const MUTATION_KEY = ['feedUpdate'];
 
 interface TimetableProviderProps extends PropsWithChildren {
   /** The feed that was installed when the app started. */
@@ -27,39 +33,34 @@ export function TimetableProvider({
   children,
 }: TimetableProviderProps): ReactNode {
   const services = useServices();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [feed, setFeed] = useState(initialFeed);
-  const [state, setState] = useState<FeedUpdateState>({ status: 'idle' });
-  const isUpdating = useRef(false);
+  const [downloadedFraction, setDownloadedFraction] = useState<number | null>(null);
   const confirmedAtMs = useFeedCheckStore((feedCheck) => feedCheck.checkedAtMs);
   const checkedAtMs = feed ? confirmedAtMs || feed.importedAtMs : 0;
 
-  async function runUpdate(): Promise<void> {
-    if (isUpdating.current) {
-      return;
-    }
-    isUpdating.current = true;
-    setState({ status: 'checking' });
-    try {
-      const newFeed = await updateFeed(services, feed, (fraction) =>
-        setState({ status: 'downloading', fraction }),
-      );
+  const update = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: (oldFeed: InstalledFeed | null) =>
+      updateFeed(services, oldFeed, setDownloadedFraction),
+    onSuccess(newFeed) {
       useFeedCheckStore.setState({ checkedAtMs: getNowMs() });
       setFeed(newFeed);
-      setState({ status: newFeed === feed ? 'current' : 'updated' });
-    } catch (error) {
-      // Anything else was thrown by the file system.
-      const failure = error instanceof FeedUpdateError ? error.failure : 'storage';
-      setState({ status: 'failed', failure });
-    } finally {
-      isUpdating.current = false;
+    },
+    onSettled: () => setDownloadedFraction(null),
+  });
+
+  function startUpdate(): void {
+    if (!queryClient.isMutating({ mutationKey: MUTATION_KEY })) {
+      update.mutate(feed);
     }
   }
 
   const updateIfDue = useEffectEvent(() => {
     // A check dated in the future means that the clock was wrong, so it does not count.
     if (focusManager.isFocused() && Math.abs(getNowMs() - checkedAtMs) >= CHECK_INTERVAL_MS) {
-      void runUpdate();
+      startUpdate();
     }
   });
 
@@ -69,8 +70,29 @@ export function TimetableProvider({
   }, [isOnline]);
 
   return (
-    <FeedUpdateContext value={{ state, checkedAtMs, startUpdate: () => void runUpdate() }}>
+    <FeedUpdateContext
+      value={{ state: getUpdateState(update, downloadedFraction), checkedAtMs, startUpdate }}
+    >
       {feed ? <TimetableContext value={feed.timetable}>{children}</TimetableContext> : fallback}
     </FeedUpdateContext>
   );
+}
+
+function getUpdateState(
+  update: UseMutationResult<InstalledFeed, Error, InstalledFeed | null>,
+  fraction: number | null,
+): FeedUpdateState {
+  switch (update.status) {
+    case 'idle':
+      return { status: 'idle' };
+    case 'pending':
+      return fraction === null ? { status: 'checking' } : { status: 'downloading', fraction };
+    case 'success':
+      return { status: update.data === update.variables ? 'current' : 'updated' };
+    case 'error': {
+      // Any other error was thrown by the file system.
+      const failure = update.error instanceof FeedUpdateError ? update.error.failure : 'storage';
+      return { status: 'failed', failure };
+    }
+  }
 }

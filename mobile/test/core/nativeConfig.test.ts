@@ -6,10 +6,9 @@ import { checkReleaseInputs } from '../../config/releaseChecks';
 const API_URL = 'https://api.example.com';
 
 function runExpo(expoArguments: string[], environment: Record<string, string>): string {
-  const { NODE_ENV: _testEnvironment, ...inheritedEnvironment } = process.env;
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: path.join(__dirname, '../..'),
-    env: { ...inheritedEnvironment, EXPO_OFFLINE: '1', ...environment } as never,
+    env: { ...process.env, NODE_ENV: undefined, EXPO_OFFLINE: '1', ...environment } as never,
     encoding: 'utf8',
     stdio: 'pipe',
   });

@@ -10,6 +10,11 @@ export type Point = [eastM: number, northM: number];
 export const START_MS = getTimeMs('10:00');
 const FIX_INTERVAL_MS = 3000;
 
+/** `'0,0 500,20'` is two points. */
+export function parsePath(text: string): Point[] {
+  return text.split(' ').map((point) => point.split(',').map(Number) as Point);
+}
+
 interface RideOptions {
   boardingTimeMs?: number;
   mode?: RouteSpec['mode'];

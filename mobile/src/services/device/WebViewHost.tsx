@@ -41,7 +41,7 @@ export function WebViewHost({
         // The library hands any address outside this list to another app.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url }) =>
-          isBundled ? url === BUNDLED_PAGE_URL : /^(https:|about:blank$)/.test(url)
+          url === 'about:blank' || (isBundled ? url === BUNDLED_PAGE_URL : url.startsWith('https:'))
         }
         onMessage={isBundled ? ({ nativeEvent }) => onMessage?.(nativeEvent.data) : undefined}
         onError={onLoadError}

@@ -4,6 +4,7 @@ import { getReminderStatus } from '@/core/reminder/reminder';
 
 import {
   buildTestRide,
+  parsePath,
   replayTrack,
   START_MS,
   stay,
@@ -11,16 +12,11 @@ import {
   type Point,
 } from '../../support/replayRide';
 
-// prettier-ignore
-const STRAIGHT: Point[] = [[0, 0], [500, 0], [1000, 0], [1500, 0], [2000, 0]];
+const STRAIGHT = parsePath('0,0 500,0 1000,0 1500,0 2000,0');
 // Out along a street and back along its other side.
-// prettier-ignore
-const OUT_AND_BACK: Point[] = [[0, 0], [500, 0], [1500, 0], [1500, 15], [500, 15], [100, 15]];
+const OUT_AND_BACK = parsePath('0,0 500,0 1500,0 1500,15 500,15 100,15');
 // Runs along the street from (300, 0) to (800, 0) twice, in the same direction.
-// prettier-ignore
-const DOUBLE_PASS: Point[] = [
-  [0, 0], [300, 0], [800, 0], [800, 500], [300, 500], [300, 0], [700, 0], [1200, 0],
-];
+const DOUBLE_PASS = parsePath('0,0 300,0 800,0 800,500 300,500 300,0 700,0 1200,0');
 
 function expectOneAlertNear({ alerts }: ReturnType<typeof replayTrack>, [eastM, northM]: Point) {
   expect(alerts.map((alert) => alert.basis)).toEqual(['position']);
@@ -37,13 +33,7 @@ test('ends at the last stop', () => {
 });
 
 test('counts the stops that remain', () => {
-  const { reminder, nowMs } = replayTrack(
-    buildTestRide(STRAIGHT),
-    travel([
-      [0, 0],
-      [700, 0],
-    ]),
-  );
+  const { reminder, nowMs } = replayTrack(buildTestRide(STRAIGHT), travel(parsePath('0,0 700,0')));
 
   expect(getReminderStatus(reminder!, nowMs)).toEqual({
     basis: 'position',
@@ -59,15 +49,9 @@ test('does not alert while the rider waits for longer than the ride takes', () =
 test('does not alert by time in a traffic jam', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel([
-      [0, 0],
-      [700, 0],
-    ]),
+    travel(parsePath('0,0 700,0')),
     stay([700, 0], 1500),
-    travel([
-      [700, 0],
-      [2000, 0],
-    ]),
+    travel(parsePath('700,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1500, 0]);
@@ -88,13 +72,7 @@ test('ignores the first of two passes along the same street', () => {
 });
 
 test('does not end at the start of a circular ride', () => {
-  const circle: Point[] = [
-    [0, 0],
-    [600, 0],
-    [600, 600],
-    [0, 600],
-    [0, 0],
-  ];
+  const circle = parsePath('0,0 600,0 600,600 0,600 0,0');
 
   expectOneAlertNear(
     replayTrack(buildTestRide(circle), stay([0, 0], 120), travel(circle)),
@@ -103,28 +81,19 @@ test('does not end at the start of a circular ride', () => {
 });
 
 test('ignores a street that crosses the route at the alert stop', () => {
-  const crossing = travel([
-    [1500, 600],
-    [1500, -600],
-  ]);
+  const crossing = travel(parsePath('1500,600 1500,-600'));
 
   expect(replayTrack(buildTestRide(STRAIGHT), crossing).alerts).toEqual([]);
 });
 
 test('ignores a parallel street', () => {
-  const parallel = travel([
-    [0, 120],
-    [2000, 120],
-  ]);
+  const parallel = travel(parsePath('0,120 2000,120'));
 
   expect(replayTrack(buildTestRide(STRAIGHT), parallel).alerts).toEqual([]);
 });
 
 test('ignores travel along the route in the opposite direction', () => {
-  const opposite = travel([
-    [2000, 0],
-    [0, 0],
-  ]);
+  const opposite = travel(parsePath('2000,0 0,0'));
 
   expect(replayTrack(buildTestRide(STRAIGHT), opposite).alerts).toEqual([]);
 });
@@ -132,15 +101,7 @@ test('ignores travel along the route in the opposite direction', () => {
 test('ignores an earlier leg that runs along the end of the ride before boarding', () => {
   const ride = buildTestRide(STRAIGHT, { boardingTimeMs: START_MS + 15 * 60_000 });
 
-  expect(
-    replayTrack(
-      ride,
-      travel([
-        [1100, 0],
-        [2000, 0],
-      ]),
-    ).alerts,
-  ).toEqual([]);
+  expect(replayTrack(ride, travel(parsePath('1100,0 2000,0'))).alerts).toEqual([]);
 });
 
 test('follows a rider who catches an earlier vehicle than planned', () => {
@@ -150,13 +111,7 @@ test('follows a rider who catches an earlier vehicle than planned', () => {
 });
 
 test('finds a rider who sets the reminder in the middle of the ride', () => {
-  const result = replayTrack(
-    buildTestRide(STRAIGHT),
-    travel([
-      [1100, 0],
-      [2000, 0],
-    ]),
-  );
+  const result = replayTrack(buildTestRide(STRAIGHT), travel(parsePath('1100,0 2000,0')));
 
   expectOneAlertNear(result, [1500, 0]);
 });
@@ -164,15 +119,9 @@ test('finds a rider who sets the reminder in the middle of the ride', () => {
 test('ignores one fix that jumps to the alert stop', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel([
-      [0, 0],
-      [400, 0],
-    ]),
+    travel(parsePath('0,0 400,0')),
     stay([1550, 0], 3),
-    travel([
-      [400, 0],
-      [2000, 0],
-    ]),
+    travel(parsePath('400,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1500, 0]);
@@ -182,21 +131,9 @@ test('ignores one fix that jumps to the alert stop', () => {
 test('resumes after a gap in the signal', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel([
-      [0, 0],
-      [300, 0],
-    ]),
-    travel(
-      [
-        [300, 0],
-        [1300, 0],
-      ],
-      { accuracyM: null },
-    ),
-    travel([
-      [1300, 0],
-      [2000, 0],
-    ]),
+    travel(parsePath('0,0 300,0')),
+    travel(parsePath('300,0 1300,0'), { accuracyM: null }),
+    travel(parsePath('1300,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1500, 0]);
@@ -205,21 +142,9 @@ test('resumes after a gap in the signal', () => {
 test('alerts at the first fix when the alert stop was passed during a gap', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel([
-      [0, 0],
-      [300, 0],
-    ]),
-    travel(
-      [
-        [300, 0],
-        [1700, 0],
-      ],
-      { accuracyM: null },
-    ),
-    travel([
-      [1700, 0],
-      [2000, 0],
-    ]),
+    travel(parsePath('0,0 300,0')),
+    travel(parsePath('300,0 1700,0'), { accuracyM: null }),
+    travel(parsePath('1700,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1700, 0]);
@@ -228,52 +153,22 @@ test('alerts at the first fix when the alert stop was passed during a gap', () =
 test('finds the return direction after a gap that hides the turn', () => {
   const result = replayTrack(
     buildTestRide(OUT_AND_BACK),
-    travel([
-      [0, 0],
-      [700, 0],
-    ]),
-    travel(
-      [
-        [700, 0],
-        [1500, 0],
-        [1500, 15],
-        [1000, 15],
-      ],
-      { accuracyM: null },
-    ),
-    travel([
-      [1000, 15],
-      [100, 15],
-    ]),
+    travel(parsePath('0,0 700,0')),
+    travel(parsePath('700,0 1500,0 1500,15 1000,15'), { accuracyM: null }),
+    travel(parsePath('1000,15 100,15')),
   );
 
   expectOneAlertNear(result, [500, 15]);
 });
 
 test('rejoins the route after a diversion', () => {
-  const diversion = travel([
-    [0, 0],
-    [400, 0],
-    [400, 300],
-    [1100, 300],
-    [1100, 0],
-    [2000, 0],
-  ]);
+  const diversion = travel(parsePath('0,0 400,0 400,300 1100,300 1100,0 2000,0'));
 
   expectOneAlertNear(replayTrack(buildTestRide(STRAIGHT), diversion), [1500, 0]);
 });
 
 test('follows a winding road where the route has no shape', () => {
-  const winding = travel([
-    [0, 0],
-    [250, 140],
-    [500, 0],
-    [750, -140],
-    [1000, 0],
-    [1250, 140],
-    [1500, 0],
-    [2000, 0],
-  ]);
+  const winding = travel(parsePath('0,0 250,140 500,0 750,-140 1000,0 1250,140 1500,0 2000,0'));
 
   expectOneAlertNear(
     replayTrack(buildTestRide(STRAIGHT, { hasShapes: false }), winding),
@@ -282,33 +177,13 @@ test('follows a winding road where the route has no shape', () => {
 });
 
 test('follows a ferry that is off its usual course, and alerts halfway on a ride of one hop', () => {
-  const ride = buildTestRide(
-    [
-      [0, 0],
-      [1400, 0],
-    ],
-    { mode: 'ferry' },
-  );
+  const ride = buildTestRide(parsePath('0,0 1400,0'), { mode: 'ferry' });
 
-  expectOneAlertNear(
-    replayTrack(
-      ride,
-      travel([
-        [0, 0],
-        [700, 250],
-        [1400, 0],
-      ]),
-    ),
-    [700, 250],
-  );
+  expectOneAlertNear(replayTrack(ride, travel(parsePath('0,0 700,250 1400,0'))), [700, 250]);
 });
 
 test('alerts 2 km ahead when the last hop is a highway', () => {
-  const highway: Point[] = [
-    [0, 0],
-    [500, 0],
-    [12_000, 0],
-  ];
+  const highway = parsePath('0,0 500,0 12000,0');
 
   expectOneAlertNear(
     replayTrack(buildTestRide(highway), travel(highway, { speedMps: 20 })),
@@ -340,20 +215,8 @@ test('alerts on the way back with any position error of up to 25 m on each axis'
 });
 
 test('alerts by position on a ride that is scheduled to take less than a minute', () => {
-  const ride = buildTestRide([
-    [0, 0],
-    [200, 0],
-  ]);
+  const ride = buildTestRide(parsePath('0,0 200,0'));
   ride.stops[1].offsetSeconds = 20;
 
-  expectOneAlertNear(
-    replayTrack(
-      ride,
-      travel([
-        [0, 0],
-        [200, 0],
-      ]),
-    ),
-    [100, 0],
-  );
+  expectOneAlertNear(replayTrack(ride, travel(parsePath('0,0 200,0'))), [100, 0]);
 });
