@@ -6,7 +6,7 @@ import { createPlaywrightConfig } from './support/config';
 export default defineConfig(createPlaywrightConfig('dev.serve'), {
   testDir: 'screenshots',
   testMatch: '*.ts',
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
   projects: [
     { name: 'en', use: { locale: 'en-HK' } },
     { name: 'zh', use: { locale: 'zh-HK' } },

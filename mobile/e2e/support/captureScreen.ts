@@ -24,7 +24,7 @@ function applyFontScale(fontScale: number): void {
   function getScale(element: Element): number {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'))!;
     let fiber: Fiber | null = Reflect.get(element, fiberKey);
-    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+    for (let depth = 0; fiber && depth < 6; depth++, fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(fontScale, Number(maxFontSizeMultiplier));
@@ -49,6 +49,24 @@ function applyFontScale(fontScale: number): void {
   }
 }
 
+/** Runs in the page. It counts frames, because software rendering of a map makes them slow. */
+async function waitUntilSheetsRest(): Promise<void> {
+  let previousStyles = '';
+  for (let frame = 0, restingFrameCount = 0; frame < 300 && restingFrameCount < 10; frame++) {
+    await new Promise(requestAnimationFrame);
+    const elements = document.querySelectorAll<HTMLElement>('[style*=translateY]');
+    const styles = Array.from(elements, ({ style }) => style.transform).join();
+    restingFrameCount = styles === previousStyles ? restingFrameCount + 1 : 0;
+    previousStyles = styles;
+  }
+}
+
+/** Waits for a frame, because react-native-web misses a change that coincides with a resize. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+}
+
 /**
  * Saves the screen as `<name>.<language>.<variant>.png` in each variant: light, dark, a small phone
  * and 200% text. SCREENSHOT_VARIANTS (for example `light,small`) selects fewer.
@@ -59,11 +77,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   for (const { name: variantName, device, colorScheme, fontScale } of VARIANTS) {
     if (selectedNames && !selectedNames.includes(variantName)) continue;
+    // Chromium drops the change event if a render reads the colour scheme first, so it goes alone.
+    await page.evaluate(waitUntilSheetsRest);
+    await setColorScheme(page, colorScheme);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
     await page.setViewportSize({ width: device.width, height: device.height });
-    await page.emulateMedia({ colorScheme });
     await page.evaluate(applyFontScale, fontScale);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.evaluate(waitUntilSheetsRest);
     await waitForMaps(page);
     const fileName = `${name}.${test.info().project.name}.${variantName}.png`;
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
