@@ -125,13 +125,20 @@ test('captures the focus, wherever the rider has moved the map', async ({ page }
   expect(await captureColorAt(0.5)).toBe(PIN_COLOR);
 });
 
-for (const [name, centre, expectedColor] of [
-  ['Paris on land', { lat: 48.8584, lon: 2.2945 }, lightColors.map.land],
-  ['the Norwegian Sea as water', { lat: 66, lon: 0 }, lightColors.map.water],
-] as const) {
-  test(`draws ${name} from the world outline`, async ({ page }) => {
-    const { captureColorAt } = await openMapPage(page, createScene(centre));
+const { land, water } = lightColors.map;
 
-    expect(await captureColorAt(0.1)).toBe(expectedColor);
+for (const [name, centre, spanDegrees, expectedColor] of [
+  ['France as land', { lat: 47, lon: 3 }, 1, land],
+  ['the Norwegian Sea as water', { lat: 66, lon: 0 }, 1, water],
+  ['no water over the streets of Mong Kok', { lat: 22.3193, lon: 114.1694 }, 0.01, land],
+] as const) {
+  test(`the world outline draws ${name}`, async ({ page }) => {
+    const { lat, lon } = centre;
+    const scene = createScene(centre, {
+      focusBounds: [lon, lat, lon + spanDegrees, lat + spanDegrees],
+    });
+    const { captureColorAt } = await openMapPage(page, scene);
+
+    expect(await captureColorAt(0.5)).toBe(expectedColor);
   });
 }

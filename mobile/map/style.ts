@@ -1,5 +1,5 @@
 import type { GeoJSON } from 'geojson';
-import type { StyleSpecification } from 'maplibre-gl';
+import type { ExpressionSpecification, StyleSpecification } from 'maplibre-gl';
 
 import type { MapScene } from '../src/components/map/messages';
 import type { Polyline } from '../src/core/geo';
@@ -16,6 +16,13 @@ export interface Backdrop {
   /** The world outline is costly to prepare, so it waits until the camera leaves the archive. */
   isWorldShown: boolean;
   network: Polyline[];
+}
+
+/** The outline is kilometres off, so the ocean fades out before it would flood a coastal city. */
+function getOceanColor({ colors, hasArchive }: MapScene): ExpressionSpecification {
+  // With the archive it stays longer, to continue the sea around the whole of Hong Kong.
+  const lastZoom = hasArchive ? 11 : 8;
+  return ['interpolate', ['linear'], ['zoom'], lastZoom, colors.water, lastZoom + 1, colors.land];
 }
 
 /** The whole map for `scene`. MapLibre applies only what differs from its current style. */
@@ -35,7 +42,7 @@ export function buildStyle(scene: MapScene, backdrop: Backdrop): StyleSpecificat
       {
         id: 'background',
         type: 'background',
-        paint: { 'background-color': backdrop.isWorldShown ? colors.water : colors.land },
+        paint: { 'background-color': backdrop.isWorldShown ? getOceanColor(scene) : colors.land },
       },
       { id: 'world', type: 'fill', source: 'world', paint: { 'fill-color': colors.land } },
       {
