@@ -38,18 +38,25 @@ class Schedule:
         with closing(sqlite3.connect(":memory:")) as feed:
             feed.deserialize(gzip.decompress(gzip_content))
             blobs = dict(feed.execute("SELECT name, data FROM array"))
-            self._stop_ids = dict(feed.execute("SELECT stop_index, id FROM stop"))
-            self._holidays = {day for (day,) in feed.execute("SELECT date FROM holiday")}
-            pattern_rows = feed.execute(
-                "SELECT route.id, direction, pattern_index, destination_en, kind = 'main',"
-                " agency_ids LIKE '%|%' FROM pattern JOIN route USING (route_index)"
-            ).fetchall()
+            columns = {
+                name: lines.split("\n")[:-1]
+                for name, lines in feed.execute("SELECT name, lines FROM text_column")
+            }
+        self._stop_ids: list[str] = columns["stop.id"]
+        self._holidays = set(columns["holiday.date"])
         self._arrays: dict[str, list[int]] = {
             name: np.frombuffer(blobs[name], dtype).tolist() for name, dtype in ARRAY_TYPES.items()
         }
         self._patterns = defaultdict(list)
-        for route_id, direction, *fields in pattern_rows:
-            self._patterns[route_id, direction].append(ScheduledPattern(*fields))
+        for index, route_index in enumerate(map(int, columns["pattern.route_index"])):
+            key = columns["route.id"][route_index], int(columns["pattern.direction"][index])
+            pattern = ScheduledPattern(
+                pattern_index=index,
+                destination_en=columns["pattern.destination_en"][index],
+                is_main=columns["pattern.kind"][index] == "main",
+                is_joint="|" in columns["route.agency_ids"][route_index],
+            )
+            self._patterns[key].append(pattern)
 
     def find_patterns(self, link: StopLink) -> list[ScheduledPattern]:
         """The feed file has no pattern ids, so the link's stop and destination select them."""

@@ -10,6 +10,8 @@ ELEMENT_TYPES = {
     "<i4": ["stopLats", "stopLons", "barrierLats", "barrierLons", "bridgeLats", "bridgeLons"],
     "<u4": ["patternStopShapes", "windowFirstSeconds", "throughFareKeys"],
 }
+INTEGER_COLUMNS = {"name_rank", "is_circular", "route_index", "direction", "stop_index"}
+OPTIONAL_COLUMN_PREFIXES = ("line_name_", "color", "region", "fare_network", "label_")
 UNKNOWN_FARE = 65535
 
 
@@ -18,19 +20,36 @@ def get_element_type(name):
     return next((key for key, names in ELEMENT_TYPES.items() if name in names), default)
 
 
+def parse_value(column_name, line):
+    if column_name in INTEGER_COLUMNS:
+        return int(line)
+    if column_name in ("lat", "lon"):
+        return float(line)
+    return None if not line and column_name.startswith(OPTIONAL_COLUMN_PREFIXES) else line
+
+
 class FeedReader:
     def __init__(self, content):
         self.database = sqlite3.connect(":memory:")
         self.database.deserialize(content)
-        self.database.row_factory = sqlite3.Row
         self.arrays = {
             name: np.frombuffer(data, get_element_type(name)).tolist()
             for name, data in self.database.execute('SELECT name, data FROM "array"')
         }
-        self.stops, self.routes, self.patterns = map(self.select_rows, ["stop", "route", "pattern"])
+        self.stops, self.routes, self.patterns = (
+            [{f"{table}_index": index, **row} for index, row in enumerate(self.select_rows(table))]
+            for table in ("stop", "route", "pattern")
+        )
 
     def select_rows(self, table):
-        return [dict(row) for row in self.database.execute(f"SELECT * FROM {table} ORDER BY rowid")]
+        columns = {}
+        for name, lines in self.database.execute("SELECT name, lines FROM text_column"):
+            table_name, column_name = name.split(".")
+            if table_name == table:
+                columns[column_name] = [
+                    parse_value(column_name, line) for line in lines.split("\n")[:-1]
+                ]
+        return [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
 
     def get_items(self, starts_name, name, index):
         starts = self.arrays[starts_name]

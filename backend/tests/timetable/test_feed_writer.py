@@ -54,6 +54,12 @@ def test_orders_routes_by_number_then_agency_with_unnumbered_ones_last(tmp_path)
     assert [f"{route['short_name']} {route['agency_ids']}" for route in feed.routes] == keys
 
 
+def test_writes_a_line_feed_in_a_name_as_a_space(network):
+    stop = next(iter(network.stops.values()))
+    network.stops[stop.id] = replace(stop, name=BilingualText("Star\nFerry", "天星碼頭"))
+    assert read_feed(network).find_stop(stop.id)["name_en"] == "Star Ferry"
+
+
 def test_orders_stops_by_latitude(tmp_path):
     feed = read_feed(import_gtfs(tmp_path, SourceRoute("1", [9, 102, 5])))
     assert [stop["id"] for stop in feed.stops] == ["102", "5", "9"]

@@ -57,6 +57,7 @@ export function buildTimetable(spec: TimetableSpec): Timetable {
     holidays: new Set(spec.holidays?.map(parseDayNumber)),
     agencies: spec.agencies ?? inferAgencies(routes),
     stops,
+    stopModes: stops.map(({ mode }) => mode),
     routes,
     patterns,
     landmarks: (spec.landmarks ?? []).map(({ aliases, ...landmark }) => ({

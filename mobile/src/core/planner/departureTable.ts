@@ -1,8 +1,10 @@
 /** Every departure that a search on one date can use, in one flat array. */
+import sumBy from 'lodash/sumBy';
+
 import { findFirstIndexAtLeast } from '../binarySearch';
 import { SECONDS_PER_DAY } from '../time';
 import { getDayMask } from '../timetable/schedule';
-import type { Timetable } from '../timetable/types';
+import type { FeedArrays, Timetable } from '../timetable/types';
 import { SEARCH_HORIZON_SECONDS } from './rules';
 
 /** Beyond every time and cost. Twice this value is still a small integer to the engine. */
@@ -23,50 +25,62 @@ export interface DepartureTable {
  * one array, which is several times faster than joining the lists of `getPatternDepartures`.
  */
 export function buildDepartureTable(timetable: Timetable, dayNumber: number): DepartureTable {
-  const { patternStopStarts, patternStopOffsets, patternWindowStarts } = timetable.arrays;
-  const { windowDayMasks, windowFirstSeconds, windowHeadways, windowDepartureCounts } =
-    timetable.arrays;
-  const patternCount = timetable.patterns.length;
+  const { arrays } = timetable;
+  const patternCount = arrays.patternStopStarts.length - 1;
   const dayMasks = [-1, 0, 1].map((dayOffset) => getDayMask(timetable, dayNumber + dayOffset));
-  const values = new Int32Array(countDepartures(timetable, dayMasks) + 2 * patternCount);
+  const maxDepartureCount = sumBy(dayMasks, (dayMask) => countDepartures(arrays, dayMask));
+  const values = new Int32Array(maxDepartureCount + 2 * patternCount);
   const departureStarts = new Uint32Array(patternCount + 1);
-  const latestSeconds = SECONDS_PER_DAY + SEARCH_HORIZON_SECONDS;
   let length = 0;
-
   for (let pattern = 0; pattern < patternCount; pattern++) {
-    const runSeconds = patternStopOffsets[patternStopStarts[pattern + 1] - 1];
-    const earliestSeconds = -SEARCH_HORIZON_SECONDS - runSeconds;
-    const endWindow = patternWindowStarts[pattern + 1];
-    let isAscending = true;
-    values[length++] = -UNREACHED;
-    for (let day = 0; day < dayMasks.length; day++) {
-      for (let window = patternWindowStarts[pattern]; window < endWindow; window++) {
-        if ((windowDayMasks[window] & dayMasks[day]) === 0) continue;
-        const headway = windowHeadways[window];
-        let seconds = windowFirstSeconds[window] + (day - 1) * SECONDS_PER_DAY;
-        let count = windowDepartureCounts[window];
-        if (seconds > latestSeconds || seconds + count * headway < earliestSeconds) continue;
-        if (seconds < values[length - 1]) isAscending = false;
-        for (; count > 0; count--, seconds += headway) values[length++] = seconds;
-      }
-    }
-    values[length++] = UNREACHED;
-    // Windows can overlap, and so can service days.
-    if (!isAscending) values.subarray(departureStarts[pattern], length).sort();
+    length = writeDepartures(arrays, pattern, dayMasks, values, length);
     departureStarts[pattern + 1] = length;
   }
   return { departureSeconds: values.slice(0, length), departureStarts };
 }
 
-function countDepartures({ arrays }: Timetable, dayMasks: number[]): number {
+function countDepartures(arrays: FeedArrays, dayMask: number): number {
   const { windowDayMasks, windowDepartureCounts } = arrays;
+  const windowCount = windowDayMasks.length;
   let count = 0;
-  for (const dayMask of dayMasks) {
-    for (let window = 0; window < windowDayMasks.length; window++) {
-      if (windowDayMasks[window] & dayMask) count += windowDepartureCounts[window];
-    }
+  for (let window = 0; window < windowCount; window++) {
+    if (windowDayMasks[window] & dayMask) count += windowDepartureCounts[window];
   }
   return count;
+}
+
+/** Writes the departures of `pattern` into `values` from `start`. Returns the index after them. */
+function writeDepartures(
+  arrays: FeedArrays,
+  pattern: number,
+  dayMasks: number[],
+  values: Int32Array,
+  start: number,
+): number {
+  const { patternStopStarts, patternStopOffsets, patternWindowStarts } = arrays;
+  const { windowDayMasks, windowFirstSeconds, windowHeadways, windowDepartureCounts } = arrays;
+  const runSeconds = patternStopOffsets[patternStopStarts[pattern + 1] - 1];
+  const earliestSeconds = -SEARCH_HORIZON_SECONDS - runSeconds;
+  const latestSeconds = SECONDS_PER_DAY + SEARCH_HORIZON_SECONDS;
+  const endWindow = patternWindowStarts[pattern + 1];
+  let isAscending = true;
+  let end = start;
+  values[end++] = -UNREACHED;
+  for (let day = 0; day < dayMasks.length; day++) {
+    for (let window = patternWindowStarts[pattern]; window < endWindow; window++) {
+      if ((windowDayMasks[window] & dayMasks[day]) === 0) continue;
+      const headway = windowHeadways[window];
+      let seconds = windowFirstSeconds[window] + (day - 1) * SECONDS_PER_DAY;
+      let count = windowDepartureCounts[window];
+      if (seconds > latestSeconds || seconds + count * headway < earliestSeconds) continue;
+      if (seconds < values[end - 1]) isAscending = false;
+      for (; count > 0; count--, seconds += headway) values[end++] = seconds;
+    }
+  }
+  values[end++] = UNREACHED;
+  // Windows can overlap, and so can service days.
+  if (!isAscending) values.subarray(start, end).sort();
+  return end;
 }
 
 /** The index of the pattern's first departure at or after `seconds`, or of its `UNREACHED`. */

@@ -5,7 +5,7 @@
  * boarding and alighting change roles. An earliest-arrival search on it finds latest departures.
  */
 import { cachePerTimetable } from '../timetable/cachePerTimetable';
-import { CAN_ALIGHT, CAN_BOARD, type Timetable } from '../timetable/types';
+import { CAN_ALIGHT, CAN_BOARD, type FeedArrays, type Timetable } from '../timetable/types';
 import { buildDepartureTable, type DepartureTable } from './departureTable';
 import { getWalkSeconds, TRANSFER_BUFFER_SECONDS } from './rules';
 
@@ -40,41 +40,46 @@ export interface SearchNetworks {
   backward: SearchNetwork;
 }
 
-/** The networks for the date `dayNumber`. Those of the latest date are cached. */
-export function getSearchNetworks(timetable: Timetable, dayNumber: number): SearchNetworks {
-  const cache = getNetworkCache(timetable);
-  if (cache.networks && cache.dayNumber === dayNumber) return cache.networks;
+/** The network of earliest-arrival searches on the date `dayNumber`. The latest date's is cached. */
+export function getForwardNetwork(timetable: Timetable, dayNumber: number): SearchNetwork {
+  return getDateCache(timetable, dayNumber).forward;
+}
 
-  const departures = buildDepartureTable(timetable, dayNumber);
-  cache.dayNumber = dayNumber;
-  cache.networks = {
-    forward: { ...cache.forward, ...departures },
-    backward: { ...cache.backward, ...mirrorDepartures(departures) },
-  };
-  return cache.networks;
+/** The forward network of `dayNumber` and its mirror, which is built on first use. */
+export function getSearchNetworks(timetable: Timetable, dayNumber: number): SearchNetworks {
+  const cache = getDateCache(timetable, dayNumber);
+  const { forward } = cache;
+  cache.backward ??= { ...getBackwardTopology(timetable), ...mirrorDepartures(forward) };
+  return { forward, backward: cache.backward };
 }
 
 type Topology = Omit<SearchNetwork, keyof DepartureTable>;
 
-interface NetworkCache {
-  forward: Topology;
-  backward: Topology;
-  dayNumber?: number;
-  networks?: SearchNetworks;
+const getForwardTopology = cachePerTimetable(buildTopology);
+const getBackwardTopology = cachePerTimetable((timetable) =>
+  mirrorTopology(getForwardTopology(timetable)),
+);
+
+interface DateCache {
+  dayNumber: number;
+  forward: SearchNetwork;
+  backward?: SearchNetwork;
 }
 
-const getNetworkCache = cachePerTimetable((timetable): NetworkCache => {
-  const forward = buildTopology(timetable);
-  return { forward, backward: mirrorTopology(forward) };
-});
+const dateCaches = new WeakMap<Timetable, DateCache>();
 
-function buildTopology(timetable: Timetable): Topology {
-  const { arrays, stops } = timetable;
-  const { patternStopStarts, stopVisitPatterns, stopVisitPositions } = arrays;
-  const visitPositions = new Uint32Array(stopVisitPositions);
-  for (let visit = 0; visit < stopVisitPositions.length; visit++) {
-    visitPositions[visit] += patternStopStarts[stopVisitPatterns[visit]];
+function getDateCache(timetable: Timetable, dayNumber: number): DateCache {
+  let cache = dateCaches.get(timetable);
+  if (cache?.dayNumber !== dayNumber) {
+    const departures = buildDepartureTable(timetable, dayNumber);
+    cache = { dayNumber, forward: { ...getForwardTopology(timetable), ...departures } };
+    dateCaches.set(timetable, cache);
   }
+  return cache;
+}
+
+function buildTopology({ arrays, stopModes }: Timetable): Topology {
+  const bufferSeconds = stopModes.map((mode) => TRANSFER_BUFFER_SECONDS[mode]);
   return {
     isBackward: false,
     positionStops: arrays.patternStops,
@@ -82,29 +87,37 @@ function buildTopology(timetable: Timetable): Topology {
     positionFlags: arrays.patternStopFlags,
     boardFlag: CAN_BOARD,
     alightFlag: CAN_ALIGHT,
-    patternStarts: patternStopStarts.subarray(0, -1),
-    patternEnds: patternStopStarts.subarray(1),
+    patternStarts: arrays.patternStopStarts.subarray(0, -1),
+    patternEnds: arrays.patternStopStarts.subarray(1),
     visitStarts: arrays.stopVisitStarts,
-    visitPatterns: stopVisitPatterns,
-    visitPositions,
+    visitPatterns: arrays.stopVisitPatterns,
+    visitPositions: computeVisitPositions(arrays),
     transferStarts: arrays.stopTransferStarts,
     transferStops: arrays.transferStops,
-    transferSeconds: computeTransferSeconds(timetable),
+    transferSeconds: computeTransferSeconds(arrays, bufferSeconds),
     changeSeconds: arrays.stopInterchangeSeconds.map(
-      (seconds, stop) => seconds + 2 * TRANSFER_BUFFER_SECONDS[stops[stop].mode],
+      (seconds, stop) => seconds + 2 * bufferSeconds[stop],
     ),
   };
 }
 
-function computeTransferSeconds({ arrays, stops }: Timetable): Uint16Array {
+function computeVisitPositions(arrays: FeedArrays): Uint32Array {
+  const { patternStopStarts, stopVisitPatterns, stopVisitPositions } = arrays;
+  const visitCount = stopVisitPositions.length;
+  const positions = new Uint32Array(visitCount);
+  for (let visit = 0; visit < visitCount; visit++) {
+    positions[visit] = patternStopStarts[stopVisitPatterns[visit]] + stopVisitPositions[visit];
+  }
+  return positions;
+}
+
+function computeTransferSeconds(arrays: FeedArrays, bufferSeconds: number[]): Uint16Array {
   const { stopTransferStarts, transferStops, transferMetres } = arrays;
-  const margins = arrays.stopPlatformSeconds.map(
-    (seconds, stop) => seconds + TRANSFER_BUFFER_SECONDS[stops[stop].mode],
-  );
+  const margins = arrays.stopPlatformSeconds.map((seconds, stop) => seconds + bufferSeconds[stop]);
   // Few distinct lengths occur, so each is converted once.
   const walkSecondsByMetres = new Uint16Array(2 ** 16);
   const transferSeconds = new Uint16Array(transferStops.length);
-  for (let stop = 0; stop < stops.length; stop++) {
+  for (let stop = 0; stop < margins.length; stop++) {
     const end = stopTransferStarts[stop + 1];
     for (let transfer = stopTransferStarts[stop]; transfer < end; transfer++) {
       const metres = transferMetres[transfer];

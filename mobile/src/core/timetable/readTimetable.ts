@@ -1,17 +1,21 @@
 /** Reads a feed file into memory. `docs/feed-format.md` describes the file. */
+import once from 'lodash/once';
+
 import { parseDayNumber } from '../time';
-import { selectColumns } from './feedTables';
 import {
-  COORDINATE_SCALE,
+  buildAgencies,
+  buildLandmarks,
+  buildPatterns,
+  buildRoutes,
+  buildStops,
+  groupEntrances,
+} from './feedEntities';
+import { readTables, splitColumns, splitLines } from './feedTables';
+import {
   FEED_ARRAY_TYPES,
-  type Agency,
-  type Entrance,
   type FeedArrays,
   type FeedDatabase,
-  type Landmark,
-  type Pattern,
-  type Route,
-  type Stop,
+  type Mode,
   type Timetable,
 } from './types';
 
@@ -30,39 +34,50 @@ export async function readTimetable(database: FeedDatabase): Promise<Timetable> 
   if (header.user_version !== FEED_FORMAT_VERSION) {
     throw new FeedFormatVersionError(header.user_version);
   }
-  const metadata = await selectColumns(database, 'metadata');
-  const getMetadata = (key: string) => metadata.value[metadata.key.indexOf(key)];
-  const holidays = await selectColumns(database, 'holiday');
+  const metadata = await readMetadata(database);
+  const tables = await readTables(database);
   const arrays = await readArrays(database);
-  const { stops, stopsById } = await readStops(database, arrays);
-  const { routes, routesById } = await readRoutes(database);
-  const patterns = await readPatterns(database);
-  for (const pattern of patterns) routes[pattern.routeIndex].patterns.push(pattern);
+
+  // Building these objects costs more than reading the file, so each group is built on first use.
+  const getStops = once(() => buildStops(splitColumns(tables.stop), arrays));
+  const getPatterns = once(() => buildPatterns(splitColumns(tables.pattern)));
+  const getRoutes = once(() => buildRoutes(splitColumns(tables.route), getPatterns()));
+  const getLandmarks = once(() => buildLandmarks(splitColumns(tables.landmark)));
 
   return {
-    feedDate: getMetadata('feed_date'),
-    characterFolding: JSON.parse(getMetadata('character_folding')),
-    holidays: new Set(holidays.date.map(parseDayNumber)),
-    agencies: await readAgencies(database),
-    stops,
-    routes,
-    patterns,
-    landmarks: await readLandmarks(database),
-    stopsById,
-    routesById,
-    entrancesByStopIndex: await readEntrances(database),
+    feedDate: metadata.feed_date,
+    characterFolding: JSON.parse(metadata.character_folding),
+    holidays: new Set(splitLines(tables.holiday.date).map(parseDayNumber)),
+    agencies: buildAgencies(splitColumns(tables.agency)),
+    entrancesByStopIndex: groupEntrances(splitColumns(tables.entrance)),
+    stopModes: splitLines(tables.stop.mode) as Mode[],
     arrays,
+    get stops() {
+      return getStops().stops;
+    },
+    get stopsById() {
+      return getStops().stopsById;
+    },
+    get routes() {
+      return getRoutes().routes;
+    },
+    get routesById() {
+      return getRoutes().routesById;
+    },
+    get patterns() {
+      return getPatterns();
+    },
+    get landmarks() {
+      return getLandmarks();
+    },
   };
 }
 
-/** Most lists have one item, for which `split` is needlessly slow. */
-function splitList(list: string): string[] {
-  if (list === '') return [];
-  return list.includes('|') ? list.split('|') : [list];
-}
-
-function joinOptionalText(en: string | null, zh: string | null) {
-  return en === null || zh === null ? null : { en, zh };
+async function readMetadata(database: FeedDatabase): Promise<Record<string, string>> {
+  const rows = await database.getAllAsync<{ key: string; value: string }>(
+    'SELECT key, value FROM metadata',
+  );
+  return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
 }
 
 async function readArrays(database: FeedDatabase): Promise<FeedArrays> {
@@ -76,95 +91,4 @@ async function readArrays(database: FeedDatabase): Promise<FeedArrays> {
     return [name, new ArrayType(new Uint8Array(row.data).buffer)];
   });
   return Object.fromEntries(entries);
-}
-
-async function readAgencies(database: FeedDatabase): Promise<Agency[]> {
-  const columns = await selectColumns(database, 'agency', 'sort_order');
-  return columns.id.map((id, index) => ({
-    id,
-    name: { en: columns.name_en[index], zh: columns.name_zh[index] },
-    mode: columns.mode[index],
-  }));
-}
-
-async function readStops(database: FeedDatabase, arrays: FeedArrays) {
-  const columns = await selectColumns(database, 'stop', 'stop_index');
-  const stopsById = new Map<string, Stop>();
-  const stops = columns.id.map((id, index) => {
-    const stop: Stop = {
-      index,
-      id,
-      codes: splitList(columns.codes[index]),
-      name: { en: columns.name_en[index], zh: columns.name_zh[index] },
-      lat: arrays.stopLats[index] / COORDINATE_SCALE,
-      lon: arrays.stopLons[index] / COORDINATE_SCALE,
-      mode: columns.mode[index],
-      searchKeys: columns.search_keys[index],
-      nameRank: columns.name_rank[index],
-    };
-    stopsById.set(id, stop);
-    return stop;
-  });
-  return { stops, stopsById };
-}
-
-async function readRoutes(database: FeedDatabase) {
-  const columns = await selectColumns(database, 'route', 'route_index');
-  const routesById = new Map<string, Route>();
-  const routes = columns.id.map((id, index) => {
-    const route: Route = {
-      index,
-      id,
-      agencyIds: splitList(columns.agency_ids[index]),
-      shortName: columns.short_name[index],
-      longName: { en: columns.long_name_en[index], zh: columns.long_name_zh[index] },
-      lineName: joinOptionalText(columns.line_name_en[index], columns.line_name_zh[index]),
-      mode: columns.mode[index],
-      color: columns.color[index],
-      region: columns.region[index],
-      isCircular: columns.is_circular[index] === 1,
-      fareNetwork: columns.fare_network[index],
-      searchKeys: columns.search_keys[index],
-      patterns: [],
-    };
-    routesById.set(id, route);
-    for (const variantId of splitList(columns.variant_ids[index])) routesById.set(variantId, route);
-    return route;
-  });
-  return { routes, routesById };
-}
-
-async function readPatterns(database: FeedDatabase): Promise<Pattern[]> {
-  const columns = await selectColumns(database, 'pattern', 'pattern_index');
-  return columns.route_index.map((routeIndex, index) => ({
-    index,
-    routeIndex,
-    direction: columns.direction[index],
-    kind: columns.kind[index],
-    origin: { en: columns.origin_en[index], zh: columns.origin_zh[index] },
-    destination: { en: columns.destination_en[index], zh: columns.destination_zh[index] },
-    label: joinOptionalText(columns.label_en[index], columns.label_zh[index]),
-  }));
-}
-
-async function readEntrances(database: FeedDatabase): Promise<Map<number, Entrance[]>> {
-  const columns = await selectColumns(database, 'entrance');
-  const entrancesByStopIndex = new Map<number, Entrance[]>();
-  columns.stop_index.forEach((stopIndex, row) => {
-    const entrances = entrancesByStopIndex.get(stopIndex) ?? [];
-    entrances.push({ label: columns.label[row], lat: columns.lat[row], lon: columns.lon[row] });
-    entrancesByStopIndex.set(stopIndex, entrances);
-  });
-  return entrancesByStopIndex;
-}
-
-async function readLandmarks(database: FeedDatabase): Promise<Landmark[]> {
-  const columns = await selectColumns(database, 'landmark');
-  return columns.kind.map((kind, index) => ({
-    name: { en: columns.name_en[index], zh: columns.name_zh[index] },
-    kind,
-    lat: columns.lat[index],
-    lon: columns.lon[index],
-    searchKeys: columns.search_keys[index],
-  }));
 }

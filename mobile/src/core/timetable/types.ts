@@ -121,6 +121,8 @@ export interface Timetable {
   holidays: Set<number>;
   agencies: Agency[];
   stops: Stop[];
+  /** By stop index. The planner's tables use it, so that they need no `Stop` objects. */
+  stopModes: Mode[];
   routes: Route[];
   patterns: Pattern[];
   landmarks: Landmark[];

@@ -40,12 +40,33 @@ test("resolves a variant's id to its route", async () => {
 });
 
 test('keeps quotes and brackets in a name', async () => {
-  const { stops } = await readSample(`UPDATE stop SET name_en = '["A\\B"]'`);
+  const { stops } = await readSample(
+    `UPDATE text_column SET lines = '["A\\B"]\n' || lines WHERE name = 'stop.name_en'`,
+  );
   expect(stops[0].name.en).toBe('["A\\B"]');
 });
 
 test('reads an empty table', async () => {
-  expect((await readSample('DELETE FROM landmark')).landmarks).toEqual([]);
+  const timetable = await readSample(
+    "UPDATE text_column SET lines = '' WHERE name LIKE 'landmark.%'",
+  );
+  expect(timetable.landmarks).toEqual([]);
+});
+
+test('reads an empty line as an absent value', async () => {
+  const { routesById } = await readSample();
+  expect(routesById.get('1001')).toMatchObject({ lineName: null, color: null, fareNetwork: null });
+});
+
+test('returns the same objects by index and by id', async () => {
+  const timetable = await readSample();
+  const stop = timetable.stopsById.get('MTR-TST')!;
+  expect(timetable.stops[stop.index]).toBe(stop);
+});
+
+test('names a missing text column before any of its values is used', async () => {
+  const read = readSample("DELETE FROM text_column WHERE name = 'landmark.kind'");
+  await expect(read).rejects.toThrow('feed has no text column named landmark.kind');
 });
 
 test('refuses another format version', async () => {

@@ -1,4 +1,4 @@
-"""The typed arrays of the feed, and the limits that their element types set."""
+"""The text columns and typed arrays of the feed, and the limits that their element types set."""
 
 from collections.abc import Iterable, Sized
 from typing import Any
@@ -11,6 +11,7 @@ COORDINATE_SCALE = 100_000
 
 # The element type and the values of each array, by name.
 FeedArrays = dict[str, tuple[str, ArrayLike]]
+TextValue = str | int | float | None
 
 
 class FeedLimitError(Exception):
@@ -27,6 +28,12 @@ def encode_array(name: str, element_type: str, values: ArrayLike) -> bytes:
             f"got {outliers[0]}"
         )
     return integers.astype(element_type).tobytes()
+
+
+def encode_text_column(values: Iterable[TextValue]) -> str:
+    """Return one line for each of `values`. None is an empty line; a line feed becomes a space."""
+    texts = ("" if value is None else str(value) for value in values)
+    return "".join(text.replace("\n", " ") + "\n" for text in texts)
 
 
 def compute_starts(groups: Iterable[Sized]) -> NDArray[np.int64]:

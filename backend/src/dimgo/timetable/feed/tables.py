@@ -1,4 +1,4 @@
-"""The rows of the feed's tables, with their columns in the order of `schema.sql`."""
+"""The rows of the tables that the feed stores as text columns."""
 
 from collections.abc import Iterable, Iterator, Sequence
 
@@ -6,31 +6,44 @@ from natsort import natsorted
 
 from dimgo.geocoding.offline_landmarks import OfflineLandmark
 from dimgo.search_key import make_search_key
+from dimgo.timetable.feed.encoding import TextValue
 from dimgo.timetable.feed.ordering import OrderedNetwork
 
-Row = tuple[str | int | float | bytes | None, ...]
+Row = tuple[TextValue, ...]
+
+# By table: the names of the values of a row, in order.
+COLUMN_NAMES = {
+    "holiday": "date",
+    "agency": "id name_en name_zh mode",
+    "stop": "id codes name_en name_zh mode search_keys name_rank",
+    "route": "id agency_ids short_name long_name_en long_name_zh line_name_en line_name_zh mode"
+    " color region is_circular fare_network variant_ids search_keys",
+    "pattern": "route_index direction kind origin_en origin_zh destination_en destination_zh"
+    " label_en label_zh",
+    "entrance": "stop_index label lat lon",
+    "landmark": "name_en name_zh kind lat lon search_keys",
+}
 
 _NO_TEXT = (None, None)
 _COORDINATE_DECIMALS = 5
 
 
 def list_agency_rows(ordered: OrderedNetwork) -> Iterator[Row]:
-    for sort_order, agency in enumerate(ordered.network.agencies):
-        yield agency.id, *agency.name, agency.mode, sort_order
+    for agency in ordered.network.agencies:
+        yield agency.id, *agency.name, agency.mode
 
 
 def list_stop_rows(ordered: OrderedNetwork) -> Iterator[Row]:
     stops_by_name = natsorted(ordered.stops, key=lambda stop: (stop.name.en.casefold(), stop.id))
     name_ranks = {stop.id: rank for rank, stop in enumerate(stops_by_name)}
-    for index, stop in enumerate(ordered.stops):
+    for stop in ordered.stops:
         codes, search_keys = "|".join(stop.codes), join_search_keys(stop.name, stop.aliases)
-        yield index, stop.id, codes, *stop.name, stop.mode, search_keys, name_ranks[stop.id]
+        yield stop.id, codes, *stop.name, stop.mode, search_keys, name_ranks[stop.id]
 
 
 def list_route_rows(ordered: OrderedNetwork) -> Iterator[Row]:
-    for index, route in enumerate(ordered.routes):
+    for route in ordered.routes:
         yield (
-            index,
             route.id,
             "|".join(route.agency_ids),
             route.short_name,
@@ -39,7 +52,7 @@ def list_route_rows(ordered: OrderedNetwork) -> Iterator[Row]:
             route.mode,
             route.color,
             route.region,
-            route.is_circular,
+            int(route.is_circular),
             route.fare_network,
             "|".join(route.variant_ids),
             join_search_keys([*(route.line_name or ()), *route.long_name], route.aliases),
@@ -49,7 +62,6 @@ def list_route_rows(ordered: OrderedNetwork) -> Iterator[Row]:
 def list_pattern_rows(ordered: OrderedNetwork) -> Iterator[Row]:
     for index, pattern in enumerate(ordered.patterns):
         yield (
-            index,
             ordered.route_indexes[index],
             pattern.direction,
             pattern.kind,

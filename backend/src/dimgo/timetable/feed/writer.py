@@ -2,7 +2,7 @@
 
 import json
 import sqlite3
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import date
@@ -13,7 +13,7 @@ from dimgo.directions.water import WaterBarriers
 from dimgo.geocoding.offline_landmarks import OfflineLandmark
 from dimgo.search_key import CHARACTER_FOLDING
 from dimgo.timetable.feed import tables
-from dimgo.timetable.feed.encoding import FeedArrays, encode_array
+from dimgo.timetable.feed.encoding import FeedArrays, encode_array, encode_text_column
 from dimgo.timetable.feed.fare_arrays import build_fare_arrays
 from dimgo.timetable.feed.ordering import OrderedNetwork
 from dimgo.timetable.feed.schedule_arrays import (
@@ -45,21 +45,33 @@ def write_feed(content: FeedContent) -> bytes:
     with closing(sqlite3.connect(":memory:")) as database:
         database.executescript(_SCHEMA_PATH.read_text(encoding="utf-8"))
         database.execute(f"PRAGMA user_version = {FORMAT_VERSION}")
-        for table_name, rows in _list_table_rows(content).items():
-            for row in rows:
-                placeholders = ", ".join("?" * len(row))
-                database.execute(f'INSERT INTO "{table_name}" VALUES ({placeholders})', row)
+        database.executemany("INSERT INTO metadata VALUES (?, ?)", _list_metadata(content))
+        database.executemany("INSERT INTO text_column VALUES (?, ?)", _encode_columns(content))
+        database.executemany('INSERT INTO "array" VALUES (?, ?)', _encode_arrays(content))
         database.commit()
         return database.serialize()
 
 
-def _list_table_rows(content: FeedContent) -> dict[str, Iterable[tables.Row]]:
+def _list_metadata(content: FeedContent) -> list[tuple[str, str]]:
     character_folding = json.dumps(CHARACTER_FOLDING, ensure_ascii=False, separators=(",", ":"))
+    return [("feed_date", content.feed_date.isoformat()), ("character_folding", character_folding)]
+
+
+def _encode_columns(content: FeedContent) -> Iterator[tuple[str, str]]:
+    for table_name, rows in _list_table_rows(content).items():
+        column_names = tables.COLUMN_NAMES[table_name].split()
+        records = [dict(zip(column_names, row, strict=True)) for row in rows]
+        for name in column_names:
+            yield f"{table_name}.{name}", encode_text_column(record[name] for record in records)
+
+
+def _encode_arrays(content: FeedContent) -> Iterator[tuple[str, bytes]]:
+    for name, (element_type, values) in _build_arrays(content).items():
+        yield name, encode_array(name, element_type, values)
+
+
+def _list_table_rows(content: FeedContent) -> dict[str, Iterable[tables.Row]]:
     return {
-        "metadata": [
-            ("feed_date", content.feed_date.isoformat()),
-            ("character_folding", character_folding),
-        ],
         "holiday": [(holiday.isoformat(),) for holiday in sorted(content.holidays)],
         "agency": tables.list_agency_rows(content.ordered),
         "stop": tables.list_stop_rows(content.ordered),
@@ -67,10 +79,6 @@ def _list_table_rows(content: FeedContent) -> dict[str, Iterable[tables.Row]]:
         "pattern": tables.list_pattern_rows(content.ordered),
         "entrance": tables.list_entrance_rows(content.ordered),
         "landmark": tables.list_landmark_rows(content.landmarks),
-        "array": [
-            (name, encode_array(name, element_type, values))
-            for name, (element_type, values) in _build_arrays(content).items()
-        ],
     }
 
 
