@@ -8,15 +8,17 @@ const MAX_STREET_ZOOM = 16.3;
 /** Room for a pin's height and a label's width around the focused points. */
 const MARGIN_PX = { top: 36, bottom: 36, left: 44, right: 44 };
 /** The smallest height to fit the points in, however large the insets are. */
-const MIN_FIT_HEIGHT_PX = 48;
+const MIN_FIT_HEIGHT_PX = 80;
 
 export function fitCamera(map: MapLibreMap, scene: MapScene, isAnimated: boolean): void {
-  const top = scene.insets.top + MARGIN_PX.top;
-  const bottom = scene.insets.bottom + MARGIN_PX.bottom;
-  const maxPadding = Math.max(map.getContainer().clientHeight - MIN_FIT_HEIGHT_PX, 0);
-  const scale = Math.min(maxPadding / (top + bottom), 1);
+  const heightPx = map.getContainer().clientHeight;
+  const sheetPx = Math.max(Math.min(scene.insets.bottom, heightPx - MIN_FIT_HEIGHT_PX), 0);
+  const topPx = scene.insets.top + MARGIN_PX.top;
+  // On a small screen the margins and the top inset give way, since only the sheet is opaque.
+  const sparePx = Math.max(heightPx - sheetPx - MIN_FIT_HEIGHT_PX, 0);
+  const scale = Math.min(sparePx / (topPx + MARGIN_PX.bottom), 1);
   map.fitBounds(scene.focusBounds ?? URBAN_AREA_BOUNDS, {
-    padding: { ...MARGIN_PX, top: top * scale, bottom: bottom * scale },
+    padding: { ...MARGIN_PX, top: topPx * scale, bottom: sheetPx + MARGIN_PX.bottom * scale },
     maxZoom: MAX_STREET_ZOOM,
     linear: true,
     duration: isAnimated && !scene.isMotionReduced ? 450 : 0,
