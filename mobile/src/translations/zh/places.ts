@@ -9,7 +9,7 @@ export const places: Translation<typeof en> = {
     hint: '更改搜尋位置',
     choose: '選擇位置',
     missingTitle: '想在哪裏找？',
-    missingMessage: '定位已關閉。請選擇車站、地標或世界任何城市。',
+    missingMessage: '定位已關閉。請選擇車站、地標或城市。',
   },
   categories: {
     restaurant: { one: '餐廳', many: '餐廳' },

@@ -14,8 +14,8 @@ import {
 
 const NEIGHBOURS = [createPlaceAt(400, 'Upstairs Café'), createPlaceAt(410, 'Downstairs Café')];
 
-async function renderMap(places = SAMPLE_PLACES) {
-  const { user, services } = await renderPlaces(places);
+async function renderMap(places = SAMPLE_PLACES, url = '/places') {
+  const { user, services } = await renderPlaces(places, { url });
   await user.press(screen.getByRole('radio', { name: 'Map' }));
   await waitForSearch();
   const getScene = () => services.webPages.scene!;
@@ -64,6 +64,15 @@ test('tapping a place shows it alone in the sheet', async () => {
   await pressMarker('Market Café');
 
   expect(getResultNames()).toEqual(['Market Café']);
+});
+
+test('a place that covers the marker of the centre can be tapped', async () => {
+  const url = `/places-near?near=${TEST_POSITION.lat},${TEST_POSITION.lon}`;
+  const { sendFromMap } = await renderMap([createPlaceAt(5, 'Stop Café'), ...NEIGHBOURS], url);
+
+  await sendFromMap({ type: 'markerPress', markerId: 'centre' });
+
+  expect(getResultNames()).toEqual(['Stop Café']);
 });
 
 test('tapping a cluster zooms into it', async () => {

@@ -31,7 +31,7 @@ export function PlaceMapPreview({ place, userPosition, height }: PlaceMapPreview
       isInteractive={false}
       accessibilityLabel={t('places.detail.mapLabel', { name })}
       focus={isInHongKong(place) ? [place] : getCircleCorners(place, ABROAD_VIEW_RADIUS_M)}
-      markers={[{ id, lat, lon, kind: 'pin', color: colors.category[category], label: name }]}
+      markers={[{ id, lat, lon, kind: 'pin', color: colors.category[category] }]}
       userPosition={userPosition}
       insets={{ top: insets.top + 24, bottom: metrics.sheetRadius }}
       style={{ height }}

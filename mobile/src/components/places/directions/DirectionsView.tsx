@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import truncate from 'lodash/truncate';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -17,9 +18,10 @@ import { useColors } from '@/theme/theme';
 import { RouteEndpoints } from './RouteEndpoints';
 import { RouteOutcome } from './RouteOutcome';
 
-/** With the tab bar, which the window's height includes. */
+/** Fits the modes, the time and both endpoints at the default text size. */
 const SHEET_HEIGHT = 300;
 const MAX_SHEET_FRACTION = 0.5;
+const MAX_PIN_LABEL_LENGTH = 40;
 
 interface DirectionsViewProps {
   initialMode: TravelMode;
@@ -32,7 +34,7 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [mode, setMode] = useState(initialMode);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const origin = useChosenCentre('current', near);
@@ -45,7 +47,7 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
       id: 'to',
       kind: 'pin',
       color: colors.danger,
-      label: destinationName,
+      label: truncate(destinationName, { length: MAX_PIN_LABEL_LENGTH }),
       lat: to.lat,
       lon: to.lon,
     },
@@ -58,7 +60,7 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
 
   return (
     <MapSheetLayout
-      sheetFraction={Math.min(SHEET_HEIGHT / height, MAX_SHEET_FRACTION)}
+      sheetFraction={Math.min((SHEET_HEIGHT * fontScale) / height, MAX_SHEET_FRACTION)}
       map={{
         accessibilityLabel: t('places.directions.mapLabel', { name: destinationName }),
         focus: [from ?? to, to, ...polyline.map(([lat, lon]) => ({ lat, lon }))],

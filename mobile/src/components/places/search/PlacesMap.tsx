@@ -1,15 +1,15 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MapView } from '@/components/map/MapView';
-import type { MapMarker } from '@/components/map/types';
 import type { PlaceFilter } from '@/core/places/types';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
 import { metrics } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
 
 import { FailureNotice } from '../FailureNotice';
@@ -21,7 +21,6 @@ import { useClusterMap } from './useClusterMap';
 const SHORT_SHEET_HEIGHT = 132;
 /** Also shows the first results, on a screen with room for both them and the circle. */
 const TALL_SHEET_HEIGHT = 210;
-const TALL_SCREEN_HEIGHT = 760;
 /** With the map's own margin, keeps the circle below the chips. */
 const TOP_INSET = 16;
 /** A drag this far sideways belongs to the slider, not to the sheet. */
@@ -47,21 +46,15 @@ export function PlacesMap({
   footer,
 }: PlacesMapProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const styles = useStyles();
-  const map = useClusterMap(filter);
-  const { height } = useWindowDimensions();
-  const sheetHeight = height >= TALL_SCREEN_HEIGHT ? TALL_SHEET_HEIGHT : SHORT_SHEET_HEIGHT;
+  const map = useClusterMap(filter, namedCentre !== null);
+  const sheetHeight = useIsShortScreen() ? SHORT_SHEET_HEIGHT : TALL_SHEET_HEIGHT;
   const isEmpty = search.totalCount === 0;
-  const centreMarkers: MapMarker[] = namedCentre
-    ? [{ id: 'centre', kind: 'stop', color: colors.danger, lat: filter.lat, lon: filter.lon }]
-    : [];
 
   return (
     <View style={styles.container}>
       <MapView
         {...map.mapProps}
-        markers={[...centreMarkers, ...(map.mapProps.markers ?? [])]}
         userPosition={userPosition}
         accessibilityLabel={t('places.results.mapLabel', {
           radius: formatDistance(t, filter.radiusM),

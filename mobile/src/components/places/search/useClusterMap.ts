@@ -1,7 +1,10 @@
+import minBy from 'lodash/minBy';
+import uniqBy from 'lodash/uniqBy';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '@/components/map/types';
+import { getDistanceM } from '@/core/geo';
 import {
   createCameraGrid,
   createCircleGrid,
@@ -17,6 +20,7 @@ import { useColors } from '@/theme/theme';
 
 /** The map fits a focus no closer than about this zoom, so a cluster there cannot be split. */
 const MAX_SPLIT_ZOOM = 16;
+const CENTRE_MARKER_ID = 'centre';
 
 interface ClusterMap {
   mapProps: Pick<MapViewProps, 'focus' | 'markers' | 'circle' | 'onMarkerPress' | 'onCameraChange'>;
@@ -38,7 +42,7 @@ function getMarkerId({ place, lat, lon }: PlaceCluster): string {
 }
 
 /** A tap zooms into a cluster. It selects a single place, or a cluster that cannot be split. */
-export function useClusterMap(filter: PlaceFilter): ClusterMap {
+export function useClusterMap(filter: PlaceFilter, hasCentreMarker: boolean): ClusterMap {
   const colors = useColors();
   const language = useLanguage();
   const { width, height } = useWindowDimensions();
@@ -57,13 +61,23 @@ export function useClusterMap(filter: PlaceFilter): ClusterMap {
     [query.data, cellSizeM],
   );
 
+  /** The centre's marker has no action, so it passes a tap on to a cluster that covers it. */
+  function findTappedCluster(markerId: string): PlaceCluster | undefined {
+    if (markerId !== CENTRE_MARKER_ID) {
+      return clusters.find((cluster) => getMarkerId(cluster) === markerId);
+    }
+    const nearest = minBy(clusters, (cluster) => getDistanceM(filter, cluster));
+    return nearest && getDistanceM(filter, nearest) < cellSizeM / 2 ? nearest : undefined;
+  }
+
   function handleMarkerPress(markerId: string): void {
-    const cluster = clusters.find((candidate) => getMarkerId(candidate) === markerId);
+    const cluster = findTappedCluster(markerId);
     if (!cluster) {
       return;
     }
     const isZoomedIn =
-      (camera?.zoom ?? 0) >= MAX_SPLIT_ZOOM || (zoomTarget && getMarkerId(zoomTarget) === markerId);
+      (camera?.zoom ?? 0) >= MAX_SPLIT_ZOOM ||
+      (zoomTarget && getMarkerId(zoomTarget) === getMarkerId(cluster));
     if (cluster.place || isZoomedIn) {
       setTaps({ ...taps, selection: cluster });
     } else {
@@ -74,17 +88,24 @@ export function useClusterMap(filter: PlaceFilter): ClusterMap {
   function createMarker(cluster: PlaceCluster): MapMarker {
     const { lat, lon, count, place } = cluster;
     const category = place?.category ?? filter.category;
-    const id = getMarkerId(cluster);
-    const isSelected = selection && getMarkerId(selection) === id;
     const unselectedKind = place ? 'dot' : 'cluster';
     return {
-      id,
+      id: getMarkerId(cluster),
       lat,
       lon,
-      kind: isSelected ? 'pin' : unselectedKind,
+      kind: cluster === selection ? 'pin' : unselectedKind,
       color: category ? colors.category[category] : colors.brand,
       label: place ? getPlaceName(place)[language] : String(count),
     };
+  }
+
+  // The selection keeps its pin when a zoom regroups the clusters.
+  const markers = uniqBy(selection ? [selection, ...clusters] : clusters, getMarkerId).map(
+    createMarker,
+  );
+  const centre = { lat: filter.lat, lon: filter.lon };
+  if (hasCentreMarker) {
+    markers.push({ id: CENTRE_MARKER_ID, kind: 'stop', color: colors.danger, ...centre });
   }
 
   return {
@@ -92,8 +113,8 @@ export function useClusterMap(filter: PlaceFilter): ClusterMap {
       focus: zoomTarget
         ? getCircleCorners(zoomTarget, zoomTarget.cellSizeM / 2)
         : getCircleCorners(filter, filter.radiusM),
-      circle: { centre: { lat: filter.lat, lon: filter.lon }, radiusM: filter.radiusM },
-      markers: clusters.map(createMarker),
+      circle: { centre, radiusM: filter.radiusM },
+      markers,
       onMarkerPress: handleMarkerPress,
       onCameraChange: setCamera,
     },
