@@ -17,13 +17,14 @@ from dev.picture_server import router as picture_router
 from dev.prepare_database import prepare_database
 from dimgo.config import Settings
 from dimgo.db import create_database_engine
+from dimgo.exit_messages import exit_on_command_error
 from dimgo.main import create_app
 
 
 def create_dev_app(
     engine: Engine, clock: Clock, disrupted_route_ids: Collection[str] = ()
 ) -> FastAPI:
-    database_url = engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+    database_url = engine.url.render_as_string(hide_password=False)
     settings = Settings.model_validate({"database_url": database_url, **FAKE_FEED_URLS})
     app = create_app(settings, FakeFeedTransport(engine, clock, disrupted_route_ids))
     app.include_router(picture_router)
@@ -48,6 +49,7 @@ def create_dev_app(
     return app
 
 
+@exit_on_command_error()
 def serve_dev_api(
     host: str = "127.0.0.1",
     port: int = 8000,
@@ -63,7 +65,7 @@ def serve_dev_api(
         typer.Option(help="A route id to report as suspended, or an MTR line as delayed."),
     ] = None,
 ) -> None:
-    engine = create_database_engine(str(Settings().database_url))
+    engine = create_database_engine(Settings().database_url)
     prepare_database(engine)
     app = create_dev_app(engine, create_clock(now), disrupt or ())
     uvicorn.run(app, host=host, port=port, date_header=False, access_log=False)

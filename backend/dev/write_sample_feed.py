@@ -9,9 +9,11 @@ from sqlmodel import Session, select
 from dev.sample.loading import load_sample
 from dev.temporary_database import create_temporary_database
 from dimgo.db import create_database_engine
+from dimgo.exit_messages import exit_on_command_error
 from dimgo.timetable.models import PublishedFeed
 
 
+@exit_on_command_error()
 def write_sample_feed(output_file: Path) -> None:
     with create_temporary_database() as database_url:
         engine = create_database_engine(database_url)

@@ -20,5 +20,5 @@ def run_migrations(connection: Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    with create_database_engine(str(Settings().database_url)).begin() as new_connection:
+    with create_database_engine(Settings().database_url).begin() as new_connection:
         run_migrations(new_connection)

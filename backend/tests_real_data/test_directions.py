@@ -25,7 +25,7 @@ OPPOSITE_BANKS = {
 
 @pytest.fixture(scope="module")
 def real_session():
-    with Session(create_database_engine(str(Settings().database_url))) as session:
+    with Session(create_database_engine(Settings().database_url)) as session:
         yield session
 
 

@@ -156,7 +156,7 @@ def test_mtr_error_reply_is_a_failure():
 
 
 def test_every_recorded_train_that_riders_can_board_is_reported():
-    with Session(create_database_engine(str(Settings().database_url))) as session:
+    with Session(create_database_engine(Settings().database_url)) as session:
         mtr_links = session.exec(select(StopLink).filter_by(operator="MTR")).all()
     unreported = []
     for key, reply in load_reply("mtr_next_train/network_2026_10_02").items():

@@ -33,7 +33,7 @@ FARE_ARRAYS = "('patternFareStarts', 'fares', 'throughFareKeys', 'throughFares')
 @pytest.fixture(scope="module")
 def session():
     """A session whose changes are rolled back."""
-    engine = create_database_engine(str(SETTINGS.database_url))
+    engine = create_database_engine(SETTINGS.database_url)
     with Session(engine) as session:
         yield session
     engine.dispose()

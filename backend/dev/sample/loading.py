@@ -15,11 +15,10 @@ from dev.sample.osm import write_osm_extract
 from dev.sample.places import read_sample_places
 from dev.sample.rail import read_light_rail_stops, read_stations, write_rail_lists
 from dev.sample.transit import list_served_stops, read_sample_patterns
-from dimgo.importing import import_all
+from dimgo.importing import import_sample
 from dimgo.places.reviews import save_review
 from dimgo.places.schemas import ReviewInput
 from dimgo.sources.files import SourceFiles, locate_source_files
-from dimgo.timetable.limits import NO_MINIMUM_COUNTS
 
 SAMPLE_REVIEWS = [
     ReviewInput(rating=5, comment="Sample review: easy to find, and worth the trip."),
@@ -30,9 +29,9 @@ SAMPLE_REVIEWS = [
 
 
 def load_sample(engine: Engine) -> None:
-    """Import the sample into the migrated database of `engine`, and review its pictured places."""
+    """Import the sample into the empty database of `engine`, and review its pictured places."""
     with TemporaryDirectory() as directory:
-        import_all(engine, write_sample_files(Path(directory)), NO_MINIMUM_COUNTS)
+        import_sample(engine, write_sample_files(Path(directory)), "dev")
     with Session(engine) as session:
         for node_id, place in read_sample_places().items():
             if place.pictures:

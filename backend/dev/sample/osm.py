@@ -1,14 +1,14 @@
 """Writes an OpenStreetMap extract: the places, rough shores, and a street grid around the stops."""
 
 from collections.abc import Iterator, Mapping, Sequence
-from itertools import count, groupby
+from itertools import groupby
 from pathlib import Path
-from xml.etree import ElementTree
 
 import numpy as np
 import shapely
 
-from dev.sample.files import read_toml, write_text
+from dev.sample.files import read_toml
+from dev.sample.osm_xml import write_osm_xml
 from dev.sample.places import SamplePlace, make_wikidata_id
 
 Position = tuple[float, float]  # (lon, lat)
@@ -26,21 +26,11 @@ def write_osm_extract(
     street_area = shapely.MultiPolygon(islands).intersection(served_area)
     ways = [(list(island.exterior.coords), {"natural": "coastline"}) for island in islands]
     ways += [(street, {"highway": "residential"}) for street in _list_streets(street_area)]
-
-    root = ElementTree.Element("osm", version="0.6")
-    for node_id, place in places.items():
-        _add_element(
-            root, "node", node_id, _tag_place(node_id, place), lat=place.lat, lon=place.lon
-        )
-    positions = dict.fromkeys(position for way, _ in ways for position in way)
-    node_ids = dict(zip(positions, count(max(places) + 1), strict=False))
-    for (lon, lat), node_id in node_ids.items():
-        _add_element(root, "node", node_id, {}, lat=lat, lon=lon)
-    for way_id, (way, tags) in enumerate(ways, start=1):
-        element = _add_element(root, "way", way_id, tags)
-        for position in way:
-            ElementTree.SubElement(element, "nd", ref=str(node_ids[position]))
-    write_text(path, ElementTree.tostring(root, "unicode", xml_declaration=True))
+    nodes = {
+        node_id: ((place.lat, place.lon), _tag_place(node_id, place))
+        for node_id, place in places.items()
+    }
+    write_osm_xml(path, nodes, [([(lat, lon) for lon, lat in way], tags) for way, tags in ways])
 
 
 def _read_islands() -> list[shapely.Polygon]:
@@ -82,13 +72,3 @@ def _tag_place(node_id: int, place: SamplePlace) -> dict[str, str]:
         "wikidata": make_wikidata_id(node_id) if place.pictures else "",
     }
     return {key: value for key, value in tags.items() if value}
-
-
-def _add_element(
-    root: ElementTree.Element, kind: str, id: int, tags: Mapping[str, str], **position: float
-) -> ElementTree.Element:
-    attributes = {name: str(value) for name, value in {"id": id, **position}.items()}
-    element = ElementTree.SubElement(root, kind, attributes)
-    for key, value in tags.items():
-        ElementTree.SubElement(element, "tag", k=key, v=value)
-    return element

@@ -4,16 +4,18 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from pydantic import Field, HttpUrl, PostgresDsn
+from pydantic import Field, HttpUrl
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from dimgo.database_url import DatabaseUrl
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: PostgresDsn
+    database_url: DatabaseUrl
     data_dir: Path = Path("data")
-    # Comma-separated addresses and networks whose X-Forwarded-For header is believed.
+    # Comma-separated addresses and networks whose X-Forwarded-For header is trusted.
     trusted_proxies: str = ""
 
     # Where the importer downloads each source file.

@@ -8,9 +8,14 @@ from typing import Annotated
 
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from fastapi import Depends, FastAPI, Request
 from sqlalchemy import Engine, make_url
 from sqlmodel import Session, create_engine
+
+from dimgo.config import Settings
+from dimgo.errors import CommandError
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
 
@@ -40,9 +45,25 @@ def migrate_database(engine: Engine) -> None:
         command.upgrade(config, "head")
 
 
+def open_migrated_database(settings: Settings) -> Engine:
+    """Raise `CommandError` if a migration is pending. A schema of a later release is accepted."""
+    engine = create_database_engine(settings.database_url)
+    scripts = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH))
+    outdated_revisions = {script.down_revision for script in scripts.walk_revisions()}
+    with engine.connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    if revision in outdated_revisions:
+        engine.dispose()
+        raise CommandError(
+            f"the database at DATABASE_URL must be at migration {scripts.get_current_head()}, "
+            f"got {revision or 'none'}. Run `npm run dimgo -- migrate`."
+        )
+    return engine
+
+
 @asynccontextmanager
 async def manage_database(app: FastAPI) -> AsyncIterator[None]:
-    engine = app.state.engine = create_database_engine(str(app.state.settings.database_url))
+    engine = app.state.engine = create_database_engine(app.state.settings.database_url)
     app.state.snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
     app.state.session_slots = asyncio.Semaphore(POOL_SIZE)
     yield

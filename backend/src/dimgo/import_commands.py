@@ -8,15 +8,13 @@ from typing import Annotated
 import typer
 from rich.console import Console
 from rich.progress import Progress, TaskID, TimeElapsedColumn
-from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 from dimgo.config import Settings
-from dimgo.db import create_database_engine
-from dimgo.importing import ImportPart, ImportResult, ImportStateError, update_data
-from dimgo.sources.errors import SourceError
+from dimgo.db import create_database_engine, open_migrated_database
+from dimgo.errors import CommandError
+from dimgo.importing import ImportPart, ImportResult, update_data
 from dimgo.sources.files import locate_source_files
-from dimgo.timetable.feed.encoding import FeedLimitError
 from dimgo.timetable.importer import TimetableImport
 from dimgo.timetable.service import find_published_feed
 
@@ -34,14 +32,7 @@ def import_data(
 ) -> None:
     """Download the missing open-data files into DATA_DIR, and import them."""
     settings = Settings()
-    try:
-        result = _update_with_progress_bars(settings, only, refresh)
-    except (SourceError, FeedLimitError, ImportStateError) as error:
-        raise _exit_with_error(f"Import failed: {error}") from error
-    except OperationalError as error:
-        raise _exit_with_error(
-            f"Import failed: PostgreSQL at DATABASE_URL: {error.orig}"
-        ) from error
+    result = _update_with_progress_bars(settings, only, refresh)
     for warning in result.download_warnings:
         typer.echo(f"Warning: {warning}", err=True)
     if result.place_count is not None:
@@ -54,10 +45,10 @@ def import_data(
 @commands.command("export-feed")
 def export_feed(file: Path) -> None:
     """Write the published feed to FILE, as the SQLite file that a phone opens."""
-    with Session(create_database_engine(str(Settings().database_url))) as session:
+    with Session(open_migrated_database(Settings())) as session:
         feed = find_published_feed(session)
     if feed is None:
-        raise _exit_with_error("No timetable has been imported. Run `npm run import:data`.")
+        raise CommandError("no timetable has been imported. Run `npm run import:data`.")
     file.parent.mkdir(parents=True, exist_ok=True)
     file.write_bytes(gzip.decompress(feed.gzip_content))
 
@@ -65,7 +56,7 @@ def export_feed(file: Path) -> None:
 def _update_with_progress_bars(
     settings: Settings, only: ImportPart | None, refresh: bool
 ) -> ImportResult:
-    engine = create_database_engine(str(settings.database_url))
+    engine = create_database_engine(settings.database_url)
     columns = (*Progress.get_default_columns()[:-1], TimeElapsedColumn())
     task_ids: dict[str, TaskID] = {}
     with Progress(*columns, console=Console(stderr=True)) as progress:
@@ -99,8 +90,3 @@ def _print_timetable_summary(timetable: TimetableImport) -> None:
     for (action, source, reason), row_ids in sorted(report.row_ids.items()):
         examples = ", ".join(row_ids[:EXAMPLE_ROW_COUNT])
         typer.echo(f"  {source}: {len(row_ids)} {action}: {reason} ({examples})")
-
-
-def _exit_with_error(message: str) -> typer.Exit:
-    typer.echo(message, err=True)
-    return typer.Exit(1)

@@ -12,13 +12,15 @@ from dimgo.config import Settings
 from dimgo.db import migrate_database
 from dimgo.directions.importer import import_streets
 from dimgo.directions.models import HONG_KONG_REGION, StreetRegion
+from dimgo.errors import CommandError
 from dimgo.places.importer import import_places
 from dimgo.progress import ProgressCallback, ignore_progress
+from dimgo.sample_marker import SampleMarker, delete_sample
 from dimgo.sources.downloads.catalogue import list_geography_downloads, list_timetable_downloads
 from dimgo.sources.downloads.downloader import download_sources
 from dimgo.sources.files import SourceFiles, locate_source_files
 from dimgo.timetable.importer import TimetableImport, import_timetable
-from dimgo.timetable.limits import ImportLimits
+from dimgo.timetable.limits import NO_MINIMUM_COUNTS, ImportLimits
 
 # Any number that no other user of the database takes as an advisory lock.
 IMPORT_LOCK_KEY = int.from_bytes(b"dimgo")
@@ -31,7 +33,7 @@ class ImportPart(StrEnum):
     TIMETABLE = "timetable"
 
 
-class ImportStateError(Exception):
+class ImportStateError(CommandError):
     """The state of the database does not allow this import now."""
 
 
@@ -46,8 +48,22 @@ class ImportResult:
 
 def import_all(engine: Engine, files: SourceFiles, limits: ImportLimits) -> ImportResult:
     """Import `files` into a migrated database."""
-    with hold_import_lock(engine):
-        return _import_parts(engine, files, limits, set(ImportPart), ignore_progress)
+    with hold_import_lock(engine), Session(engine) as session, session.begin():
+        return _import_parts(session, files, limits, set(ImportPart), ignore_progress)
+
+
+def import_sample(engine: Engine, files: SourceFiles, name: str) -> None:
+    """Import `files` into a migrated, empty database, as data that the next import deletes."""
+    with hold_import_lock(engine), Session(engine) as session, session.begin():
+        if has_imported_data(session):
+            raise ImportStateError("a sample can be imported only into an empty database")
+        _import_parts(session, files, NO_MINIMUM_COUNTS, set(ImportPart), ignore_progress)
+        session.add(SampleMarker(name=name))
+
+
+def has_imported_data(session: Session) -> bool:
+    """Every first import includes streets."""
+    return session.exec(select(StreetRegion.name)).first() is not None
 
 
 def update_data(
@@ -70,7 +86,8 @@ def update_data(
     with hold_import_lock(engine):
         migrate_database(engine)
         warnings = download_sources(downloads, settings, refresh=refresh, on_progress=on_progress)
-        result = _import_parts(engine, files, limits, parts, on_progress)
+        with Session(engine) as session, session.begin():
+            result = _import_parts(session, files, limits, parts, on_progress)
     result.download_warnings = warnings
     return result
 
@@ -85,25 +102,24 @@ def hold_import_lock(engine: Engine) -> Iterator[None]:
 
 
 def _import_parts(
-    engine: Engine,
+    session: Session,
     files: SourceFiles,
     limits: ImportLimits,
     parts: set[ImportPart],
     on_progress: ProgressCallback,
 ) -> ImportResult:
-    """Each part is one transaction, so that a request sees all of it or none."""
+    """The parts share the transaction of `session`, so that a request sees all of them or none."""
+    delete_sample(session)
     result = ImportResult()
     if ImportPart.GEOGRAPHY in parts:
-        with Session(engine) as session, session.begin():
-            on_progress("Streets and places", 0, 2)
-            import_streets(session, files.osm_extract)
-            on_progress("Streets and places", 1, 2)
-            result.place_count = import_places(session, files, limits.min_place_count)
-            on_progress("Streets and places", 2, 2)
+        on_progress("Streets and places", 0, 2)
+        import_streets(session, files.osm_extract)
+        on_progress("Streets and places", 1, 2)
+        result.place_count = import_places(session, files, limits.min_place_count)
+        on_progress("Streets and places", 2, 2)
     if ImportPart.TIMETABLE in parts:
-        with Session(engine) as session, session.begin():
-            _require_streets(session)
-            result.timetable = import_timetable(session, files, limits, on_progress)
+        _require_streets(session)
+        result.timetable = import_timetable(session, files, limits, on_progress)
     return result
 
 

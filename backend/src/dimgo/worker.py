@@ -10,9 +10,11 @@ from sqlmodel import Session
 
 from dimgo.config import Settings
 from dimgo.db import create_database_engine, migrate_database
+from dimgo.exit_messages import exit_on_command_error
 from dimgo.importing import DEFAULT_LIMITS, ImportResult, ImportStateError, update_data
 from dimgo.operations.logs import configure_logging
 from dimgo.operations.rate_limit import delete_expired_counters
+from dimgo.sample_marker import has_sample
 from dimgo.timetable.limits import ImportLimits
 from dimgo.timetable.service import find_timetable_version
 
@@ -42,7 +44,7 @@ def create_scheduler(engine: Engine, settings: Settings) -> BlockingScheduler:
 def run_weekly_import(
     engine: Engine, settings: Settings, limits: ImportLimits = DEFAULT_LIMITS
 ) -> None:
-    """Download and import every source if the published data is a week old, and log the result."""
+    """Download and import every source unless real data is under a week old. Log the result."""
     start = time.perf_counter()
     try:
         if not is_import_due(engine):
@@ -62,6 +64,8 @@ def run_weekly_import(
 
 def is_import_due(engine: Engine) -> bool:
     with Session(engine) as session:
+        if has_sample(session):
+            return True
         version = find_timetable_version(session)
     return version is None or datetime.now(UTC) - version.imported_at > MAX_DATA_AGE
 
@@ -82,10 +86,11 @@ def summarise_result(result: ImportResult) -> dict[str, object]:
     return summary
 
 
+@exit_on_command_error()
 def main() -> None:
     configure_logging()
     settings = Settings()
-    engine = create_database_engine(str(settings.database_url))
+    engine = create_database_engine(settings.database_url)
     migrate_database(engine)
     logger.info("worker_started")
     create_scheduler(engine, settings).start()

@@ -9,27 +9,15 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.fake_feeds.transport import FAKE_FEED_URLS, FakeFeedTransport
-from dev.prepare_database import prepare_database
 from dev.serve import create_dev_app
-from dev.temporary_database import create_temporary_database
 from dimgo.arrivals.adapters.registry import create_link_readers
 from dimgo.arrivals.links import StopQuery
 from dimgo.arrivals.service import ArrivalsService
 from dimgo.config import Settings
-from dimgo.db import create_database_engine
 from dimgo.places.categories import PlaceCategory
 
 WEDNESDAY_MORNING = datetime.fromisoformat("2027-01-13T09:41:00+08:00")
 TSIM_SHA_TSUI = {"lat": 22.2975, "lon": 114.1722}
-
-
-@pytest.fixture(scope="module")
-def sample_engine():
-    with create_temporary_database() as database_url:
-        engine = create_database_engine(database_url)
-        prepare_database(engine)
-        yield engine
-        engine.dispose()
 
 
 @pytest.fixture(scope="module")

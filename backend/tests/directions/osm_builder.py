@@ -1,7 +1,6 @@
 """Writes small OpenStreetMap extracts. Points are (east, north) metres from a fixed origin."""
 
-from xml.etree import ElementTree
-
+from dev.sample.osm_xml import write_osm_xml
 from dimgo.directions.importer import import_streets
 from dimgo.geometry import project_to_metres
 from dimgo.text import BilingualText
@@ -34,20 +33,8 @@ def build_stop(point, mode="bus", stop_id="stop", entrances=()):
 
 
 def write_osm_extract(path, ways, origin=ORIGIN):
-    root = ElementTree.Element("osm", version="0.6")
-    points = dict.fromkeys(point for way_points, _ in ways for point in way_points)
-    node_ids = {point: str(number) for number, point in enumerate(points, 1)}
-    for point, node_id in node_ids.items():
-        lat, lon = to_lat_lon(point, origin)
-        ElementTree.SubElement(root, "node", id=node_id, lat=f"{lat:.7f}", lon=f"{lon:.7f}")
-    for way_id, (way_points, tags) in enumerate(ways, 1):
-        way = ElementTree.SubElement(root, "way", id=str(way_id))
-        for point in way_points:
-            ElementTree.SubElement(way, "nd", ref=node_ids[point])
-        for key, value in tags.items():
-            ElementTree.SubElement(way, "tag", k=key, v=value)
-    ElementTree.ElementTree(root).write(path, encoding="utf-8", xml_declaration=True)
-    return path
+    located_ways = [([to_lat_lon(p, origin) for p in points], tags) for points, tags in ways]
+    return write_osm_xml(path, {}, located_ways)
 
 
 def import_osm_ways(session, directory, ways, region="hong-kong", origin=ORIGIN):

@@ -11,7 +11,7 @@ from dimgo.main import create_app
 
 
 @pytest.fixture(scope="session")
-def sample_url():
+def sample_url(database_url):
     """The URL of a database that holds the dev sample."""
     with create_temporary_database() as url:
         engine = create_database_engine(url)

@@ -25,4 +25,4 @@ def import_changed_sample(engine):
 
 
 if __name__ == "__main__":
-    import_changed_sample(create_database_engine(str(Settings().database_url)))
+    import_changed_sample(create_database_engine(Settings().database_url))

@@ -20,9 +20,9 @@ RESPONSES_PER_PHASE = 60
 
 class ProxiedDatabase:
     def __init__(self, database_url, portal):
-        url = make_url(database_url)
+        url = make_url(database_url).difference_update_query(["host", "port"])
         self.portal = portal
-        self.proxy = TcpProxy(url.host, url.port or 5432)
+        self.proxy = TcpProxy(database_url)
         proxied_url = url.set(host="127.0.0.1", port=self.proxy.port)
         self.settings = Settings(database_url=proxied_url.render_as_string(hide_password=False))
 

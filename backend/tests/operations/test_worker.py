@@ -1,12 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from sqlmodel import Session, func, update
+from sqlmodel import Session, delete, func, update
 
 from dev.sample.loading import write_sample_files
 from dimgo.config import Settings
 from dimgo.importing import hold_import_lock
 from dimgo.operations.logs import configure_logging
+from dimgo.sample_marker import SampleMarker
 from dimgo.sources.files import locate_source_files
 from dimgo.timetable.limits import NO_MINIMUM_COUNTS
 from dimgo.timetable.models import PublishedFeed
@@ -15,8 +16,7 @@ from dimgo.worker import create_scheduler, run_weekly_import
 
 @pytest.fixture
 def worker_settings(sample_url, tmp_path):
-    """Settings without any download address, whatever the environment holds."""
-    return Settings.model_construct(database_url=sample_url, data_dir=tmp_path)
+    return Settings(database_url=sample_url, data_dir=tmp_path)
 
 
 @pytest.fixture
@@ -24,6 +24,7 @@ def run_import(sample_engine, worker_settings, read_log_events):
     def run(data_age):
         configure_logging()
         with Session(sample_engine) as session, session.begin():
+            session.exec(delete(SampleMarker))
             session.exec(update(PublishedFeed).values(imported_at=func.now() - data_age))
         run_weekly_import(sample_engine, worker_settings, NO_MINIMUM_COUNTS)
         return read_log_events()[-1]

@@ -4,11 +4,11 @@ import csv
 import json
 from dataclasses import dataclass, field, replace
 from pathlib import Path
-from xml.etree import ElementTree
 from zipfile import ZipFile
 
 from sqlmodel import Session
 
+from dev.sample.osm_xml import write_osm_xml
 from dimgo.places.importer import import_places
 from dimgo.places.sources import licence_records
 from dimgo.places.sources.landmark_records import LANDMARK_COLUMNS
@@ -52,7 +52,8 @@ class SourceBuilder:
         return self.add_node(name, position, amenity="cafe", **tags)
 
     def add_street(self, name, *positions, origin=CENTRE):
-        self.streets.append((name, [locate(position, origin) for position in positions]))
+        lat_lons = [locate(position, origin) for position in positions]
+        self.streets.append((lat_lons, {"highway": "primary", "name": name}))
 
     def add_gazetteer_entry(self, name_en, name_zh, type_code, position=(0, 0), **properties):
         entry_id = len(self.gazetteer) + 1
@@ -77,7 +78,7 @@ class SourceBuilder:
         self.cities.append("\t".join(map(str, cells)))
 
     def write_files(self):
-        self._write_osm_extract()
+        write_osm_xml(self.files.osm_extract, self.nodes, self.streets)
         write_feature_archive(self.files.igeocom, igeocom.GEOJSON_MEMBER, self.gazetteer)
         write_feature_archive(
             self.files.restaurant_licences, licence_records.GEOJSON_MEMBER, self.licences
@@ -93,29 +94,6 @@ class SourceBuilder:
     def run_import(self):
         import_places(self.session, self.write_files(), min_place_count=0)
         self.session.commit()
-
-    def _write_osm_extract(self):
-        nodes, ways = dict(self.nodes), []
-        for name, points in self.streets:
-            first_id = max(nodes, default=0) + 1000
-            nodes |= {first_id + index: (point, {}) for index, point in enumerate(points)}
-            ways.append((range(first_id, first_id + len(points)), name))
-
-        root = ElementTree.Element("osm", version="0.6")
-        for node_id, ((lat, lon), tags) in nodes.items():
-            add_element(root, "node", tags, id=str(node_id), lat=f"{lat:.7f}", lon=f"{lon:.7f}")
-        for way_id, (node_ids, name) in enumerate(ways, start=1):
-            way = add_element(root, "way", {"highway": "primary", "name": name}, id=str(way_id))
-            for node_id in node_ids:
-                ElementTree.SubElement(way, "nd", ref=str(node_id))
-        ElementTree.ElementTree(root).write(self.files.osm_extract, "utf-8", xml_declaration=True)
-
-
-def add_element(root, element_type, tags, **attributes):
-    element = ElementTree.SubElement(root, element_type, attributes)
-    for key, value in tags.items():
-        ElementTree.SubElement(element, "tag", k=key, v=value)
-    return element
 
 
 def build_point_feature(lat_lon, properties):

@@ -98,6 +98,21 @@ def test_imports_without_the_licences(sources, session):
     assert import_places(session, files, min_place_count=0) == 1
 
 
+def test_imports_without_landmarks(sources, session):
+    sources.add_cafe()
+    files = sources.write_files()
+    files.landmarks.unlink()
+    assert import_places(session, files, min_place_count=0) == 1
+
+
+def test_rejects_an_extract_that_ends_before_its_relations(sources, session):
+    sources.add_cafe()
+    files = sources.write_files()
+    files.landmarks.unlink()
+    with pytest.raises(SourceError, match=r"map\.osm: truncated"):
+        import_places(session, files, min_place_count=1)
+
+
 def test_rejects_an_empty_landmark_list(sources, session):
     with pytest.raises(SourceError, match="has no landmarks"):
         import_places(session, sources.write_files())
@@ -151,6 +166,11 @@ def test_import_region_adds_places_and_merges_the_landmarks(paris_extract, run_c
     run_command("import-region", "paris", paris_extract)
     places = search(lat=PARIS[0], lon=PARIS[1])["places"]
     assert [(p["id"], p["name"]) for p in places] == [("wd-Q1", "Pont-Neuf"), ("osm-n1", "Le Zinc")]
+
+
+def test_import_region_works_without_landmarks(paris_extract, sources, run_command):
+    sources.files.landmarks.unlink()
+    assert "Imported 2 places" in run_command("import-region", "paris", paris_extract).stdout
 
 
 def test_import_region_adds_street_names(paris_extract, run_command, client):

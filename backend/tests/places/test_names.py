@@ -2,7 +2,7 @@ import pytest
 
 from dimgo.places.chains import find_chain_of_branch
 from dimgo.places.chinese_names import choose_chinese_name
-from dimgo.places.names import tidy_bilingual_text
+from dimgo.places.names import normalise_bilingual_text
 
 
 @pytest.mark.parametrize(
@@ -17,7 +17,7 @@ from dimgo.places.names import tidy_bilingual_text
     ],
 )
 def test_rewrites_only_text_in_capitals(source_text, expected):
-    assert tidy_bilingual_text(source_text, "").en == expected
+    assert normalise_bilingual_text(source_text, "").en == expected
 
 
 @pytest.mark.parametrize(
@@ -29,7 +29,7 @@ def test_rewrites_only_text_in_capitals(source_text, expected):
     ],
 )
 def test_puts_each_name_on_the_side_of_its_script(en, zh, expected):
-    assert tidy_bilingual_text(en, zh) == expected
+    assert normalise_bilingual_text(en, zh) == expected
 
 
 def test_chooses_the_traditional_spelling_of_the_commonest_name():

@@ -45,7 +45,9 @@ def test_reads_an_absent_optional_column_as_null(tmp_path):
     ("content", "cause"),
     [
         ("", "file is empty"),
-        ("id;name;fare\n1;A;2\n", "comma-separated header must have columns"),
+        ("id;name;fare\n1;A, B;2,5\n", "separator must be a comma, got a semicolon"),
+        ("id\tname\tfare\n1\tA, B\t2\n", "separator must be a comma, got a tab"),
+        ("id,title,fare\n1,A,2\n", r"header must have columns \['name'\]"),
         ("id,name,fare\n1,A,2\n\n2,B,free\n", "row 4: fare must be a number, got 'free'"),
         ("id,name,fare\n1.5,A,2\n", "row 2: id must be an integer, got '1.5'"),
         ("id,name,fare\n1,A,nan\n", "row 2: fare must be a number, got 'nan'"),

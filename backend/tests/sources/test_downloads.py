@@ -138,9 +138,10 @@ def test_keeps_the_old_file_when_a_refresh_fails(respx_mock, files):
     assert files.gtfs_en.read_bytes() == b"old"
 
 
-def test_continues_without_an_optional_file(respx_mock, files):
-    respx_mock.get(URL).respond(404)
-    [warning] = run_download(files, "map_archive_url", refresh=True)
+@pytest.mark.parametrize("setting_name", ["map_archive_url", "wikidata_url"])
+def test_continues_without_an_optional_file(respx_mock, files, setting_name):
+    respx_mock.get(url__startswith=URL).respond(500)
+    [warning] = run_download(files, setting_name, refresh=True)
     assert warning.endswith("continuing without it")
 
 

@@ -73,7 +73,7 @@ def drop_half_of_the_routes(path):
             archive.writestr(name, "\n".join(kept_lines))
 
 
-def import_and_die_before_commit(database_url, files):
+def import_and_kill_before_commit(database_url, files):
     def kill_after_last_step(task_name, completed, total):
         if completed == total:
             os.kill(os.getpid(), signal.SIGKILL)
@@ -134,7 +134,7 @@ def test_keeps_the_old_feed_and_frees_the_lock_when_an_import_is_killed(
     publish(engine, files)
     version = get_version(engine)
     process = multiprocessing.get_context("spawn").Process(
-        target=import_and_die_before_commit, args=(database_url, files)
+        target=import_and_kill_before_commit, args=(database_url, files)
     )
     process.start()
     process.join()
@@ -160,7 +160,7 @@ def test_prints_the_file_and_cause_of_a_failure(database_url, data_directory, fi
     files.gtfs_en.write_bytes(files.gtfs_en.read_bytes()[:5000])
     result = run_command(database_url, data_directory, "import-data", "--only", "timetable")
     assert result.exit_code == 1
-    assert f"Import failed: {files.gtfs_en}: truncated or malformed ZIP" in result.stderr
+    assert f"Error: {files.gtfs_en}: truncated or malformed ZIP" in result.stderr
 
 
 def test_exports_the_published_feed(engine, database_url, files, tmp_path):
@@ -171,4 +171,4 @@ def test_exports_the_published_feed(engine, database_url, files, tmp_path):
 
 def test_refuses_to_export_before_the_first_import(engine, database_url, tmp_path):
     result = run_command(database_url, tmp_path, "export-feed", str(tmp_path / "feed.sqlite"))
-    assert (result.exit_code, "No timetable has been imported" in result.stderr) == (1, True)
+    assert (result.exit_code, "no timetable has been imported" in result.stderr) == (1, True)

@@ -3,6 +3,7 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
+from dev.sample.osm_xml import write_osm_xml
 from dimgo.sources.files import locate_source_files
 from dimgo.text import BilingualText
 from dimgo.timetable.network import Network, Pattern, Route, Stop
@@ -14,21 +15,10 @@ NORTH_BEND, SOUTH_BEND = (22.305, 114.11), (22.292, 114.11)
 SUBWAY = {"railway": "subway"}
 
 
-def write_osm(path, ways):
-    points = list(dict.fromkeys(point for _, way_points in ways for point in way_points))
-    lines = [f'<node id="{n}" lat="{lat}" lon="{lon}"/>' for n, (lat, lon) in enumerate(points, 1)]
-    for way_id, (tags, way_points) in enumerate(ways, start=1):
-        lines.append(f'<way id="{way_id}">')
-        lines += [f'<nd ref="{points.index(point) + 1}"/>' for point in way_points]
-        lines += [f'<tag k="{key}" v="{value}"/>' for key, value in tags.items()]
-        lines.append("</way>")
-    path.write_text('<?xml version="1.0"?>\n<osm version="0.6">\n' + "\n".join(lines) + "\n</osm>")
-
-
 def trace_hop(directory, ways, mode="rail", destination=EAST):
     """Return the points of the hop from WEST to `destination`, or None if it has no shape."""
     files = replace(locate_source_files(directory), osm_extract=directory / "extract.osm")
-    write_osm(files.osm_extract, ways)
+    write_osm_xml(files.osm_extract, {}, [(points, tags) for tags, points in ways])
     stops = {"A": Stop("A", NAME, *WEST, mode), "B": Stop("B", NAME, *destination, mode)}
     pattern = Pattern(
         "1-1", 1, "main", NAME, NAME, ["A", "B"], [0, 60], [True, False], [False, True], []

@@ -1,5 +1,6 @@
 import pytest
 
+from dev.sample.osm_xml import write_osm_xml
 from dimgo.arrivals.alignment import StopMatch
 from dimgo.arrivals.operator_lists import OperatorRoute, OperatorStop
 from dimgo.timetable.publishing import update_pole_codes
@@ -23,10 +24,8 @@ def build_match(operator, operator_stop_id):
 
 
 def write_osm_pole(directory, lat, key="ref"):
-    path = directory / "poles.osm"
-    tags = f'<tag k="highway" v="bus_stop"/><tag k="{key}" v="KC738"/>'
-    path.write_text(f'<osm version="0.6"><node id="1" lat="{lat}" lon="114.17">{tags}</node></osm>')
-    return path
+    tags = {"highway": "bus_stop", key: "KC738"}
+    return write_osm_xml(directory / "poles.osm", {1: ((lat, 114.17), tags)})
 
 
 def test_parses_the_code_that_ends_a_kmb_name():

@@ -12,6 +12,7 @@ from async_lru import alru_cache
 from pydantic import BaseModel, ValidationError
 
 from dimgo.arrivals.backoff import Backoff
+from dimgo.retry_after import read_retry_after_seconds
 from dimgo.time_zone import HONG_KONG_TIME
 
 CACHE_SECONDS = 15
@@ -71,7 +72,7 @@ class FeedClient:
             body = schema.model_validate_json(response.content.decode("utf-8-sig", "replace"))
         except (TimeoutError, httpx.HTTPError, ValidationError) as error:
             self._record_error(error)
-            logger.warning("arrival feed failed", feed=self._base_url, cause=_describe(error))
+            logger.warning("arrival_feed_failed", feed=self._base_url, cause=_describe(error))
             return None
         self._backoff.record_success()
         return Reply(body, _get_sent_at(response))
@@ -88,8 +89,7 @@ class FeedClient:
             self._backoff.record_failure()
         elif isinstance(error, httpx.HTTPStatusError):
             if error.response.status_code == httpx.codes.TOO_MANY_REQUESTS:
-                retry_after = error.response.headers.get("Retry-After", "")
-                self._backoff.start_pause(int(retry_after) if retry_after.isdecimal() else 0)
+                self._backoff.start_pause(read_retry_after_seconds(error.response))
             elif error.response.is_server_error:
                 self._backoff.record_failure()
 

@@ -56,10 +56,10 @@ class RouteProcess:
 
 
 def create_executor() -> ProcessPoolExecutor:
-    return ProcessPoolExecutor(1, multiprocessing.get_context("spawn"), tie_to_parent)
+    return ProcessPoolExecutor(1, multiprocessing.get_context("spawn"), initialise_child_process)
 
 
-def tie_to_parent() -> None:
+def initialise_child_process() -> None:
     """Leave Ctrl-C to the parent, and exit if the parent dies without calling `close`."""
 
     def exit_after_parent() -> None:

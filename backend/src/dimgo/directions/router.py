@@ -17,7 +17,7 @@ HONG_KONG_CENTRE = LatLon(22.3, 114.17)
 
 @asynccontextmanager
 async def manage_route_process(app: FastAPI) -> AsyncIterator[None]:
-    with closing(RouteProcess(str(app.state.settings.database_url))) as route_process:
+    with closing(RouteProcess(app.state.settings.database_url)) as route_process:
         app.state.route_process = route_process
         # The API also starts while the database is down; the first request then loads the graph.
         with suppress(DBAPIError):

@@ -8,7 +8,7 @@ from scipy.spatial import KDTree
 from dimgo.geocoding.countries import HONG_KONG_CODE, get_country_name
 from dimgo.geocoding.kinds import LocationKind
 from dimgo.geometry import FloatArray, project_to_sphere
-from dimgo.places.names import tidy_bilingual_text
+from dimgo.places.names import normalise_bilingual_text
 from dimgo.places.records import LocationRecord, fill_missing_language
 from dimgo.sources.igeocom import IGeoComRecord
 from dimgo.text import BilingualText
@@ -49,7 +49,7 @@ def add_hong_kong_context(
     _, nearest_indexes = KDTree(project_records(entries)).query(project_records(records))
     for record, index in zip(records, nearest_indexes, strict=True):
         entry = entries[index]
-        area = tidy_bilingual_text(
+        area = normalise_bilingual_text(
             entry.area.en.replace("Central District", "Central"), entry.area.zh
         )
         record.context_aliases = list(territory)

@@ -14,8 +14,10 @@ from dimgo.places.records import LocationRecord, fill_missing_language
 def delete_geocode_entries(session: Session, regions: Sequence[str]) -> None:
     is_in_regions = col(GeocodeEntry.region).in_(regions)
     entry_ids = select(GeocodeEntry.id).where(is_in_regions)
-    session.exec(delete(GeocodeKey).where(col(GeocodeKey.entry_id).in_(entry_ids)))
-    session.exec(delete(GeocodeEntry).where(is_in_regions))
+    # The session's own `exec` would fetch the primary key of every deleted row.
+    connection = session.connection()
+    connection.execute(delete(GeocodeKey).where(col(GeocodeKey.entry_id).in_(entry_ids)))
+    connection.execute(delete(GeocodeEntry).where(is_in_regions))
 
 
 def insert_geocode_entries(

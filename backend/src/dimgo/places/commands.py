@@ -6,17 +6,15 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
-from sqlalchemy import Engine
 from sqlmodel import Session
 
 from dimgo.config import Settings
-from dimgo.db import create_database_engine, migrate_database
+from dimgo.db import create_database_engine, migrate_database, open_migrated_database
 from dimgo.directions.importer import import_streets
 from dimgo.directions.models import HONG_KONG_REGION
-from dimgo.importing import ImportStateError, hold_import_lock
+from dimgo.importing import hold_import_lock
 from dimgo.places.importer import WORLD_REGION, import_region_places
 from dimgo.places.moderation import list_reported_reviews, set_comment_hidden
-from dimgo.sources.errors import SourceError
 from dimgo.sources.files import locate_source_files
 
 RESERVED_REGIONS = (HONG_KONG_REGION, WORLD_REGION)
@@ -37,21 +35,20 @@ def import_region(
             f"name must be lower-case letters, digits and hyphens, and none of {RESERVED_REGIONS}, "
             f"got {name!r}"
         )
-    engine, files = _create_engine(), locate_source_files(Settings().data_dir)
-    try:
-        with hold_import_lock(engine), Session(engine) as session, session.begin():
-            migrate_database(engine)
-            import_streets(session, file, name)
-            place_count = import_region_places(session, files, name, file)
-    except (SourceError, ImportStateError) as error:
-        raise SystemExit(f"Import failed: {error}") from error
+    settings = Settings()
+    engine = create_database_engine(settings.database_url)
+    with hold_import_lock(engine), Session(engine) as session, session.begin():
+        migrate_database(engine)
+        import_streets(session, file, name)
+        files = locate_source_files(settings.data_dir)
+        place_count = import_region_places(session, files, name, file)
     typer.echo(f"Imported {place_count:,} places as {name}.")
 
 
 @commands.command("list-reports")
 def list_reports() -> None:
     """List the visible comments that riders have reported, the most reported first."""
-    with Session(_create_engine()) as session:
+    with Session(open_migrated_database(Settings())) as session:
         reviews = list_reported_reviews(session)
     for review in reviews:
         # repr() keeps a comment's control characters away from the terminal.
@@ -78,10 +75,6 @@ def show_comment(review_id: UUID) -> None:
 
 
 def _update_comment(review_id: UUID, *, is_hidden: bool) -> None:
-    with Session(_create_engine()) as session:
+    with Session(open_migrated_database(Settings())) as session:
         if not set_comment_hidden(session, review_id, is_hidden=is_hidden):
             raise typer.BadParameter(f"no review has id {review_id}")
-
-
-def _create_engine() -> Engine:
-    return create_database_engine(str(Settings().database_url))

@@ -33,7 +33,7 @@ def import_places(
 ) -> int:
     """Replace Hong Kong, the world and the street pictures. Return Hong Kong's place count."""
     landmarks = read_landmark_records(files.landmarks)
-    if min_place_count and not landmarks:
+    if min_place_count and files.landmarks.exists() and not landmarks:
         raise SourceError(files.landmarks, "has no landmarks")
     cities = read_city_records(files.cities)
     records = build_hong_kong_records(files, landmarks)
@@ -41,6 +41,8 @@ def import_places(
     if place_count < min_place_count:
         cause = f"expected at least {min_place_count} places in Hong Kong, got {place_count}"
         raise SourceError(files.osm_extract.parent, cause)
+    if min_place_count and not _has_osm_relation(records):
+        raise SourceError(files.osm_extract, "truncated: it ends before its relations")
     import_street_pictures(session, files.street_pictures)
     return _replace_region(session, files, HONG_KONG_REGION, records, landmarks, cities)
 
@@ -51,6 +53,11 @@ def import_region_places(session: Session, files: SourceFiles, region: str, osm_
     cities = read_city_records(files.cities)
     records = build_extract_records(osm_path, landmarks, cities)
     return _replace_region(session, files, region, records, landmarks, cities)
+
+
+def _has_osm_relation(records: Sequence[LocationRecord]) -> bool:
+    """A PBF file that is cut between two blocks still parses. Its relations come last."""
+    return any(id_.startswith("osm-r") for record in records for id_ in record.source_ids)
 
 
 def _replace_region(

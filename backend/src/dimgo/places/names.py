@@ -37,7 +37,7 @@ def split_by_script(text: str) -> BilingualText:
     return BilingualText("", text) if HAN_CHARACTER.search(text) else BilingualText(text, "")
 
 
-def tidy_bilingual_text(en: str, zh: str) -> BilingualText:
+def normalise_bilingual_text(en: str, zh: str) -> BilingualText:
     """Return readable text. Sources repeat one language in the other's field; that is dropped."""
     if not (en or zh):
         return NO_TEXT
@@ -68,7 +68,7 @@ def strip_title_qualifier(title: str) -> str:
     return re.sub(r" \([^()]*\)$|, [^,]+$", "", title)
 
 
-def borrow_translations(records: Iterable[LocationRecord]) -> None:
+def fill_missing_translations(records: Iterable[LocationRecord]) -> None:
     """Give a one-language name the translation that other branches of that name agree on."""
     records = list(records)
     translations: dict[str, Counter[BilingualText]] = defaultdict(Counter)

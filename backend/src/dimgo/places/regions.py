@@ -14,7 +14,7 @@ from dimgo.geometry import HONG_KONG_BOUNDS, compute_haversine_m
 from dimgo.places.categories import PlaceCategory
 from dimgo.places.chains import apply_chain
 from dimgo.places.merging import OUTLET_KINDS, merge_records
-from dimgo.places.names import borrow_translations
+from dimgo.places.names import fill_missing_translations
 from dimgo.places.records import LocationRecord
 from dimgo.places.sources.igeocom_records import IGEOCOM_ID_PREFIX, convert_igeocom_record
 from dimgo.places.sources.licence_records import read_licence_records
@@ -123,7 +123,9 @@ def _merge_sources(*source_records: LocationRecord) -> list[LocationRecord]:
     for outlet in outlets:
         if outlet.category is not PlaceCategory.BIKE_POINT:
             apply_chain(outlet)
-    borrow_translations(outlet for outlet in outlets if outlet.kind is LocationKind.RESTAURANT)
+    fill_missing_translations(
+        outlet for outlet in outlets if outlet.kind is LocationKind.RESTAURANT
+    )
     return merge_records(records)
 
 

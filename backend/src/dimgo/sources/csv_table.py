@@ -12,6 +12,7 @@ from dimgo.sources.source_bytes import describe_source, read_source_text
 ColumnType = type[str] | type[int] | type[float]
 
 _ROW_NUMBER = "__row_number"
+_OTHER_SEPARATORS = {";": "a semicolon", "\t": "a tab", "|": "a vertical bar"}
 _LEADING_BLANK_ROWS = re.compile(r"\A(?:[ \t,]*\n)+")
 _PADDED_QUOTED_CELL = re.compile(r'(^|,)[ \t]*("(?:[^"]|"")*")[ \t]*(?=,|$)', re.MULTILINE)
 
@@ -48,16 +49,25 @@ def _parse_cells(source: str, text: str) -> pl.DataFrame:
         content = _PADDED_QUOTED_CELL.sub(r"\1\2", content)
     if not content:
         raise SourceError(source, "file is empty")
+    header = content.partition("\n")[0]
+    _check_separator(source, header)
     try:
         table = pl.read_csv(content.encode(), infer_schema=False)
     except pl.exceptions.PolarsError as error:
-        raise SourceError(source, f"malformed CSV: {str(error).splitlines()[0]}") from error
+        cause = f"malformed CSV under the header {header[:80]!r}: {str(error).splitlines()[0]}"
+        raise SourceError(source, cause) from error
     cells = pl.exclude(_ROW_NUMBER)
     return (
         table.select(pl.all().str.strip_chars().replace("", None))
         .with_row_index(_ROW_NUMBER, offset=skipped_row_count + 2)
         .filter(pl.any_horizontal(cells.is_not_null()))
     )
+
+
+def _check_separator(source: str, header: str) -> None:
+    for separator, name in _OTHER_SEPARATORS.items():
+        if separator in header and "," not in header:
+            raise SourceError(source, f"the separator must be a comma, got {name}")
 
 
 def _select_columns(
@@ -69,7 +79,7 @@ def _select_columns(
     ]
     if missing_names:
         header = table.drop(_ROW_NUMBER).columns
-        cause = f"the comma-separated header must have columns {missing_names}, got {header}"
+        cause = f"the header must have columns {missing_names}, got {header}"
         raise SourceError(source, cause)
     return table.select(
         _ROW_NUMBER,

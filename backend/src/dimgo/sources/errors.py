@@ -1,7 +1,9 @@
 from pathlib import Path
 
+from dimgo.errors import CommandError
 
-class SourceError(Exception):
+
+class SourceError(CommandError):
     """A source file is missing, truncated, malformed or implausible. The import stops."""
 
     def __init__(self, path: Path | str, cause: str) -> None:

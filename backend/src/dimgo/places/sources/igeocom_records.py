@@ -5,7 +5,7 @@ import re
 from dimgo.geocoding.kinds import LocationKind as Kind
 from dimgo.places.categories import PlaceCategory as Category
 from dimgo.places.chains import find_chain
-from dimgo.places.names import strip_company_suffix, tidy_bilingual_text
+from dimgo.places.names import normalise_bilingual_text, strip_company_suffix
 from dimgo.places.records import LocationRecord
 from dimgo.places.sources.osm_classes import ATTRACTION, LocationClass
 from dimgo.places.sources.station_names import (
@@ -66,7 +66,7 @@ def convert_igeocom_record(entry: IGeoComRecord) -> LocationRecord | None:
     """Return None for an entry that riders would not look for, such as a substation."""
     rule = _RULES_BY_CODE.get(entry.subcategory_code) or _RULES_BY_CODE.get(entry.type_code)
     name = strip_company_suffix(
-        tidy_bilingual_text(*(_SCHOOL_SECTION.sub("", text) for text in entry.name))
+        normalise_bilingual_text(*(_SCHOOL_SECTION.sub("", text) for text in entry.name))
     )
     is_anonymous = not any(name) or name.en in _GENERIC_NAMES
     if rule is None or is_anonymous or entry.subcategory_code == _MOBILE_LIBRARY_CODE:
@@ -81,7 +81,7 @@ def convert_igeocom_record(entry: IGeoComRecord) -> LocationRecord | None:
         prominence=location_class.prominence,
         category=location_class.category,
         descriptors=[descriptor] if descriptor else [],
-        address=tidy_bilingual_text(*entry.address),
+        address=normalise_bilingual_text(*entry.address),
         website=normalise_website(entry.website),
     )
     if entry.type_code in ("RSN", "LRA"):

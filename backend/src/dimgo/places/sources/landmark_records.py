@@ -3,6 +3,7 @@
 import hashlib
 import math
 import re
+import unicodedata
 from pathlib import Path
 from typing import Any
 
@@ -32,6 +33,9 @@ MIN_DISTINCTIVE_SITELINK_COUNT = 25
 
 
 def read_landmark_records(path: Path) -> list[LocationRecord]:
+    """The file is optional."""
+    if not path.exists():
+        return []
     table = read_csv_table(path, LANDMARK_COLUMNS, optional=["wikidata_id", "country", "names_zh"])
     records: dict[str, LocationRecord] = {}
     records_by_article: dict[tuple[object, ...], LocationRecord] = {}
@@ -40,11 +44,11 @@ def read_landmark_records(path: Path) -> list[LocationRecord]:
             position = f"{row['latitude']}, {row['longitude']}"
             raise SourceError(path, f"position of {row['name_en']!r} is out of range: {position}")
         record = _convert_landmark(row)
-        twin = records_by_article.setdefault(_identify_article(row), record)
-        if twin is record:
+        first_record = records_by_article.setdefault(_identify_article(row), record)
+        if first_record is record:
             records.setdefault(record.source_ids[0], record)
         else:
-            twin.aliases += record.list_names()
+            first_record.aliases += record.list_names()
     return list(records.values())
 
 
@@ -55,7 +59,7 @@ def _identify_article(row: dict[str, Any]) -> tuple[object, ...]:
 
 
 def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
-    title = re.sub(r"[\s\x00-\x1f]+", " ", row["name_en"]).strip()
+    title = re.sub(r"[\s\x00-\x1f]+", " ", unicodedata.normalize("NFC", row["name_en"])).strip()
     chinese_names = [name.strip() for name in (row["names_zh"] or "").split("|") if name.strip()]
     wikidata_id = (row["wikidata_id"] or "").upper()
     if not WIKIDATA_ID.fullmatch(wikidata_id):
@@ -76,7 +80,7 @@ def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
 
 
 def _make_title_id(title: str, row: dict[str, Any]) -> str:
-    """Whole degrees separate namesakes, and survive a correction of the coordinates."""
+    """Whole degrees separate equal titles, and survive a correction of the coordinates."""
     identity = f"{title} {row['latitude']:.0f} {row['longitude']:.0f}"
     return f"wp-{hashlib.sha256(identity.encode()).hexdigest()[:12]}"
 

@@ -8,7 +8,7 @@ from pydantic import BaseModel
 from dimgo.geocoding.kinds import LocationKind
 from dimgo.geometry import HONG_KONG_BOUNDS
 from dimgo.places.categories import PlaceCategory
-from dimgo.places.names import strip_company_suffix, tidy_bilingual_text
+from dimgo.places.names import normalise_bilingual_text, strip_company_suffix
 from dimgo.places.records import LocationRecord
 from dimgo.sources.json_file import read_json_file
 from dimgo.text import BilingualText
@@ -72,7 +72,9 @@ def classify_licence_name(name: BilingualText) -> PlaceCategory:
 
 def _convert_licence(licence: _Licence) -> LocationRecord | None:
     fields = licence.properties
-    name = tidy_bilingual_text(_clean_name(fields.NSEARCH03_EN), _clean_name(fields.NSEARCH03_TC))
+    name = normalise_bilingual_text(
+        _clean_name(fields.NSEARCH03_EN), _clean_name(fields.NSEARCH03_TC)
+    )
     if licence.geometry is None or not any(name):
         return None
     lon, lat = licence.geometry.coordinates
@@ -89,7 +91,7 @@ def _convert_licence(licence: _Licence) -> LocationRecord | None:
         kind=LocationKind.RESTAURANT,
         prominence=LICENCE_PROMINENCE,
         category=classify_licence_name(name),
-        address=tidy_bilingual_text(*addresses),
+        address=normalise_bilingual_text(*addresses),
     )
 
 

@@ -63,7 +63,9 @@ def convert_osm_feature(feature: OsmFeature) -> LocationRecord | None:
         is_light_rail = tags.get("station") == "light_rail"
         name = name_light_rail_stop(name) if is_light_rail else name_station(name)
     prominence = (
-        location_class.prominence + osm_tags.compute_fame_bonus(tags) + _compute_area_bonus(area_m2)
+        location_class.prominence
+        + osm_tags.compute_notability_bonus(tags)
+        + _compute_area_bonus(area_m2)
     )
     aliases = osm_tags.read_aliases(tags)
     if location_class.kind is LocationKind.LANDMARK:

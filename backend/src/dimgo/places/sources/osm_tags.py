@@ -4,9 +4,9 @@ import re
 
 from dimgo.places.names import (
     HAN_CHARACTER,
+    normalise_bilingual_text,
     split_by_script,
     strip_title_qualifier,
-    tidy_bilingual_text,
 )
 from dimgo.sources.osm import Tags
 from dimgo.text import BilingualText
@@ -16,7 +16,7 @@ _ALIAS_KEYS = [
     for key in ("name", "short_name", "alt_name", "official_name", "loc_name")
     for language in ("", ":en", ":zh")
 ]
-# Languages that nearly every Hong Kong feature has, and that so say nothing about its fame.
+# Languages that nearly every Hong Kong feature has, and so do not indicate notability.
 _FOREIGN_NAME_KEY = re.compile(r"name:(?!zh|yue|en|cmn)[a-z]{2,3}")
 MAX_FOREIGN_NAME_BONUS = 12
 WIKIDATA_BONUS = 5
@@ -27,7 +27,7 @@ MIN_PHONE_DIGIT_COUNT = 7
 def read_bilingual_tag(tags: Tags, key: str) -> BilingualText:
     local = split_by_script(tags.get(key, ""))
     chinese_names = (tags.get(f"{key}:{language}") for language in ("zh-Hant", "zh"))
-    return tidy_bilingual_text(
+    return normalise_bilingual_text(
         tags.get(f"{key}:en", local.en), next(filter(None, chinese_names), local.zh)
     )
 
@@ -71,7 +71,7 @@ def read_descriptors(tags: Tags) -> list[str]:
     return [term for value in values for term in value.split(";") if term not in ("", "yes")]
 
 
-def compute_fame_bonus(tags: Tags) -> int:
+def compute_notability_bonus(tags: Tags) -> int:
     foreign_name_count = sum(_FOREIGN_NAME_KEY.fullmatch(key) is not None for key in tags)
     return (
         min(foreign_name_count, MAX_FOREIGN_NAME_BONUS)

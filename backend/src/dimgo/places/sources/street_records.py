@@ -72,7 +72,7 @@ def _convert_street(ways: list[OsmFeature]) -> LocationRecord:
         lon=lon,
         kind=LocationKind.STREET,
         prominence=_PROMINENCE_BY_HIGHWAY[main_way.tags["highway"]]
-        + osm_tags.compute_fame_bonus(main_way.tags)
+        + osm_tags.compute_notability_bonus(main_way.tags)
         + min(round(math.log2(max(length_m / 200, 1))), MAX_LENGTH_BONUS),
         aliases=osm_tags.read_aliases(main_way.tags),
     )

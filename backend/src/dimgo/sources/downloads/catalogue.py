@@ -83,7 +83,7 @@ def list_geography_downloads(files: SourceFiles, settings: Settings) -> list[Dow
         _describe_file(files.osm_extract, "osm_extract_url"),
         _describe_file(files.igeocom, "igeocom_url"),
         _describe_file(files.cities, "cities_url"),
-        _describe_file(files.landmarks, "wikidata_url", download_landmarks),
+        _describe_optional_file(files.landmarks, "wikidata_url", download_landmarks),
         _describe_optional_file(files.restaurant_licences, "restaurant_licences_url"),
         _describe_optional_file(files.map_archive, "map_archive_url"),
         _describe_optional_file(files.street_pictures, "panoramax_url", download_street_pictures),

@@ -78,15 +78,17 @@ def _replace_files(download: Download, settings: Settings, fetcher: Fetcher) -> 
             for staged_path, path in zip(staged_paths, download.paths, strict=True):
                 staged_path.replace(path)
     except _DOWNLOAD_ERRORS as error:
-        raise SourceError(_describe(download), f"download failed: {_explain(error)}") from error
+        raise SourceError(
+            _describe(download), f"download failed: {_describe_error(error)}"
+        ) from error
 
 
-def _explain(error: Exception) -> str:
+def _describe_error(error: Exception) -> str:
     if isinstance(error, KeyError | TypeError):
         return f"the reply has an unexpected structure: {error!r}"
     if isinstance(error, httpx.TransportError):
         return f"{error.request.url}: {error!r}"
-    return str(error).splitlines()[0]
+    return str(error).partition("\n")[0] or repr(error)
 
 
 def _is_missing(download: Download) -> bool:

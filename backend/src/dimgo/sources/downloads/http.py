@@ -10,6 +10,8 @@ from typing import Any
 import httpx
 from tenacity import RetryCallState, retry, retry_if_exception, stop_after_attempt, wait_exponential
 
+from dimgo.retry_after import read_retry_after_seconds
+
 MAX_CONCURRENT_REQUEST_COUNT = 8
 MAX_RETRY_DELAY_SECONDS = 300
 
@@ -30,11 +32,9 @@ def _is_transient(error: BaseException) -> bool:
 def _compute_retry_delay(state: RetryCallState) -> float:
     """Back off exponentially, and for no less than `Retry-After`, as Wikidata requires."""
     error = state.outcome.exception() if state.outcome else None
-    headers = (
-        error.response.headers if isinstance(error, httpx.HTTPStatusError) else httpx.Headers()
+    requested_seconds = (
+        read_retry_after_seconds(error.response) if isinstance(error, httpx.HTTPStatusError) else 0
     )
-    retry_after = headers.get("Retry-After", "")
-    requested_seconds = int(retry_after) if retry_after.isdecimal() else 0
     return min(max(wait_exponential()(state), requested_seconds), MAX_RETRY_DELAY_SECONDS)
 
 

@@ -13,11 +13,11 @@ from dimgo.timetable.network import Pattern
 
 def group_variants(source_routes: Iterable[SourceRoute]) -> list[list[SourceRoute]]:
     """Return the variants of each route, the main one first."""
-    namesakes: dict[Hashable, list[SourceRoute]] = defaultdict(list)
+    routes_by_name: dict[Hashable, list[SourceRoute]] = defaultdict(list)
     for route in source_routes:
         terminals = frozenset([route.name.origin.zh, route.name.destination.zh])
-        namesakes[route.number or terminals].append(route)
-    groups = [group for routes in namesakes.values() for group in _partition_namesakes(routes)]
+        routes_by_name[route.number or terminals].append(route)
+    groups = [group for routes in routes_by_name.values() for group in _partition_homonyms(routes)]
     return [sorted(group, key=_rank_variant) for group in groups]
 
 
@@ -25,7 +25,7 @@ def count_weekly_departures(pattern: Pattern) -> int:
     return sum(window.departure_count * window.day_mask.bit_count() for window in pattern.windows)
 
 
-def _partition_namesakes(routes: list[SourceRoute]) -> list[list[SourceRoute]]:
+def _partition_homonyms(routes: list[SourceRoute]) -> list[list[SourceRoute]]:
     indexes = DisjointSet(range(len(routes)))
     for first, second in combinations(range(len(routes)), 2):
         if _is_same_route(routes[first], routes[second]):

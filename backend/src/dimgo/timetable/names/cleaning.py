@@ -41,14 +41,14 @@ def clean_name(name: BilingualText) -> BilingualText:
     return BilingualText(clean_english(name.en), clean_chinese(name.zh))
 
 
-def normalize_text(text: str) -> str:
+def normalise_text(text: str) -> str:
     """Return `text` in NFKC, without markup, with ASCII dashes and quotes and single spaces."""
     text = unicodedata.normalize("NFKC", html.unescape(_MARKUP_OR_CONTROL.sub(" ", text)))
     return " ".join(re.sub("[’‘`]", "'", re.sub("[–—─]", "-", text)).split())
 
 
 def clean_english(text: str) -> str:
-    text = _balance_parentheses(normalize_text(text))
+    text = _balance_parentheses(normalise_text(text))
     for pattern, replacement in _ENGLISH_REWRITES:
         text = re.sub(pattern, replacement, text, flags=re.IGNORECASE)
     text = text.strip(" ,–/")
@@ -56,7 +56,7 @@ def clean_english(text: str) -> str:
 
 
 def clean_chinese(text: str) -> str:
-    text = _balance_parentheses(normalize_text(text)).translate(_CHINESE_PUNCTUATION)
+    text = _balance_parentheses(normalise_text(text)).translate(_CHINESE_PUNCTUATION)
     text = re.sub(rf"(?<={_NON_ASCII}) | (?={_NON_ASCII})", "", text)
     text = re.sub(r"\s*/\s*", "/", text)
     text = re.sub(rf"(?<={_NON_ASCII})-|-(?={_NON_ASCII})", "－", text)

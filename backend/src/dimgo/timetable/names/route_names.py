@@ -4,7 +4,7 @@ import re
 from typing import NamedTuple
 
 from dimgo.text import BilingualText
-from dimgo.timetable.names.cleaning import clean_name, normalize_text
+from dimgo.timetable.names.cleaning import clean_name, normalise_text
 from dimgo.timetable.names.remarks import clean_remark
 
 # A parenthesis is a remark when it has one of these words; otherwise it locates the terminal.
@@ -44,8 +44,8 @@ class RouteName(NamedTuple):
 
 
 def parse_route_name(long_name: BilingualText) -> RouteName:
-    english = _split_long_name(normalize_text(long_name.en), _ENGLISH_REMARK)
-    chinese = _split_long_name(normalize_text(long_name.zh), _CHINESE_REMARK)
+    english = _split_long_name(normalise_text(long_name.en), _ENGLISH_REMARK)
+    chinese = _split_long_name(normalise_text(long_name.zh), _CHINESE_REMARK)
     origin, destination, remark = map(BilingualText, english, chinese)
     return RouteName(
         origin=clean_name(origin),

@@ -1,0 +1,2 @@
+class CommandError(Exception):
+    """A failure that the operator can correct. A command prints it without a traceback."""
