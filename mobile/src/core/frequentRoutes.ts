@@ -6,7 +6,7 @@ import type { BilingualText } from './language';
 import { getPatternChoices } from './timetable/routeDetail';
 import type { Direction, Pattern, Timetable } from './timetable/types';
 
-export const MAX_LISTED_UNPINNED_COUNT = 10;
+const MAX_LISTED_UNPINNED_COUNT = 10;
 /** Routes outside the top ten keep their count, so that they can enter it. */
 const MAX_STORED_UNPINNED_COUNT = 100;
 

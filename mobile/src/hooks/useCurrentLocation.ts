@@ -7,9 +7,16 @@ import { usePositionStore } from '@/stores/positionStore';
 
 import { useIsScreenVisible } from './useIsScreenVisible';
 
-export type CurrentLocation =
+/** Indoors and underground, the device reports neither a position nor an error. */
+export const LOCATION_TIMEOUT_MS = 15_000;
+
+type CurrentLocation =
   | { status: 'located'; position: Coordinate }
   | { status: 'undetermined' | 'locating' | 'denied' | 'unavailable'; position: null };
+
+function reportUnavailable(): void {
+  usePositionStore.setState({ position: null, isUnavailable: true });
+}
 
 /**
  * Follows the rider while the screen is visible.
@@ -19,7 +26,8 @@ export function useCurrentLocation({ shouldRequestPermission = false } = {}): Cu
   const { location } = useServices();
   const { state: permission, request } = usePermission('location');
   const { position, isUnavailable } = usePositionStore();
-  const isVisible = useIsScreenVisible();
+  const isWatching = useIsScreenVisible() && permission === 'granted';
+  const isWaiting = isWatching && position === null;
 
   useEffect(() => {
     if (shouldRequestPermission && permission === 'undetermined') {
@@ -28,13 +36,20 @@ export function useCurrentLocation({ shouldRequestPermission = false } = {}): Cu
   }, [permission, request, shouldRequestPermission]);
 
   useEffect(() => {
-    if (isVisible && permission === 'granted') {
+    if (isWatching) {
       return location.watchPosition(
         (newPosition) => usePositionStore.setState({ position: newPosition, isUnavailable: false }),
-        () => usePositionStore.setState({ position: null, isUnavailable: true }),
+        reportUnavailable,
       );
     }
-  }, [isVisible, location, permission]);
+  }, [isWatching, location]);
+
+  useEffect(() => {
+    if (isWaiting) {
+      const timeout = setTimeout(reportUnavailable, LOCATION_TIMEOUT_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [isWaiting]);
 
   if (permission === 'denied' || permission === 'undetermined') {
     return { status: permission, position: null };

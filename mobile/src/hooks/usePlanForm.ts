@@ -34,7 +34,9 @@ export function usePlanForm(draft: JourneyDraft): PlanForm {
     setSnapshot({ ...snapshot, position: location.position });
   }
 
-  const canUseLocation = location.status !== 'denied' && location.status !== 'unavailable';
+  // A signal that is lost later, as in a station, does not take the results away.
+  const hasNoSignal = location.status === 'unavailable' && !snapshot.position;
+  const canUseLocation = location.status !== 'denied' && !hasNoSignal;
   const [from, to] = [inputs.from, inputs.to].map((choice) =>
     choice === 'current' && !canUseLocation ? null : choice,
   );

@@ -1,4 +1,4 @@
-/** Every move between screens. A detail screen opens on the stack of the current tab. */
+/** Opens screens. A detail screen opens on the stack of the current tab; see also `useTabNavigation`. */
 import { router } from 'expo-router';
 
 import type { Journey } from '@/core/journey';
@@ -13,16 +13,8 @@ export function goBack(): void {
   if (router.canGoBack()) {
     router.back();
   } else {
-    openRoutesTab();
+    router.replace('/');
   }
-}
-
-export function openRoutesTab(): void {
-  router.replace('/');
-}
-
-export function openNearbyTab(): void {
-  router.navigate('/nearby');
 }
 
 export function openSettings(): void {
@@ -84,13 +76,4 @@ export function openPlacesNear(centre: SearchCentre): void {
 
 export function openItinerary(journey: Journey, itineraryId: string): void {
   router.push({ pathname: '/itinerary', params: { ...formatJourneyParams(journey), itineraryId } });
-}
-
-/** Switches to the Plan tab. A missing `from` is the current location. */
-export function openPlan({ from, to }: { from?: SearchCentre; to?: SearchCentre }): void {
-  const params = {
-    ...(from && formatCentreParams('from', from)),
-    ...(to && formatCentreParams('to', to)),
-  };
-  router.navigate({ pathname: '/plan', params });
 }

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { ThemeProvider } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
@@ -10,6 +11,7 @@ import type { IconName } from '@/components/common/Icon';
 import { useLanguage } from '@/hooks/useLanguage';
 import { connectQueriesToDevice, createQueryClient } from '@/query/client';
 import { useSettingsStore } from '@/stores/settingsStore';
+import { darkNavigationTheme, lightNavigationTheme } from '@/theme/navigationThemes';
 import { darkTheme, lightTheme } from '@/theme/theme';
 import { i18n } from '@/translations/i18n';
 
@@ -36,7 +38,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={isDark ? darkTheme : lightTheme} settings={paperSettings}>
-            {children}
+            <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
+              {children}
+            </ThemeProvider>
           </PaperProvider>
         </QueryClientProvider>
       </I18nextProvider>

@@ -5,7 +5,7 @@ import type { Prediction, ServiceAlert } from '@/core/arrivals/types';
 import type { ArrivalsQuery } from '@/services/arrivals';
 import { useServices } from '@/services/ServicesContext';
 
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 /** Returning to a screen within this time repeats no request. */
 const FRESH_MS = 10_000;
 /** Matches the time for which an alert stays in force without a refresh. */

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,9 @@ import { Icon } from '@/components/common/Icon';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Touchable } from '@/components/common/Touchable';
 import { SettingsPage } from '@/components/settings/SettingsPage';
-import { showToast } from '@/stores/toastStore';
+import { openLink } from '@/navigation/openExternal';
 import { metrics } from '@/theme/metrics';
+import { joinPhrases } from '@/translations/joinText';
 
 const SECTIONS = [
   {
@@ -75,12 +75,13 @@ function SourceRow({ source }: { source: Source }): ReactNode {
   const name = t(`settings.credits.sources.${source.name}.name`);
   const use = t(`settings.credits.sources.${source.name}.use`);
 
-  function openWebsite(): void {
-    openURL(source.url).catch(() => showToast({ message: t('settings.credits.openFailed') }));
-  }
-
   return (
-    <Touchable role="link" aria-label={`${name}, ${use}`} onPress={openWebsite} style={styles.row}>
+    <Touchable
+      role="link"
+      aria-label={joinPhrases(name, use)}
+      onPress={() => openLink(source.url)}
+      style={styles.row}
+    >
       <View style={styles.text}>
         <AppText variant="row">{name}</AppText>
         <AppText variant="secondary">{use}</AppText>

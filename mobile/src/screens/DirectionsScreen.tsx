@@ -1,14 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DirectionsView } from '@/components/places/directions/DirectionsView';
 import { TRAVEL_MODES } from '@/core/places/types';
 import { parseCentreParams } from '@/navigation/centreParams';
+import { useLinkParams } from '@/navigation/useLinkParams';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
 export function DirectionsScreen(): ReactNode {
-  const params = useLocalSearchParams();
+  const params = useLinkParams();
   const to = parseCentreParams('to', params);
   const mode = TRAVEL_MODES.find((candidate) => candidate === params.mode);
   if (!to || !mode) {

@@ -4,11 +4,12 @@ import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { BandLayout } from '@/components/layout/BandLayout';
-import { openRoutesTab } from '@/navigation/navigate';
+import { useTabNavigation } from '@/navigation/useTabNavigation';
 
 /** Shown for an unknown link, and by a detail screen whose id or parameters are invalid. */
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openRoutesTab } = useTabNavigation();
   return (
     <BandLayout title={t('common.appName')} hasBackButton>
       <ScrollView>

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -8,17 +7,16 @@ import { BandLayout } from '@/components/layout/BandLayout';
 import { PlaceDetailSkeleton } from '@/components/places/detail/PlaceDetailSkeleton';
 import { PlaceDetailView } from '@/components/places/detail/PlaceDetailView';
 import { FailureNotice, FailureState } from '@/components/places/FailureNotice';
-import { formatDateAndTime } from '@/components/plan/journeyTimeText';
-import { useLanguage } from '@/hooks/useLanguage';
 import { usePlace } from '@/hooks/usePlace';
 import { parseCentreParams } from '@/navigation/centreParams';
+import { useLinkParams } from '@/navigation/useLinkParams';
+import { formatDateAndTime } from '@/translations/formatDate';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
 export function PlaceScreen(): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const params = useLocalSearchParams();
+  const params = useLinkParams();
   const { place, savedAtMs, failure, reload } = usePlace(params.placeId);
   const retry = (): void => void reload();
 
@@ -43,7 +41,7 @@ export function PlaceScreen(): ReactNode {
       <Notice
         severity="warning"
         icon="cloud-offline"
-        message={t('places.failure.savedCopy', { time: formatDateAndTime(t, savedAtMs, language) })}
+        message={t('places.failure.savedCopy', { time: formatDateAndTime(t, savedAtMs) })}
       />
     ) : (
       failure && <FailureNotice failure={failure} onRetry={retry} />

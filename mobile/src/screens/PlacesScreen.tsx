@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PlacesView } from '@/components/places/search/PlacesView';
 import { parseCentreParams } from '@/navigation/centreParams';
+import { useLinkParams } from '@/navigation/useLinkParams';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
@@ -12,7 +12,7 @@ export function PlacesScreen(): ReactNode {
 
 /** Places Results around the stop or destination in the link. */
 export function PlacesNearScreen(): ReactNode {
-  const centre = parseCentreParams('near', useLocalSearchParams());
+  const centre = parseCentreParams('near', useLinkParams());
   if (!centre) {
     return <NotFoundScreen />;
   }

@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PlanView } from '@/components/plan/PlanView';
 import { parseJourneyDraftParams } from '@/navigation/journeyParams';
+import { useLinkParams } from '@/navigation/useLinkParams';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
 export function PlanScreen(): ReactNode {
-  const params = useLocalSearchParams();
+  const params = useLinkParams();
   const draft = parseJourneyDraftParams(params);
   if (!draft) {
     return <NotFoundScreen />;

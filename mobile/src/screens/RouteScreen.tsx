@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +26,7 @@ import { useLocalPosition } from '@/hooks/useLocalPosition';
 import { usePatternChoice } from '@/hooks/usePatternChoice';
 import { useTimetable } from '@/hooks/useTimetable';
 import { parseRouteParams } from '@/navigation/routeParams';
+import { useLinkParams } from '@/navigation/useLinkParams';
 import { recordRouteUse, useFrequentStore } from '@/stores/frequentStore';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
@@ -35,7 +35,7 @@ import { NotFoundScreen } from './NotFoundScreen';
 
 export function RouteScreen(): ReactNode {
   const timetable = useTimetable();
-  const params = useLocalSearchParams();
+  const params = useLinkParams();
   const pattern = parseRouteParams(timetable, params);
   const stopId = typeof params.stopId === 'string' ? params.stopId : undefined;
   return pattern ? (

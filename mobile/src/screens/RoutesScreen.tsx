@@ -16,11 +16,12 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useKeypad } from '@/hooks/useKeypad';
 import { useRouteSearch } from '@/hooks/useRouteSearch';
 import { useTimetable } from '@/hooks/useTimetable';
-import { openNearbyTab } from '@/navigation/navigate';
+import { useTabNavigation } from '@/navigation/useTabNavigation';
 
 export function RoutesScreen(): ReactNode {
   const { t } = useTranslation();
   const { routes } = useTimetable();
+  const { openNearbyTab } = useTabNavigation();
   const isShortScreen = useIsShortScreen();
   const [mode, setMode] = useState<SearchMode>('routeNumber');
   const [typedText, setTypedText] = useState('');

@@ -16,6 +16,7 @@ import { TimetableCard } from '@/components/settings/TimetableCard';
 import { openCredits, openPrivacy } from '@/navigation/navigate';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { useColors } from '@/theme/theme';
+import { joinPhrases } from '@/translations/joinText';
 
 const LANGUAGES = [null, 'en', 'zh'] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -87,7 +88,7 @@ function SettingsRow({ name, icon, color, onPress }: SettingsRowProps): ReactNod
     <ListRow
       title={title}
       subtitle={summary}
-      label={`${title}, ${summary}`}
+      label={joinPhrases(title, summary)}
       leading={<IconTile name={icon} color={color} />}
       trailing={<Icon name="chevron-forward" size={18} />}
       onPress={onPress}

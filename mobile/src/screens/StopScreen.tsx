@@ -1,5 +1,4 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,13 +18,14 @@ import { createStopsQuery, useArrivals } from '@/hooks/useArrivals';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLocalPosition } from '@/hooks/useLocalPosition';
 import { useTimetable } from '@/hooks/useTimetable';
+import { useLinkParams } from '@/navigation/useLinkParams';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
 export function StopScreen(): ReactNode {
-  const { stopId } = useLocalSearchParams();
+  const { stopId } = useLinkParams();
   const stop = useTimetable().stopsById.get(String(stopId));
   return stop ? <StopDetail key={stop.id} stop={stop} /> : <NotFoundScreen />;
 }

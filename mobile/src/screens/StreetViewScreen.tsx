@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +6,14 @@ import { StreetViewContent } from '@/components/places/streetView/StreetViewCont
 import { getPlaceName } from '@/core/places/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePlace } from '@/hooks/usePlace';
+import { useLinkParams } from '@/navigation/useLinkParams';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
 export function StreetViewScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const state = usePlace(useLocalSearchParams().placeId);
+  const state = usePlace(useLinkParams().placeId);
 
   if (state.place === null) {
     return <NotFoundScreen />;

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { TFunction } from 'i18next';
 import range from 'lodash/range';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -13,10 +12,8 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { BandLayout } from '@/components/layout/BandLayout';
 import { ScheduleCard } from '@/components/timetable/ScheduleCard';
-import { formatWeekday } from '@/components/transit/arrivalText';
 import { RouteHeading } from '@/components/transit/RouteHeading';
-import { joinDetails } from '@/components/transit/routeText';
-import { isDeviceInOtherTimeZone } from '@/core/time';
+import { getDayStartMs, isDeviceInOtherTimeZone, parseDayNumber } from '@/core/time';
 import { getPatternChoices } from '@/core/timetable/routeDetail';
 import { DAY_MASKS } from '@/core/timetable/schedule';
 import type { Pattern } from '@/core/timetable/types';
@@ -31,12 +28,15 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { usePatternChoice } from '@/hooks/usePatternChoice';
 import { useTimetable } from '@/hooks/useTimetable';
 import { parseRouteParams } from '@/navigation/routeParams';
+import { useLinkParams } from '@/navigation/useLinkParams';
 import { metrics } from '@/theme/metrics';
+import { formatDate, formatWeekday } from '@/translations/formatDate';
+import { joinDetails } from '@/translations/joinText';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
 export function TimetableScreen(): ReactNode {
-  const pattern = parseRouteParams(useTimetable(), useLocalSearchParams());
+  const pattern = parseRouteParams(useTimetable(), useLinkParams());
   return pattern ? <RouteTimetable linkedPattern={pattern} /> : <NotFoundScreen />;
 }
 
@@ -107,7 +107,9 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
           );
         })}
         <AppText variant="secondary" style={styles.source}>
-          {t('transit.timetable.source', { date: timetable.feedDate })}
+          {t('transit.timetable.source', {
+            date: formatDate(t, getDayStartMs(parseDayNumber(timetable.feedDate))),
+          })}
         </AppText>
       </ScrollView>
     </BandLayout>

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
+import { LOCATION_TIMEOUT_MS } from '@/hooks/useCurrentLocation';
 import { setSavedLocation, useLocationsStore } from '@/stores/locationsStore';
 
 import type { FakeServices } from '../fakes/createFakeServices';
@@ -23,6 +25,17 @@ describe('endpoints', () => {
 
   test('asks for a starting point when location is denied', async () => {
     await renderApp({ url: '/plan', prepare: ({ location }) => (location.permission = 'denied') });
+
+    expect(screen.getByText('Where are you starting from?')).toBeOnTheScreen();
+  });
+
+  test('asks for a starting point when no position arrives', async () => {
+    await renderApp({
+      url: '/plan?to=22.3245,114.166',
+      prepare: ({ location }) => (location.watchPosition = () => () => {}),
+    });
+
+    await advanceTime(LOCATION_TIMEOUT_MS);
 
     expect(screen.getByText('Where are you starting from?')).toBeOnTheScreen();
   });
@@ -90,6 +103,15 @@ describe('saved locations', () => {
     await user.press(screen.getByRole('button', { name: /^Admiralty, Station/ }));
 
     expect(screen.getByRole('button', { name: 'Home, Admiralty' })).toBeOnTheScreen();
+  });
+
+  test('shows the map for Home in the modal of the search, not in a second one', async () => {
+    const { user } = await renderApp({ url: '/plan' });
+    await user.press(screen.getByRole('button', { name: /^Home/ }));
+
+    await user.press(screen.getByRole('button', { name: 'Choose on the map' }));
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 
   test('plans to Home with one tap', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MapScene, MessageFromPage, MessageToPage } from '@/components/map/messages';
 import type { WebPageHostProps } from '@/services/webPage';
 
-export const FAKE_MAP_IMAGE = 'data:image/png;base64,bWFw';
+const FAKE_MAP_IMAGE = 'data:image/png;base64,bWFw';
 
 /** Stands in for web views. It answers as the map page does, and records the latest page. */
 export class FakeWebPages {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/theme/theme';
 
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ export function Notice({
     warning: { backgroundColor: colors.warningTint, color: colors.warning },
     error: { backgroundColor: colors.dangerTint, color: colors.danger },
   }[severity];
+  useAnnouncement(severity === 'error' ? message : undefined);
   const defaultIcon = severity === 'info' ? 'information-circle' : 'warning';
 
   return (

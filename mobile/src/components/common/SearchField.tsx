@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILY, metrics } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/theme';
+import { createThemedStyles, useColors, useIsDarkTheme } from '@/theme/theme';
 
 import { Icon, type IconName } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -35,6 +35,7 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isDarkTheme = useIsDarkTheme();
   const styles = useStyles();
   return (
     <View style={[styles.field, variant === 'filled' && styles.filled]}>
@@ -43,6 +44,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
+        keyboardAppearance={isDarkTheme ? 'dark' : 'light'}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
         maxFontSizeMultiplier={1.5}
         autoCorrect={false}

@@ -15,6 +15,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { openRoute } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 import { formatDuration } from '@/translations/format';
+import { joinDetails } from '@/translations/joinText';
 
 import { TimelineStep } from './TimelineStep';
 
@@ -34,7 +35,7 @@ export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
   const [routeName, ...alternativeNames] = getLegRouteNames(leg, language);
   const towards = t('plan.itinerary.towards', { name: leg.pattern.destination[language] });
   const duration = formatDuration(t, getLegMinutes(leg));
-  const summary = [formatStopCount(t, leg), duration, formatLegFare(t, leg)].join(' · ');
+  const summary = joinDetails(formatStopCount(t, leg), duration, formatLegFare(t, leg));
   const passedStopTimes = leg.stopTimes.slice(1, -1);
 
   function showRoute(): void {
@@ -90,8 +91,8 @@ export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
         </View>
       </TimelineStep>
       {isExpanded &&
-        passedStopTimes.map(({ stop, timeMs }) => (
-          <TimelineStep key={timeMs} timeMs={timeMs} color={color} line="solid" isMinor>
+        passedStopTimes.map(({ stop, timeMs }, index) => (
+          <TimelineStep key={index} timeMs={timeMs} color={color} line="solid" isMinor>
             <AppText variant="secondary">{stop.name[language]}</AppText>
           </TimelineStep>
         ))}

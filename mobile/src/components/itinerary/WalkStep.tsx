@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { formatWalk, formatWalkDetails } from '@/components/plan/legText';
-import { joinDetails } from '@/components/transit/routeText';
 import type { Journey } from '@/core/journey';
 import type { RideLeg, WalkLeg } from '@/core/planner/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useColors } from '@/theme/theme';
+import { joinDetails } from '@/translations/joinText';
 
 import { TimelineStep } from './TimelineStep';
 

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { formatDateAndTime } from '@/components/plan/journeyTimeText';
 import {
   formatItinerarySummary,
   formatStopCount,
@@ -8,13 +7,14 @@ import {
   formatWalkDetails,
   getLegRouteNames,
 } from '@/components/plan/legText';
-import { joinDetails } from '@/components/transit/routeText';
 import { isRideLeg, type Journey } from '@/core/journey';
 import type { Language } from '@/core/language';
 import { createDirectionsLink } from '@/core/mapLinks';
 import type { Itinerary, Leg } from '@/core/planner/types';
 import { formatClockTime } from '@/core/time';
 import { formatDuration } from '@/translations/format';
+import { formatDateAndTime } from '@/translations/formatDate';
+import { joinDetails } from '@/translations/joinText';
 
 export interface ItineraryMessage {
   title: string;
@@ -48,7 +48,7 @@ export function createItineraryMessage(
   const title = `${journey.from.label[language]} → ${journey.to.label[language]}`;
   const summaryLines = [
     t('plan.share.times', {
-      start: formatDateAndTime(t, itinerary.startMs, language),
+      start: formatDateAndTime(t, itinerary.startMs),
       end: formatClockTime(itinerary.endMs),
     }),
     `${formatDuration(t, itinerary.durationMin)} · ${formatItinerarySummary(t, itinerary)}`,

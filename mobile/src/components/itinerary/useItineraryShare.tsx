@@ -42,8 +42,12 @@ export function useItineraryShare(
   /** Resolves to undefined when the picture fails or takes too long. */
   async function prepareImage(): Promise<string | undefined> {
     setIsPreparing(true);
-    const timeout = new Promise<undefined>((resolve) => setTimeout(resolve, IMAGE_TIMEOUT_MS));
-    const imageUri = await Promise.race([captureCard().catch(() => undefined), timeout]);
+    const imageUri = await new Promise<string | undefined>((resolve) => {
+      const timeout = setTimeout(resolve, IMAGE_TIMEOUT_MS);
+      void captureCard()
+        .then(resolve, () => resolve(undefined))
+        .finally(() => clearTimeout(timeout));
+    });
     setCardImage(undefined);
     setIsPreparing(false);
     return imageUri;

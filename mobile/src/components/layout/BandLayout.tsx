@@ -1,8 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
@@ -10,6 +8,8 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { goBack, openSettings } from '@/navigation/navigate';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
+
+import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface BandLayoutProps extends PropsWithChildren {
   /** Text, or a control such as `BandMenuButton`. */
@@ -34,11 +34,10 @@ export function BandLayout({
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {isFocused && <StatusBar style="light" />}
+      <ScreenStatusBar isOverDark />
       <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
         {hasBackButton && (
           <RoundButton
@@ -73,7 +72,10 @@ export function BandLayout({
         )}
       </View>
       {bandContent && <View style={styles.bandContent}>{bandContent}</View>}
-      <View style={styles.sheet}>{children}</View>
+      {/* An edge-to-edge Android window does not shrink for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.sheet}>
+        {children}
+      </KeyboardAvoidingView>
     </View>
   );
 }

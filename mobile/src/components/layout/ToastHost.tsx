@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 
 import { TAB_BAR_HEIGHT } from './TabBar';
@@ -10,6 +11,7 @@ const TOAST_DURATION_MS = 5000;
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  useAnnouncement(toast?.message);
   if (!toast) {
     return null;
   }

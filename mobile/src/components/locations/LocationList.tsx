@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
@@ -14,7 +14,6 @@ import { metrics } from '@/theme/metrics';
 
 import { SAVED_LOCATION_ICONS } from './locationKinds';
 import { LocationRow } from './LocationRow';
-import { MapPointPicker } from './MapPointPicker';
 import { RecentLocations } from './RecentLocations';
 import { SuggestionRow } from './SuggestionRow';
 
@@ -22,6 +21,7 @@ interface LocationListProps {
   search: LocationSearch;
   hasCurrentLocation: boolean;
   onSelect: (choice: LocationChoice) => void;
+  onChooseOnMap: () => void;
 }
 
 /** Shortcuts and recent choices before the rider types, and suggestions afterwards. */
@@ -29,34 +29,30 @@ export function LocationList({
   search,
   hasCurrentLocation,
   onSelect,
+  onChooseOnMap,
 }: LocationListProps): ReactNode {
-  const [isMapOpen, setIsMapOpen] = useState(false);
-
   function openMap(): void {
     Keyboard.dismiss();
-    setIsMapOpen(true);
+    onChooseOnMap();
   }
 
   return (
-    <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.content}
-      >
-        {search.searchText === '' ? (
-          <Shortcuts
-            hasCurrentLocation={hasCurrentLocation}
-            onSelect={onSelect}
-            onOpenMap={openMap}
-          />
-        ) : (
-          <Suggestions search={search} onSelect={onSelect} onOpenMap={openMap} />
-        )}
-      </ScrollView>
-      {isMapOpen && <MapPointPicker onSelect={onSelect} onClose={() => setIsMapOpen(false)} />}
-    </>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+
+      contentContainerStyle={styles.content}
+    >
+      {search.searchText === '' ? (
+        <Shortcuts
+          hasCurrentLocation={hasCurrentLocation}
+          onSelect={onSelect}
+          onOpenMap={openMap}
+        />
+      ) : (
+        <Suggestions search={search} onSelect={onSelect} onOpenMap={openMap} />
+      )}
+    </ScrollView>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { SearchField } from '@/components/common/SearchField';
 import { BandLayout } from '@/components/layout/BandLayout';
 import { MicrophoneButton } from '@/components/speech/MicrophoneButton';
@@ -11,6 +11,7 @@ import { useLocationSuggestions, type SearchScope } from '@/hooks/useLocationSug
 import { addRecentLocation } from '@/stores/locationsStore';
 
 import { LocationList } from './LocationList';
+import { MapPointPicker } from './MapPointPicker';
 
 interface LocationPickerProps {
   title: string;
@@ -31,6 +32,7 @@ export function LocationPicker({
 }: LocationPickerProps): ReactNode {
   const { t } = useTranslation();
   const [inputText, setInputText] = useState('');
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const search = useLocationSuggestions(inputText, scope);
   const fieldLabel = t('locations.search');
 
@@ -42,8 +44,16 @@ export function LocationPicker({
     onClose();
   }
 
+  if (isMapOpen) {
+    const closeMap = (): void => setIsMapOpen(false);
+    return (
+      <FullScreenModal onRequestClose={closeMap}>
+        <MapPointPicker onSelect={selectChoice} onClose={closeMap} />
+      </FullScreenModal>
+    );
+  }
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <FullScreenModal onRequestClose={onClose}>
       <BandLayout
         title={title}
         hasBackButton
@@ -64,8 +74,9 @@ export function LocationPicker({
           search={search}
           hasCurrentLocation={hasCurrentLocation}
           onSelect={selectChoice}
+          onChooseOnMap={() => setIsMapOpen(true)}
         />
       </BandLayout>
-    </Modal>
+    </FullScreenModal>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { joinPhrases } from '@/translations/joinText';
 
 interface LocationRowProps {
   icon: IconName;
@@ -24,7 +25,7 @@ export function LocationRow({
       leading={<IconTile name={icon} color={color} />}
       title={title}
       subtitle={subtitle}
-      label={subtitle ? `${title}, ${subtitle}` : title}
+      label={joinPhrases(title, subtitle)}
       onPress={onPress}
     />
   );

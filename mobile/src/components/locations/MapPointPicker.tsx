@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PillButton } from '@/components/common/PillButton';
 import { FloatingHeader } from '@/components/layout/FloatingHeader';
+import { ScreenStatusBar } from '@/components/layout/ScreenStatusBar';
 import { MapView } from '@/components/map/MapView';
 import { HONG_KONG_CENTRE } from '@/core/geo';
 import type { SearchCentre } from '@/core/searchCentre';
@@ -24,7 +25,7 @@ interface MapPointPickerProps {
   onClose: () => void;
 }
 
-/** A full-screen map that the rider moves under a fixed pin. */
+/** A map that the rider moves under a fixed pin. Put it in a `FullScreenModal`. */
 export function MapPointPicker({ onSelect, onClose }: MapPointPickerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -38,7 +39,8 @@ export function MapPointPicker({ onSelect, onClose }: MapPointPickerProps): Reac
   const centre = createNamedPoint(timetable, point);
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <>
+      <ScreenStatusBar />
       <View style={styles.map}>
         <MapView
           accessibilityLabel={t('locations.mapHint')}
@@ -63,7 +65,7 @@ export function MapPointPicker({ onSelect, onClose }: MapPointPickerProps): Reac
           style={styles.button}
         />
       </View>
-    </Modal>
+    </>
   );
 }
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MODE_ICONS } from '@/components/transit/modeIcons';
-import { joinDetails } from '@/components/transit/routeText';
 import type { LocationSuggestion } from '@/core/locations/suggestLocations';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useColors } from '@/theme/theme';
+import { joinDetails } from '@/translations/joinText';
 
 import { LOCATION_KIND_ICONS, toLocationKind } from './locationKinds';
 import { LocationRow } from './LocationRow';

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Touchable } from '@/components/common/Touchable';
 import { MODE_ICONS } from '@/components/transit/modeIcons';
-import { getRouteName, joinDetails, joinPhrases } from '@/components/transit/routeText';
+import { getRouteName } from '@/components/transit/routeText';
 import { ServiceRow } from '@/components/transit/ServiceRow';
 import { formatStopDetails } from '@/components/transit/stopText';
 import type { BoardContext } from '@/core/arrivals/arrivalBoard';
@@ -29,6 +29,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { openStop } from '@/navigation/navigate';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 /** A stop with more routes than `MAX_ROW_COUNTS` allows lists this many, then the others' numbers. */
 const SUMMARY_ROW_COUNT = 2;

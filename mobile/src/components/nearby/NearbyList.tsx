@@ -21,7 +21,7 @@ import { createStopsQuery, useArrivals } from '@/hooks/useArrivals';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useHeldValue } from '@/hooks/useHeldValue';
 import { useTimetable } from '@/hooks/useTimetable';
-import { openRoutesTab } from '@/navigation/navigate';
+import { useTabNavigation } from '@/navigation/useTabNavigation';
 import { metrics } from '@/theme/metrics';
 import { formatDistance } from '@/translations/format';
 
@@ -141,6 +141,7 @@ function NoStops({
   onClearFilter: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { openRoutesTab } = useTabNavigation();
   return isFiltered ? (
     <EmptyState
       icon="search"

@@ -1,10 +1,10 @@
-import { openSettings as openSystemSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { SkeletonRows } from '@/components/common/SkeletonRows';
-import { openRoutesTab } from '@/navigation/navigate';
+import { openSystemSettings } from '@/navigation/openExternal';
+import { useTabNavigation } from '@/navigation/useTabNavigation';
 import { usePermission } from '@/query/permissions';
 
 interface NoPositionProps {
@@ -14,10 +14,11 @@ interface NoPositionProps {
 /** Why Nearby has no stops to list. */
 export function NoPosition({ reason }: NoPositionProps): ReactNode {
   const { t } = useTranslation();
+  const { openRoutesTab } = useTabNavigation();
   const permission = usePermission('location');
   const settingsAction = {
     label: t('common.openSettings'),
-    onPress: () => void openSystemSettings(),
+    onPress: openSystemSettings,
   };
 
   switch (reason) {

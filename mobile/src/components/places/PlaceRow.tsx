@@ -6,7 +6,6 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { joinPhrases } from '@/components/transit/routeText';
 import { getOpeningStatus } from '@/core/places/openingHours';
 import { getPlaceAddress, getPlaceName, type Place } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
@@ -15,6 +14,7 @@ import { openPlace } from '@/navigation/navigate';
 import { getNowMs } from '@/services/clock';
 import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
+import { joinPhrases } from '@/translations/joinText';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { describeRating, formatOpeningStatus } from './placeText';

@@ -1,8 +1,6 @@
 /** How a place's rating, hours and dates read. */
 import type { TFunction } from 'i18next';
 
-import { formatWeekday } from '@/components/transit/arrivalText';
-import { joinDetails } from '@/components/transit/routeText';
 import type { Language } from '@/core/language';
 import { createPointLink } from '@/core/mapLinks';
 import {
@@ -14,7 +12,8 @@ import {
 import { getPlaceAddress, getPlaceName, type Place, type PlaceDetail } from '@/core/places/types';
 import { getDayNumber } from '@/core/time';
 import type { Colors } from '@/theme/colors';
-import { formatDate } from '@/translations/formatDate';
+import { formatDate, formatWeekday } from '@/translations/formatDate';
+import { joinDetails } from '@/translations/joinText';
 
 const CLOSING_SOON_MINUTES = 30;
 const MAX_RELATIVE_DAY_COUNT = 30;

@@ -2,13 +2,14 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
 
+import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { PillButton } from '@/components/common/PillButton';
 import { BandLayout } from '@/components/layout/BandLayout';
 import { BandMenuButton } from '@/components/layout/BandMenuButton';
 import { LocationList } from '@/components/locations/LocationList';
+import { MapPointPicker } from '@/components/locations/MapPointPicker';
 import type { LocationChoice } from '@/core/searchCentre';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useLocationSuggestions } from '@/hooks/useLocationSuggestions';
 import { useNowMs } from '@/hooks/useNowMs';
 import { usePlanForm, type EndpointName } from '@/hooks/usePlanForm';
@@ -25,11 +26,11 @@ import { PlanStart } from './PlanStart';
 /** The Plan tab, starting from `draft`. */
 export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const nowMs = useNowMs();
   const form = usePlanForm(draft);
   const [edit, setEdit] = useState<EndpointEdit | null>(null);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const search = useLocationSuggestions(edit?.inputText ?? '', 'hongKong');
   const fromInputRef = useRef<TextInput>(null);
   const toInputRef = useRef<TextInput>(null);
@@ -43,6 +44,7 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
   function stopEditing(): void {
     Keyboard.dismiss();
     setEdit(null);
+    setIsMapOpen(false);
   }
 
   function selectEndpoint(name: EndpointName, choice: LocationChoice): void {
@@ -81,7 +83,7 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
       title={
         <BandMenuButton
           icon="time-outline"
-          label={formatJourneyTime(t, form.time, nowMs, language)}
+          label={formatJourneyTime(t, form.time, nowMs)}
           accessibilityHint={t('plan.time.hint')}
           onPress={() => setIsTimeSheetOpen(true)}
         />
@@ -107,9 +109,14 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
           search={search}
           hasCurrentLocation={form.canUseLocation}
           onSelect={(choice) => selectEndpoint(edit.name, choice)}
+          onChooseOnMap={() => setIsMapOpen(true)}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          // The picker for Home and Work is a descendant, and its rows must work with the keyboard open.
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {missingEndpoint ? (
             <PlanStart
               missingEndpoint={missingEndpoint}
@@ -126,6 +133,14 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
             />
           )}
         </ScrollView>
+      )}
+      {edit && isMapOpen && (
+        <FullScreenModal onRequestClose={() => setIsMapOpen(false)}>
+          <MapPointPicker
+            onSelect={(centre) => selectEndpoint(edit.name, centre)}
+            onClose={() => setIsMapOpen(false)}
+          />
+        </FullScreenModal>
       )}
       {isTimeSheetOpen && (
         <JourneyTimeSheet

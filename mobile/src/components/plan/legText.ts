@@ -1,11 +1,12 @@
 /** Itineraries in words, for cards, screen readers and shared messages. */
 import type { TFunction } from 'i18next';
 
-import { getRouteName, joinDetails } from '@/components/transit/routeText';
+import { getRouteName } from '@/components/transit/routeText';
 import { getLegMinutes, isRideLeg, type Journey } from '@/core/journey';
 import type { Language } from '@/core/language';
 import type { Itinerary, Leg, RideLeg, WalkLeg } from '@/core/planner/types';
 import { formatDistance, formatFare } from '@/translations/format';
+import { joinDetails } from '@/translations/joinText';
 
 /** The distinct names of the routes that serve `leg`, its own first. */
 export function getLegRouteNames(leg: RideLeg, language: Language): string[] {

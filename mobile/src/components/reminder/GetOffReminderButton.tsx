@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/common/PillButton';
 import { RoundButton } from '@/components/common/RoundButton';
 import { getPatternStop } from '@/core/timetable/patterns';
 import type { Pattern } from '@/core/timetable/types';
@@ -20,8 +19,8 @@ interface GetOffReminderButtonProps {
   /** Without it, the rider picks the stop. */
   toSeq?: number;
   boardingTimeMs?: number;
-  /** `compact` and `floating` are round; `floating` sits over a map. */
-  variant?: 'compact' | 'floating' | 'pill';
+  /** `floating` sits over a map. */
+  variant?: 'tonal' | 'floating';
 }
 
 /** Starts a get-off reminder for this ride, or cancels the one that it has. */
@@ -30,7 +29,7 @@ export function GetOffReminderButton({
   fromSeq,
   toSeq,
   boardingTimeMs,
-  variant = 'compact',
+  variant = 'tonal',
 }: GetOffReminderButtonProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
@@ -54,19 +53,14 @@ export function GetOffReminderButton({
     }
   }
 
-  const buttonProps = {
-    icon: isActive ? 'notifications' : 'notifications-outline',
-    label: t(isActive ? 'reminder.turnOff' : 'reminder.start'),
-    onPress: handlePress,
-  } as const;
-
   return (
     <>
-      {variant === 'pill' ? (
-        <PillButton {...buttonProps} variant="tonal" />
-      ) : (
-        <RoundButton {...buttonProps} variant={variant === 'floating' ? 'floating' : 'tonal'} />
-      )}
+      <RoundButton
+        variant={variant}
+        icon={isActive ? 'notifications' : 'notifications-outline'}
+        label={t(isActive ? 'reminder.turnOff' : 'reminder.start')}
+        onPress={handlePress}
+      />
       {isPicking && (
         <ReminderStopSheet
           pattern={pattern}

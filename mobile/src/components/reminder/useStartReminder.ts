@@ -1,10 +1,10 @@
-import { Linking } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { buildRide, type RideRequest } from '@/core/reminder/ride';
 import { getPatternStop } from '@/core/timetable/patterns';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
+import { openSystemSettings } from '@/navigation/openExternal';
 import { usePermission } from '@/query/permissions';
 import { startReminder } from '@/services/getOffReminder';
 import { useServices } from '@/services/ServicesContext';
@@ -22,7 +22,7 @@ export function useStartReminder(): (request: RideRequest) => Promise<void> {
     if ((await services.notifications.requestPermission()) !== 'granted') {
       return showToast({
         message: t('reminder.notificationsDenied'),
-        action: { label: t('common.openSettings'), onPress: () => void Linking.openSettings() },
+        action: { label: t('common.openSettings'), onPress: openSystemSettings },
       });
     }
     const { state, request: requestLocation } = locationPermission;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ModalSheet } from '@/components/common/ModalSheet';
-import { joinPhrases } from '@/components/transit/routeText';
 import { useColors } from '@/theme/theme';
+import { joinPhrases } from '@/translations/joinText';
 
 interface ChoiceSheetProps<Value> {
   title: string;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RefreshControl, type ScrollView } from 'react-native-gesture-handler';
 
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
+import { getDayNumber, getDayStartMs } from '@/core/time';
 import type { Arrivals } from '@/hooks/useArrivals';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { metrics } from '@/theme/metrics';
@@ -38,6 +39,8 @@ export function StopTimeline({
   const scrollMargin = useIsShortScreen() ? 0 : metrics.rowHeight;
   const focusOffset = useRef(0);
   const hasBeenTouched = useRef(false);
+  // A row needs only the date, to say "tomorrow".
+  const dayStartMs = getDayStartMs(getDayNumber(arrivals.context.nowMs));
   const earlierCount = (focusSeq ?? 1) - 1;
 
   /** Runs after every layout until the rider takes over, because the sheet sizes the list late. */
@@ -54,7 +57,7 @@ export function StopTimeline({
       <View key={seq} style={seq === focusSeq && styles.focusedRow}>
         <TimelineRow
           serviceBoard={serviceBoard}
-          nowMs={arrivals.context.nowMs}
+          nowMs={dayStartMs}
           fare={fares[index]}
           lineColor={lineColor}
           isFirst={seq === 1}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,13 +10,13 @@ import {
   formatArrivalNotes,
   formatOtherDestination,
 } from '@/components/transit/arrivalText';
-import { joinDetails, joinPhrases } from '@/components/transit/routeText';
 import { getPublicCode } from '@/components/transit/stopText';
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openStop } from '@/navigation/navigate';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 interface TimelineRowProps {
   serviceBoard: ServiceBoard;
@@ -30,7 +31,8 @@ interface TimelineRowProps {
   distanceM: number | undefined;
 }
 
-export function TimelineRow(props: TimelineRowProps): ReactNode {
+/** A route has up to 100 rows and rebuilds their boards on each clock tick, mostly unchanged. */
+export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): ReactNode {
   const { serviceBoard, nowMs, fare, isLast, isFocused, isPinned, distanceM } = props;
   const { t } = useTranslation();
   const language = useLanguage();
@@ -70,7 +72,7 @@ export function TimelineRow(props: TimelineRowProps): ReactNode {
       onPress={() => openStop(stop.id)}
     />
   );
-}
+}, isEqual);
 
 function TimelineNode({ lineColor, isFirst, isLast, isFocused }: TimelineRowProps): ReactNode {
   const styles = useStyles();

@@ -12,18 +12,14 @@ import {
 } from '@/components/transit/arrivalText';
 import { DestinationText } from '@/components/transit/DestinationText';
 import { RouteBadge } from '@/components/transit/RouteBadge';
-import {
-  formatOperator,
-  getRouteName,
-  joinDetails,
-  joinPhrases,
-} from '@/components/transit/routeText';
+import { formatOperator, getRouteName } from '@/components/transit/routeText';
 import type { FrequentBoard } from '@/hooks/useFrequentBoards';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openRoute } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 interface FrequentRowProps {
   row: FrequentBoard;

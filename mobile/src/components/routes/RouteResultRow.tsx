@@ -4,14 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { formatDayAndTime } from '@/components/transit/arrivalText';
 import { RouteBadge } from '@/components/transit/RouteBadge';
-import {
-  formatHeadway,
-  formatOperator,
-  joinDetails,
-  joinPhrases,
-} from '@/components/transit/routeText';
+import { formatHeadway, formatOperator } from '@/components/transit/routeText';
 import { findOppositePattern } from '@/core/timetable/routeDetail';
 import { getRouteStatus } from '@/core/timetable/serviceStatus';
 import type { Route, Timetable } from '@/core/timetable/types';
@@ -19,6 +13,8 @@ import { findCurrentHeadway } from '@/core/timetable/weeklySchedule';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openRoute } from '@/navigation/navigate';
+import { formatDayAndTime } from '@/translations/formatDate';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 interface RouteResultRowProps {
   route: Route;

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { MODE_ICONS } from '@/components/transit/modeIcons';
-import { joinDetails, joinPhrases, listRouteNames } from '@/components/transit/routeText';
+import { listRouteNames } from '@/components/transit/routeText';
 import { formatStopOperators, getPublicCode } from '@/components/transit/stopText';
 import { normalizeCode } from '@/core/search/searchKey';
 import { getStopRoutes } from '@/core/timetable/stopServices';
@@ -12,6 +12,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openStop } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 interface StopResultRowProps {
   stop: Stop;

@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { PillButton } from '@/components/common/PillButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSpeechRecognition } from '@/hooks/useSpeechRecognition';
 import type { SpeechLocale } from '@/services/speech';
@@ -57,6 +58,8 @@ function ListeningAttempt({ locale, onTranscript, onRetry }: ListeningAttemptPro
   const colors = useColors();
   const styles = useStyles();
   const { partialTranscript, hasFailed } = useSpeechRecognition(locale, onTranscript);
+
+  useAnnouncement(hasFailed ? t('locations.speech.notRecognised') : undefined);
 
   return (
     <View style={styles.attempt}>

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ActionTile } from '@/components/common/ActionTile';
 import { AppText } from '@/components/common/AppText';
-import { Icon, type IconName } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
-import { joinDetails } from '@/components/transit/routeText';
 import { formatStopOperators, getPublicCode } from '@/components/transit/stopText';
 import { getDistanceM, type Coordinate } from '@/core/geo';
 import { createStopCentre } from '@/core/searchCentre';
 import type { Stop } from '@/core/timetable/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
-import { openPlacesNear, openPlan } from '@/navigation/navigate';
-import { createThemedStyles, useColors } from '@/theme/theme';
+import { openPlacesNear } from '@/navigation/navigate';
+import { useTabNavigation } from '@/navigation/useTabNavigation';
 import { formatDistance } from '@/translations/format';
+import { joinDetails } from '@/translations/joinText';
 
 /** Minibus stops have names of up to 120 characters, which would fill the sheet. */
 const MAX_TITLE_LENGTH = 36;
@@ -28,8 +27,8 @@ interface StopHeaderProps {
 export function StopHeader({ stop, position }: StopHeaderProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const timetable = useTimetable();
+  const { openPlan } = useTabNavigation();
   const code = getPublicCode(stop);
   const centre = createStopCentre(stop);
 
@@ -76,39 +75,10 @@ export function StopHeader({ stop, position }: StopHeaderProps): ReactNode {
   );
 }
 
-interface ActionTileProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}
-
-function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
-  const colors = useColors();
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
-      <Icon name={icon} size={19} color={colors.brand} />
-      <AppText variant="caption" color={colors.brand} style={styles.tileLabel}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { gap: 12 },
   names: { gap: 2, paddingHorizontal: 2 },
   name: { fontSize: 22, lineHeight: 27 },
   longName: { fontSize: 17, lineHeight: 22 },
   actions: { flexDirection: 'row', gap: 8 },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingVertical: 8,
-    borderRadius: 12,
-    backgroundColor: colors.tint,
-  },
-  tileLabel: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
-}));
+});

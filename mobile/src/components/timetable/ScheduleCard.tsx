@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { formatHeadway, joinPhrases } from '@/components/transit/routeText';
+import { formatHeadway } from '@/components/transit/routeText';
 import { formatClockTime, getDayStartMs } from '@/core/time';
 import type { HeadwayRange } from '@/core/timetable/servicePeriods';
 import { findCurrentPeriod, type DaySchedule } from '@/core/timetable/weeklySchedule';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
+import { joinPhrases } from '@/translations/joinText';
 
 interface ScheduleCardProps {
   schedule: DaySchedule;

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import groupBy from 'lodash/groupBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { isDeviceInOtherTimeZone } from '@/core/time';
 import type { Arrivals } from '@/hooks/useArrivals';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
+import { openLink } from '@/navigation/openExternal';
 
 import { listRouteNames } from './routeText';
 
@@ -45,7 +45,7 @@ export function ArrivalNotices({ arrivals, alerts = [], style }: ArrivalNoticesP
 }
 
 /** Each distinct alert once, after the routes that it concerns. */
-export function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): ReactNode {
+function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { routesById } = useTimetable();
@@ -64,9 +64,7 @@ export function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): R
         severity={kind === 'suspension' ? 'error' : 'warning'}
         message={t('transit.arrivals.alert', { routeNames, text })}
         action={
-          url
-            ? { label: t('transit.arrivals.details'), onPress: () => void openURL(url) }
-            : undefined
+          url ? { label: t('transit.arrivals.details'), onPress: () => openLink(url) } : undefined
         }
       />
     );

@@ -9,10 +9,11 @@ import type { Pattern } from '@/core/timetable/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { metrics } from '@/theme/metrics';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { DestinationText } from './DestinationText';
 import { RouteBadge } from './RouteBadge';
-import { formatOperator, getRouteName, joinDetails, joinPhrases } from './routeText';
+import { formatOperator, getRouteName } from './routeText';
 
 interface RouteHeadingProps {
   pattern: Pattern;

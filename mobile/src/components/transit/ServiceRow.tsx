@@ -5,12 +5,13 @@ import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openRoute } from '@/navigation/navigate';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { ArrivalRow } from './ArrivalRow';
 import { describeBoard, formatArrivalNotes, getNextDestination } from './arrivalText';
 import { DestinationText } from './DestinationText';
 import { RouteBadge } from './RouteBadge';
-import { formatOperator, getRouteName, joinDetails, joinPhrases } from './routeText';
+import { formatOperator, getRouteName } from './routeText';
 
 interface ServiceRowProps {
   serviceBoard: ServiceBoard;

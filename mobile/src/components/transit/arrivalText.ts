@@ -4,34 +4,10 @@ import type { TFunction } from 'i18next';
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import type { Arrival, BoardStatus } from '@/core/arrivals/types';
 import type { BilingualText, Language } from '@/core/language';
-import { formatClockTime, formatIsoTime, getDayNumber, getWeekdayIndex } from '@/core/time';
+import { formatClockTime } from '@/core/time';
 import type { Mode } from '@/core/timetable/types';
-
-import { joinDetails, joinPhrases } from './routeText';
-
-const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
-
-export function formatWeekday(t: TFunction, weekdayIndex: number): string {
-  return t(`transit.weekdays.${WEEKDAYS[weekdayIndex]}`);
-}
-
-/** A future time, with its day unless that is today. */
-export function formatDayAndTime(t: TFunction, timeMs: number, nowMs: number): string {
-  const dayNumber = getDayNumber(timeMs);
-  const dayCount = dayNumber - getDayNumber(nowMs);
-  const time = formatClockTime(timeMs);
-  if (dayCount === 0) {
-    return time;
-  }
-  if (dayCount === 1) {
-    return `${t('transit.tomorrow')} ${time}`;
-  }
-  if (dayCount < 7) {
-    return `${formatWeekday(t, getWeekdayIndex(dayNumber))} ${time}`;
-  }
-  const [, month, day] = formatIsoTime(timeMs).slice(0, 10).split('-').map(Number);
-  return `${t('transit.dayAndMonth', { day, month })} ${time}`;
-}
+import { formatDayAndTime } from '@/translations/formatDate';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 /** Why no vehicle is coming. Empty while the service runs. */
 export function formatStatus(t: TFunction, status: BoardStatus, mode: Mode): string {

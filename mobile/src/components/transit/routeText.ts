@@ -7,18 +7,6 @@ import type { Route, Timetable } from '@/core/timetable/types';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
-type OptionalText = string | false | null | undefined;
-
-/** Joins the parts of a secondary line, skipping the missing ones. */
-export function joinDetails(...parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Joins the parts of a screen-reader label, skipping the missing ones. */
-export function joinPhrases(...parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(', ');
-}
-
 /** The number, else the name of the line. */
 export function getRouteName(route: Route, language: Language): string {
   return route.shortName || (route.lineName ?? route.longName)[language];

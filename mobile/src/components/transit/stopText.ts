@@ -1,8 +1,7 @@
 import type { Language } from '@/core/language';
 import { getStopRoutes } from '@/core/timetable/stopServices';
 import type { Stop, Timetable } from '@/core/timetable/types';
-
-import { joinDetails } from './routeText';
+import { joinDetails } from '@/translations/joinText';
 
 /** The number that riders can read at the stop. A station's code is not on its signs. */
 export function getPublicCode(stop: Stop): string | undefined {

@@ -15,7 +15,7 @@ import type { Timetable } from '../timetable/types';
 import { selectAlerts, selectPredictions, type LiveData } from './liveData';
 import type { Arrival, ArrivalBoard, BoardStatus, Prediction } from './types';
 
-export const STALE_AFTER_MS = 2 * MS_PER_MINUTE;
+const STALE_AFTER_MS = 2 * MS_PER_MINUTE;
 /** How long a vehicle that has left stays on the board. */
 const DEPARTED_DISPLAY_MS = 2 * MS_PER_MINUTE;
 /** A later departure belongs to another period of service, such as the next morning. */

@@ -29,13 +29,13 @@ const getFormatter = memoize((timeZone: string): Intl.DateTimeFormat | null => {
 
 /** Null when `timeZone` is missing or unknown to the device. */
 export function getWeekMinute(timeZone: string | null, epochMs: number): number | null {
-  const parts = timeZone && getFormatter(timeZone)?.formatToParts(epochMs);
-  if (!parts) {
+  // Hermes on iOS does not type the pieces of `formatToParts` reliably, so this parses "Wed 09:41".
+  const text = timeZone && getFormatter(timeZone)?.format(epochMs);
+  const match = text && /([A-Z][a-z]{2})\D+(\d+):(\d+)/.exec(text);
+  if (!match) {
     return null;
   }
-  const { weekday, hour, minute } = Object.fromEntries(
-    parts.map((part) => [part.type, part.value]),
-  );
+  const [, weekday, hour, minute] = match;
   return WEEKDAY_NAMES.indexOf(weekday) * MINUTES_PER_DAY + Number(hour) * 60 + Number(minute);
 }
 

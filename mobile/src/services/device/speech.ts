@@ -20,7 +20,11 @@ const permissionMethods = createPermissionMethods(
 );
 
 /** A session always closes with `end`, also after an error, so the last transcript is the result. */
-function listen({ locale, onPartialTranscript, signal }: ListenOptions): Promise<string | null> {
+function runSession({
+  locale,
+  onPartialTranscript,
+  signal,
+}: ListenOptions): Promise<string | null> {
   if (signal.aborted) {
     return Promise.resolve(null);
   }
@@ -47,6 +51,15 @@ function listen({ locale, onPartialTranscript, signal }: ListenOptions): Promise
       iosTaskHint: 'search',
     });
   });
+}
+
+let latestSession: Promise<unknown> = Promise.resolve();
+
+/** Events do not name their session, so the `end` of an aborted one would also end its successor. */
+function listen(options: ListenOptions): Promise<string | null> {
+  const session = latestSession.then(() => runSession(options));
+  latestSession = Promise.allSettled([session]);
+  return session;
 }
 
 export const deviceSpeech: SpeechInput = {

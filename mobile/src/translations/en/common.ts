@@ -15,7 +15,7 @@ export const common = {
   undo: 'Undo',
   openSettings: 'Open settings',
   currentLocation: 'Current location',
-  needsConnection: 'Needs connection',
+  linkFailed: 'Couldn’t open that link.',
   hongKongTime: 'Times are Hong Kong time',
   saveFailed: 'Couldn’t save that. Free some storage and try again.',
   minuteUnit: 'min',

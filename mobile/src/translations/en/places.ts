@@ -80,7 +80,6 @@ export const places = {
     website: 'Website: {{host}}',
     call: 'Call {{phone}}',
     nearestStops: 'Nearest stops',
-    linkFailed: 'Couldn’t open that link.',
     shareFailed: 'Couldn’t open the share sheet.',
   },
   directions: {

@@ -85,7 +85,6 @@ export const settings = {
       inter: { name: 'Inter', use: 'Typeface · SIL Open Font Licence' },
       ionicons: { name: 'Ionicons', use: 'Icons · MIT licence' },
     },
-    openFailed: 'Couldn’t open that link.',
   },
   privacy: {
     title: 'Privacy',

@@ -4,8 +4,6 @@ export const transit = {
   circular: 'Circular',
   regions: { HKI: 'Hong Kong Island', KLN: 'Kowloon', NT: 'New Territories' },
   weekdays: { mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri', sat: 'Sat', sun: 'Sun' },
-  tomorrow: 'tomorrow',
-  dayAndMonth: '{{day}}/{{month}}',
   clearFilters: 'Clear filters',
   arrivals: {
     scheduled: 'scheduled',

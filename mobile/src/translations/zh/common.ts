@@ -18,7 +18,7 @@ export const common: Translation<typeof en> = {
   undo: '復原',
   openSettings: '開啟設定',
   currentLocation: '目前位置',
-  needsConnection: '需要網絡連線',
+  linkFailed: '未能開啟連結。',
   hongKongTime: '所示為香港時間',
   saveFailed: '未能儲存，請騰出儲存空間後再試。',
   minuteUnit: '分鐘',

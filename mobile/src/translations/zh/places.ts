@@ -79,7 +79,6 @@ export const places: Translation<typeof en> = {
     website: '網站：{{host}}',
     call: '致電 {{phone}}',
     nearestStops: '最近車站',
-    linkFailed: '未能開啟連結。',
     shareFailed: '未能開啟分享選單。',
   },
   directions: {

@@ -71,7 +71,6 @@ export const settings: Translation<typeof en> = {
       inter: { name: 'Inter', use: '字體 · SIL 開放字型授權' },
       ionicons: { name: 'Ionicons', use: '圖示 · MIT 授權' },
     },
-    openFailed: '未能開啟連結。',
   },
   privacy: {
     title: '私隱',

@@ -15,8 +15,6 @@ export const transit: Translation<typeof en> = {
     sat: '週六',
     sun: '週日',
   },
-  tomorrow: '明天',
-  dayAndMonth: '{{month}}月{{day}}日',
   clearFilters: '清除篩選',
   arrivals: {
     scheduled: '原定班次',

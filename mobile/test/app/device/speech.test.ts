@@ -21,11 +21,13 @@ jest.mock('expo-speech-recognition', () => ({
   },
 }));
 
-function startListening() {
+async function startListening() {
   const controller = new AbortController();
   const onPartialTranscript = jest.fn();
   const options = { locale: 'zh-HK', onPartialTranscript, signal: controller.signal } as const;
-  return { result: deviceSpeech.listen(options), controller, onPartialTranscript };
+  const result = deviceSpeech.listen(options);
+  await jest.advanceTimersByTimeAsync(0);
+  return { result, controller, onPartialTranscript };
 }
 
 function emitResult(transcript: string): void {
@@ -39,7 +41,7 @@ afterEach(() => {
 });
 
 test('reports partial transcripts and resolves to the last', async () => {
-  const { result, onPartialTranscript } = startListening();
+  const { result, onPartialTranscript } = await startListening();
 
   emitResult('銅鑼');
   emitResult('銅鑼灣 ');
@@ -50,7 +52,7 @@ test('reports partial transcripts and resolves to the last', async () => {
 });
 
 test('keeps the transcript when the final result is empty', async () => {
-  const { result } = startListening();
+  const { result } = await startListening();
 
   emitResult('中環');
   mockEvents.emit('result', { results: [] });
@@ -60,7 +62,7 @@ test('keeps the transcript when the final result is empty', async () => {
 });
 
 test('resolves to null after 10 s of silence', async () => {
-  const { result } = startListening();
+  const { result } = await startListening();
 
   jest.advanceTimersByTime(10_000);
 
@@ -68,7 +70,7 @@ test('resolves to null after 10 s of silence', async () => {
 });
 
 test('discards what it heard when it is aborted', async () => {
-  const { result, controller } = startListening();
+  const { result, controller } = await startListening();
   emitResult('中環');
 
   controller.abort();
@@ -76,8 +78,21 @@ test('discards what it heard when it is aborted', async () => {
   expect(await result).toBeNull();
 });
 
-test('removes its listeners when the session ends', () => {
-  startListening();
+test('keeps listening when the aborted previous session ends late', async () => {
+  jest.mocked(ExpoSpeechRecognitionModule.abort).mockImplementationOnce(() => {});
+  (await startListening()).controller.abort();
+  const { result } = await startListening();
+  mockEvents.emit('end');
+  await jest.advanceTimersByTimeAsync(0);
+
+  emitResult('中環');
+  mockEvents.emit('end');
+
+  expect(await result).toBe('中環');
+});
+
+test('removes its listeners when the session ends', async () => {
+  await startListening();
 
   mockEvents.emit('end');
 
@@ -87,10 +102,10 @@ test('removes its listeners when the session ends', () => {
 test.each([
   ['ios', 'zh-HK'],
   ['android', 'yue-Hant-HK'],
-] as const)('on %s, asks for Cantonese as %s', (os, lang) => {
+] as const)('on %s, asks for Cantonese as %s', async (os, lang) => {
   jest.replaceProperty(Platform, 'OS', os);
 
-  startListening();
+  await startListening();
 
   expect(ExpoSpeechRecognitionModule.start).toHaveBeenLastCalledWith(
     expect.objectContaining({ lang }),

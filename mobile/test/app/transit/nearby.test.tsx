@@ -14,7 +14,7 @@ import {
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(),
+  openSettings: jest.fn(async () => {}),
 }));
 
 const MONG_KOK = { lat: 22.3193, lon: 114.1694 };

@@ -13,8 +13,8 @@ import {
 } from '../../support/buildTimetable';
 import { getRideLegs } from '../../support/itineraryChecks';
 
-export const ORIGIN = locate(0);
-export const DESTINATION = locate(6000);
+const ORIGIN = locate(0);
+const DESTINATION = locate(6000);
 
 /** Stops on the line from `ORIGIN` to `DESTINATION`, by their distance from the origin in metres. */
 export function createStops(eastMById: Record<string, number>, extra: Partial<StopSpec> = {}) {

@@ -6,7 +6,6 @@ import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { MODE_ICONS } from '@/components/transit/modeIcons';
-import { joinPhrases } from '@/components/transit/routeText';
 import type { Coordinate } from '@/core/geo';
 import { findNearestStopByMode } from '@/core/places/nearestStops';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -14,6 +13,7 @@ import { useTimetable } from '@/hooks/useTimetable';
 import { openStop } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
+import { joinPhrases } from '@/translations/joinText';
 
 /** From the timetable on the phone, so it also works offline. Empty far from any stop. */
 export function NearestStops({ lat, lon }: Coordinate): ReactNode {

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { formatWeekday } from '@/components/transit/arrivalText';
-import { joinPhrases } from '@/components/transit/routeText';
 import {
   formatWeekMinute,
   getOpeningStatus,
@@ -16,6 +14,8 @@ import {
 import type { OpeningInterval, PlaceDetail } from '@/core/places/types';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useColors } from '@/theme/theme';
+import { formatWeekday } from '@/translations/formatDate';
+import { joinPhrases } from '@/translations/joinText';
 
 import { formatOpeningStatus } from '../placeText';
 import { FactRow } from './FactRow';

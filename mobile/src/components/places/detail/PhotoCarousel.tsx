@@ -8,12 +8,11 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
-import { joinDetails } from '@/components/transit/routeText';
 import type { Photo } from '@/core/places/types';
+import { openLink } from '@/navigation/openExternal';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
-
-import { openLink } from './openLink';
+import { joinDetails } from '@/translations/joinText';
 
 /** A drag must go this far sideways to turn the page; a vertical one scrolls the screen. */
 const SWIPE_THRESHOLD: [number, number] = [-10, 10];

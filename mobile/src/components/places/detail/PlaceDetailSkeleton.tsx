@@ -1,13 +1,12 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FloatingHeader } from '@/components/layout/FloatingHeader';
+import { ScreenStatusBar } from '@/components/layout/ScreenStatusBar';
 import { metrics } from '@/theme/metrics';
-import { createThemedStyles, useIsDarkTheme } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/theme';
 
 import { useCoverHeight } from './PlaceDetailView';
 
@@ -15,12 +14,10 @@ import { useCoverHeight } from './PlaceDetailView';
 export function PlaceDetailSkeleton(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isDark = useIsDarkTheme();
-  const isFocused = useIsFocused();
   const coverHeight = useCoverHeight();
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
+      <ScreenStatusBar />
       <View
         accessible
         role="progressbar"

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -8,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { RoundButton } from '@/components/common/RoundButton';
 import { FLOATING_HEADER_HEIGHT, FloatingHeader } from '@/components/layout/FloatingHeader';
+import { ScreenStatusBar } from '@/components/layout/ScreenStatusBar';
 import { getPlaceName, type PlaceDetail } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
 import { useCurrentLocation } from '@/hooks/useCurrentLocation';
@@ -15,7 +14,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/stores/toastStore';
 import { metrics } from '@/theme/metrics';
-import { createThemedStyles, useIsDarkTheme } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/theme';
 
 import { PlaceRefreshControl } from '../PlaceRefreshControl';
 import { createPlaceMessage } from '../placeText';
@@ -44,8 +43,6 @@ export function PlaceDetailView({ place, near, notice, reload }: PlaceDetailView
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const isDark = useIsDarkTheme();
-  const isFocused = useIsFocused();
   const { share } = useServices();
   const { position } = useCurrentLocation();
   const insets = useSafeAreaInsets();
@@ -70,7 +67,7 @@ export function PlaceDetailView({ place, near, notice, reload }: PlaceDetailView
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style={isDark || isOverPhoto ? 'light' : 'dark'} />}
+      <ScreenStatusBar isOverDark={isOverPhoto} />
       <ScrollView
         // The review form's modal is a descendant, and its buttons must work with the keyboard open.
         keyboardShouldPersistTaps="handled"

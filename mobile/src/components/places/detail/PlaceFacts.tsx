@@ -6,11 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import type { IconName } from '@/components/common/Icon';
 import { getPlaceAddress, type PlaceDetail } from '@/core/places/types';
 import { useLanguage } from '@/hooks/useLanguage';
+import { openLink } from '@/navigation/openExternal';
 import { createThemedStyles, useColors } from '@/theme/theme';
 
 import { FactRow } from './FactRow';
 import { OpeningHours } from './OpeningHours';
-import { openLink } from './openLink';
 
 /** Address, hours, website and phone. Each appears only when it is known. */
 export function PlaceFacts({ place }: { place: PlaceDetail }): ReactNode {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { joinDetails } from '@/components/transit/routeText';
 import { getDistanceM, type Coordinate } from '@/core/geo';
 import { getPlaceName, type Place } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
+import { joinDetails } from '@/translations/joinText';
 
 import { CATEGORY_ICONS } from '../categoryIcons';
 import { describeRating, getOtherName } from '../placeText';

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
 import { DurationText } from '@/components/plan/DurationText';
-import { joinPhrases } from '@/components/transit/routeText';
 import { isInHongKong } from '@/core/geo';
 import type { StreetRoute, TravelMode } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
@@ -14,10 +13,11 @@ import { formatClockTime, MS_PER_MINUTE } from '@/core/time';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNowMs } from '@/hooks/useNowMs';
-import { openPlan } from '@/navigation/navigate';
+import { useTabNavigation } from '@/navigation/useTabNavigation';
 import { getQueryFailure } from '@/query/failure';
 import { useColors } from '@/theme/theme';
 import { formatDistance, formatDuration } from '@/translations/format';
+import { joinPhrases } from '@/translations/joinText';
 
 import { FailureNotice } from '../FailureNotice';
 
@@ -41,6 +41,7 @@ export function RouteOutcome({
 }: RouteOutcomeProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { openPlan } = useTabNavigation();
   const { centre: from, namedCentre } = origin;
   const failure = getQueryFailure(query);
   const canPlan = from !== null && isInHongKong(from) && isInHongKong(to);

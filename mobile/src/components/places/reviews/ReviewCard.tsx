@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { joinDetails, joinPhrases } from '@/components/transit/routeText';
 import type { Review } from '@/core/places/types';
 import { getNowMs } from '@/services/clock';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { formatAge } from '../placeText';
 import { Stars } from './Stars';

@@ -12,7 +12,7 @@ import { classifyFailure } from '@/query/failure';
 import { useSaveReview } from '@/query/reviews';
 import { showToast } from '@/stores/toastStore';
 import { FONT_FAMILY, typography } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/theme';
+import { createThemedStyles, useColors, useIsDarkTheme } from '@/theme/theme';
 
 import { StarInput } from './Stars';
 
@@ -29,6 +29,7 @@ interface ReviewFormProps {
 export function ReviewForm({ place, initialRating, onClose }: ReviewFormProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isDarkTheme = useIsDarkTheme();
   const styles = useStyles();
   const language = useLanguage();
   const savedComment = place.ownReview?.comment ?? '';
@@ -79,6 +80,7 @@ export function ReviewForm({ place, initialRating, onClose }: ReviewFormProps): 
           aria-label={t('places.reviews.form.comment')}
           placeholder={t('places.reviews.form.placeholder')}
           placeholderTextColor={colors.secondaryText}
+          keyboardAppearance={isDarkTheme ? 'dark' : 'light'}
           maxLength={MAX_COMMENT_LENGTH}
           maxFontSizeMultiplier={2}
           readOnly={save.isPending}

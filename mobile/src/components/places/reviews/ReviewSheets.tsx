@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { ConfirmDeletionSheet } from '@/components/common/ConfirmDeletionSheet';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { PillButton } from '@/components/common/PillButton';
 import { REPORT_REASONS, type PlaceDetail } from '@/core/places/types';
@@ -26,17 +27,16 @@ export function DeleteReviewSheet({ place, onClose }: SheetProps): ReactNode {
   }
 
   return (
-    <ModalSheet title={t('places.reviews.deletion.title')} onClose={onClose}>
-      <AppText>{t('places.reviews.deletion.message')}</AppText>
+    <ConfirmDeletionSheet
+      title={t('places.reviews.deletion.title')}
+      message={t('places.reviews.deletion.message')}
+      confirmLabel={t('places.reviews.deletion.confirm')}
+      isDeleting={deletion.isPending}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: finishDeleting })}
+      onClose={onClose}
+    >
       {deletion.isError && <FailureNotice failure={classifyFailure(deletion.error)} />}
-      <PillButton
-        icon="trash-outline"
-        label={t('places.reviews.deletion.confirm')}
-        isLoading={deletion.isPending}
-        onPress={() => deletion.mutate(undefined, { onSuccess: finishDeleting })}
-      />
-      <PillButton variant="tonal" label={t('common.cancel')} onPress={onClose} />
-    </ModalSheet>
+    </ConfirmDeletionSheet>
   );
 }
 

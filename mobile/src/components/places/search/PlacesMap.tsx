@@ -1,8 +1,9 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MapBottomSheet } from '@/components/layout/MapBottomSheet';
 import { MapView } from '@/components/map/MapView';
 import type { PlaceFilter } from '@/core/places/types';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
@@ -68,17 +69,12 @@ export function PlacesMap({
           <FailureNotice failure={map.failure} onRetry={map.retry} style={styles.notice} />
         )}
       </View>
-      <BottomSheet
+      <MapBottomSheet
         index={isEmpty || (map.selection && map.selection.count > 1) ? 1 : 0}
         snapPoints={[sheetHeight, '70%', '100%']}
-        enableDynamicSizing={false}
-        animateOnMount={false}
         activeOffsetY={DRAG_THRESHOLD}
         failOffsetX={DRAG_THRESHOLD}
-        // Otherwise a screen reader treats the sheet as one element and cannot reach its content.
-        accessible={false}
         backgroundStyle={styles.sheet}
-        handleIndicatorStyle={styles.handle}
       >
         {map.selection ? (
           <MarkerPlaces
@@ -97,7 +93,7 @@ export function PlacesMap({
             onEndReached={search.loadNextPage}
           />
         )}
-      </BottomSheet>
+      </MapBottomSheet>
     </View>
   );
 }
@@ -106,10 +102,5 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
   overlay: { gap: 4, paddingTop: 8, pointerEvents: 'box-none' },
   notice: { marginHorizontal: metrics.margin },
-  sheet: {
-    borderRadius: metrics.sheetRadius,
-    backgroundColor: colors.background,
-    boxShadow: `0 -2px 12px ${colors.shadow}`,
-  },
-  handle: { width: 38, backgroundColor: colors.outline },
+  sheet: { backgroundColor: colors.background },
 }));

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { getDistanceM } from '@/core/geo';
 import { useCachedPlaces } from '@/hooks/useCachedPlaces';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
+import { openSystemSettings } from '@/navigation/openExternal';
 import { metrics } from '@/theme/metrics';
 
 import { FailureNotice, FailureState } from '../FailureNotice';
@@ -64,7 +64,7 @@ export function MissingCentre({ onChooseCentre }: { onChooseCentre: () => void }
       <PillButton
         variant="text"
         label={t('common.openSettings')}
-        onPress={() => void openSettings()}
+        onPress={openSystemSettings}
         style={styles.secondaryAction}
       />
     </ScrollView>

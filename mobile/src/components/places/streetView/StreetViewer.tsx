@@ -5,7 +5,6 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { joinDetails } from '@/components/transit/routeText';
 import type { StreetView } from '@/core/places/types';
 import panoramaPage from '@/generated/panoramaPage.json';
 import { useServices } from '@/services/ServicesContext';
@@ -13,6 +12,7 @@ import type { WebPageHandle } from '@/services/webPage';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { formatDate } from '@/translations/formatDate';
+import { joinDetails } from '@/translations/joinText';
 
 import type { MessageFromPanoramaPage, MessageToPanoramaPage } from './messages';
 
