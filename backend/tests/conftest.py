@@ -3,7 +3,7 @@ import sys
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlmodel import Session, SQLModel, text
+from sqlmodel import Session, SQLModel
 
 from dev.check_prerequisites import check_database
 from dev.temporary_database import create_temporary_database
@@ -47,9 +47,9 @@ def database_url():
 def engine(database_url):
     """An engine on the test database, whose tables are empty."""
     engine = create_database_engine(database_url)
-    table_names = ", ".join(f'"{name}"' for name in SQLModel.metadata.tables)
     with engine.begin() as connection:
-        connection.execute(text(f"TRUNCATE {table_names} RESTART IDENTITY"))
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            connection.execute(table.delete())
     yield engine
     engine.dispose()
 

@@ -22,6 +22,7 @@ from dimgo.timetable.limits import (
     ImportLimits,
     check_gtfs_size,
     check_rail_size,
+    check_rail_terminals,
     check_retained_routes,
 )
 from dimgo.timetable.models import PublishedFeed
@@ -66,6 +67,7 @@ def import_timetable(
     check_gtfs_size(network, files, limits)
     rail_network = build_rail_network(files)
     check_rail_size(rail_network, files, limits)
+    check_rail_terminals(rail_network, files)
 
     on_progress("Timetable", 1, _STEP_COUNT)
     matches = _match_operator_stops(session, network, files)

@@ -20,7 +20,8 @@ class ImportLimits:
     min_weekly_departure_count: int = 900_000
     min_fare_count: int = 650_000
     min_rail_stop_count: int = 160
-    min_rail_route_count: int = 20
+    # Every line of rail/service_facts.toml.
+    min_rail_route_count: int = 21
     min_through_fare_count: int = 12_500
     min_place_count: int = 19_000
     # The share of the published feed's number of routes that a new feed must reach.
@@ -56,6 +57,20 @@ def check_rail_size(network: Network, files: SourceFiles, limits: ImportLimits) 
         ("fares", len(network.through_fare_cents), limits.min_through_fare_count),
     ]:
         _check_count(files.mtr_directory, noun, count, minimum)
+
+
+def check_rail_terminals(network: Network, files: SourceFiles) -> None:
+    """A station list that is cut between two rows parses, but its last line does not return."""
+    for route in network.routes:
+        main_patterns = [pattern for pattern in route.patterns if pattern.kind == "main"]
+        origins = {pattern.stop_ids[0] for pattern in main_patterns}
+        destinations = {pattern.stop_ids[-1] for pattern in main_patterns}
+        if origins != destinations:
+            raise SourceError(
+                files.mtr_directory,
+                f"truncated station list: {route.id} starts at {sorted(origins)}, "
+                f"but ends at {sorted(destinations)}",
+            )
 
 
 def check_retained_routes(
