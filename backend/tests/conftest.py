@@ -31,6 +31,8 @@ def pytest_configure():
     sys.addaudithook(refuse_remote_host)
     for name in Settings.model_fields.keys() - {"database_url"}:
         os.environ.pop(name.upper(), None)
+    # In megabytes. GDAL allocates this for each OpenStreetMap file; the default of 100 is slow.
+    os.environ["OSM_MAX_TMPFILE_SIZE"] = "4"
 
 
 @pytest.fixture(scope="session")
