@@ -1,11 +1,11 @@
-import { PREVIEW_API_URL } from './support/config';
+import { API_URL } from './support/config';
 import { expect, openApp, test } from './support/fixtures';
 
 test('a second launch needs no server, and keeps the chosen language', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('radio', { name: '繁體中文' }).click();
-  await page.route(`${PREVIEW_API_URL}/**`, (route) => route.abort());
+  await page.route(`${API_URL}/**`, (route) => route.abort());
 
   await openApp(page);
 

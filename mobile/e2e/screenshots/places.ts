@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { PlaceDetail } from '@/core/places/types';
 
 import { captureScreen } from '../support/captureScreen';
-import { API_URL, PREVIEW_API_URL } from '../support/config';
+import { API_URL } from '../support/config';
 import { expect, openApp, test, waitForMaps } from '../support/fixtures';
 import {
   dragRadius,
@@ -55,9 +55,7 @@ const SAMPLE_DETAILS: Partial<PlaceDetail> = {
 
 async function overrideDetails(page: Page, fields: Partial<PlaceDetail>): Promise<void> {
   await page.route(/\/places\/\w+-\w+$/, async (route) => {
-    const response = await route.fetch({
-      url: route.request().url().replace(PREVIEW_API_URL, API_URL),
-    });
+    const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
   });
 }
@@ -69,8 +67,6 @@ async function openFirstMatch(page: Page, t: TFunction, keyword: string): Promis
   await getButton(page, t('common.share')).waitFor();
 }
 
-// Without it, the bottom sheet is still moving when a resized screen is captured.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.beforeEach(({ page }) => isolateNetwork(page));
 
 test('places search', async ({ page, t }) => {
@@ -128,7 +124,7 @@ test('places failures', async ({ page, context, t }) => {
   await openApp(page, '/places');
   await getPlaceRows(page).first().waitFor();
   await context.setOffline(true);
-  await page.getByText(t('common.needsConnection')).waitFor();
+  await page.getByText(t('places.failure.unreachable')).waitFor();
   await captureScreen(page, 'places-offline');
   await context.setOffline(false);
   await overrideDetails(page, { photos: [] });
@@ -146,7 +142,7 @@ test('places failures', async ({ page, context, t }) => {
 });
 
 test('places loading', async ({ page }) => {
-  await page.route(`${PREVIEW_API_URL}/places/**`, () => undefined);
+  await page.route(`${API_URL}/places/**`, () => undefined);
   await openApp(page, '/places');
   await captureScreen(page, 'places-loading');
   await openApp(page, '/(places)/place/osm-n1');

@@ -9,8 +9,6 @@ const TAI_MO_SHAN_SLOPE = { latitude: 22.4105, longitude: 114.1245 };
 const CLEAR_WATER_BAY_HILLSIDE = { latitude: 22.2955, longitude: 114.2845 };
 const LONDON = { latitude: 51.5072, longitude: -0.1276 };
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function waitForLiveTime(page: Page): Promise<void> {
   await page
     .getByRole('button', { name: /live, |實時/ })

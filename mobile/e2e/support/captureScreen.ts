@@ -77,7 +77,6 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   for (const { name: variantName, device, colorScheme, fontScale } of VARIANTS) {
     if (selectedNames && !selectedNames.includes(variantName)) continue;
-    // Chromium drops the change event if a render reads the colour scheme first, so it goes alone.
     await page.evaluate(waitUntilSheetsRest);
     await setColorScheme(page, colorScheme);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });

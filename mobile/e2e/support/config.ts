@@ -4,12 +4,9 @@ import path from 'node:path';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 
-/** The preview of `npm run dev` is reused when it is running. It calls this address. */
-export const PREVIEW_API_URL = 'http://localhost:8000';
-const PREVIEW_PORT = 8082;
-
-/** The tests redirect the preview's requests to an API of their own, whose clock they set. */
-const API_PORT = process.env.E2E_API_PORT ?? '8100';
+// Other ports than those of `npm run dev`, so that both can run at once.
+const PREVIEW_PORT = 8182;
+const API_PORT = 8100;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 const API_START_TIME = '2027-01-13T09:41+0800';
 
@@ -28,10 +25,12 @@ export function findChromium(): string {
 /** `apiArguments` follow `python -m`. */
 export function createPlaywrightConfig(apiArguments: string): PlaywrightTestConfig {
   return {
-    outputDir: path.join(REPOSITORY_ROOT, 'test-results', API_PORT),
-    timeout: 180_000,
+    outputDir: path.join(REPOSITORY_ROOT, 'test-results'),
+    timeout: 300_000,
     expect: { timeout: 30_000 },
     fullyParallel: true,
+    workers: 2,
+    maxFailures: process.env.CI ? 3 : 0,
     reporter: 'list',
     use: {
       baseURL: `http://localhost:${PREVIEW_PORT}`,
@@ -42,7 +41,11 @@ export function createPlaywrightConfig(apiArguments: string): PlaywrightTestConf
       screenshot: 'only-on-failure',
       launchOptions: {
         executablePath: findChromium(),
-        args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+        // The resolver rule keeps the browser from reaching any other machine.
+        args: [
+          '--enable-unsafe-swiftshader',
+          '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+        ],
       },
     },
     webServer: [
@@ -54,17 +57,18 @@ export function createPlaywrightConfig(apiArguments: string): PlaywrightTestConf
         gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
       },
       {
-        command: `npx expo start --web --port ${PREVIEW_PORT}`,
+        command: `npx expo start --web --no-dev --port ${PREVIEW_PORT}`,
         cwd: path.join(REPOSITORY_ROOT, 'mobile/dev'),
         port: PREVIEW_PORT,
-        reuseExistingServer: true,
         timeout: 180_000,
         env: {
           BROWSER: 'none',
+          // Turns off Metro's file watcher.
+          CI: '1',
           EXPO_NO_TELEMETRY: '1',
           EXPO_OFFLINE: '1',
           EXPO_UNSTABLE_HEADLESS: '1',
-          EXPO_PUBLIC_API_URL: PREVIEW_API_URL,
+          EXPO_PUBLIC_API_URL: API_URL,
         },
       },
     ],

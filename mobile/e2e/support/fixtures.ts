@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '@/translations/i18n';
 
-import { API_URL, PREVIEW_API_URL } from './config';
+import { API_URL } from './config';
 
 export { expect };
 
@@ -20,11 +20,6 @@ export const test = baseTest.extend<{ t: TFunction }>({
   },
 
   page: async ({ page }, provide) => {
-    await page.route(`${PREVIEW_API_URL}/**`, (route) =>
-      route.continue({ url: route.request().url().replace(PREVIEW_API_URL, API_URL) }),
-    );
-    // Cuts Metro's sockets, so that saving a file does not reload the page during a test.
-    await page.routeWebSocket(/./, () => {});
     const response = await fetch(`${API_URL}/timetable/version`);
     await page.clock.setSystemTime(new Date(response.headers.get('date')!));
 
@@ -37,7 +32,8 @@ export const test = baseTest.extend<{ t: TFunction }>({
 
 /** Opens `url` on a fresh install, and waits until the first launch has installed the timetable. */
 export async function openApp(page: Page, url = '/'): Promise<void> {
-  await page.goto(url);
+  // The first request waits for Metro to bundle the app.
+  await page.goto(url, { timeout: 240_000 });
   await page.getByRole('tablist').waitFor({ timeout: 90_000 });
 }
 
