@@ -1,12 +1,5 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-// Packages that ship untranspiled code, in addition to those that jest-expo lists.
-const [transformAllowlist, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
-const transformIgnorePatterns = [
-  transformAllowlist.replace('(?!(', '(?!(@shopify/flash-list|@gorhom|'),
-  ...otherIgnorePatterns,
-];
-
 const nodeProject = {
   testEnvironment: 'node',
   transform: expoPreset.transform,
@@ -14,6 +7,8 @@ const nodeProject = {
 };
 
 module.exports = {
+  // On two cores, Jest would use one worker. More workers would each repeat the cold transforms.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     { ...nodeProject, displayName: 'core', roots: ['<rootDir>/test/core'] },
@@ -22,7 +17,6 @@ module.exports = {
       preset: 'jest-expo',
       roots: ['<rootDir>/test/app'],
       resolver: 'react-native-worklets/jest/resolver',
-      transformIgnorePatterns,
       // As Metro does. The worklets plugin does not recognise the gestures of the compiled file.
       moduleNameMapper: {
         '^react-native-gesture-handler/ReanimatedSwipeable$':

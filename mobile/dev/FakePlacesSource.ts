@@ -53,7 +53,7 @@ export function createFakePlace(
 }
 
 /** The place as the server would send it: validated, and rated from its reviews. */
-function presentPlace(place: PlaceDetail): PlaceDetail {
+function preparePlaceReply(place: PlaceDetail): PlaceDetail {
   const ratings = [...place.reviews, place.ownReview].flatMap((review) => review?.rating ?? []);
   return placeDetailSchema.parse({
     ...place,
@@ -98,7 +98,7 @@ export class FakePlacesSource implements PlacesSource {
   async getPlace(placeId: string): Promise<PlaceDetail | null> {
     await this.simulateFailure();
     const place = this.places.find(({ id }) => id === placeId);
-    return place ? presentPlace(place) : null;
+    return place ? preparePlaceReply(place) : null;
   }
 
   async getStreetRoute(query: StreetRouteQuery): Promise<StreetRoute | null> {
@@ -149,7 +149,7 @@ export class FakePlacesSource implements PlacesSource {
       .filter((place) =>
         `${place.nameEn} ${place.nameZh}`.toLowerCase().includes(keyword.toLowerCase()),
       )
-      .map((place) => ({ ...presentPlace(place), distanceM: getDistanceM(centre, place) }))
+      .map((place) => ({ ...preparePlaceReply(place), distanceM: getDistanceM(centre, place) }))
       .filter(({ distanceM }) => distanceM <= radiusM);
     return sortBy(matches, 'distanceM');
   }

@@ -45,7 +45,11 @@ function createRoad(
 }
 
 function getStreetWidth(casingPx: number): ExpressionSpecification {
-  const byClass = (highway: number, major: number, minor: number): ExpressionSpecification => [
+  const selectByRoadClass = (
+    highway: number,
+    major: number,
+    minor: number,
+  ): ExpressionSpecification => [
     '+',
     casingPx,
     [
@@ -58,9 +62,9 @@ function getStreetWidth(casingPx: number): ExpressionSpecification {
     ],
   ];
   return scaleByZoom({
-    9: byClass(0.9, 0.4, 0),
-    13: byClass(3, 1.8, 0.6),
-    18: byClass(24, 20, 14),
+    9: selectByRoadClass(0.9, 0.4, 0),
+    13: selectByRoadClass(3, 1.8, 0.6),
+    18: selectByRoadClass(24, 20, 14),
   });
 }
 

@@ -12,7 +12,7 @@ import { findTappedMarkerId } from './markerTaps';
 import { receiveRange, registerProtocols } from './sources';
 import { buildStyle, type Backdrop } from './style';
 
-const send = sendToHost<MessageFromPage>;
+const sendMessage = sendToHost<MessageFromPage>;
 
 const backdrop: Backdrop = { isWorldShown: false, network: [] };
 let scene: MapScene | null = null;
@@ -52,7 +52,10 @@ async function handleMessage(map: MapLibreMap, message: MessageToPage): Promise<
       return drawScene(map);
     case 'capture':
       if (scene) {
-        send({ type: 'image', dataUrl: await captureScene(scene, backdrop, message.attribution) });
+        sendMessage({
+          type: 'image',
+          dataUrl: await captureScene(scene, backdrop, message.attribution),
+        });
       }
   }
 }
@@ -62,18 +65,18 @@ function listenToMap(map: MapLibreMap): void {
     isStyleLoaded = true;
     drawScene(map);
   });
-  map.on('idle', () => scene && send({ type: 'idle' }));
+  map.on('idle', () => scene && sendMessage({ type: 'idle' }));
   map.on('resize', () => scene && !isCameraMovedByRider && fitCamera(map, scene, false));
   map.on('movestart', ({ originalEvent }) => (isCameraMovedByRider ||= Boolean(originalEvent)));
   map.on('move', () => !backdrop.isWorldShown && !isCameraInHongKong(map) && drawScene(map));
   map.on('moveend', () => {
     const { lat, lng } = map.getCenter().wrap();
-    send({ type: 'cameraChange', centre: { lat, lon: lng }, zoom: map.getZoom() });
+    sendMessage({ type: 'cameraChange', centre: { lat, lon: lng }, zoom: map.getZoom() });
   });
   map.on('click', ({ point }) => {
     const markerId = findTappedMarkerId(map, point);
     if (markerId !== undefined) {
-      send({ type: 'markerPress', markerId });
+      sendMessage({ type: 'markerPress', markerId });
     }
   });
 }
@@ -86,12 +89,12 @@ function startPage(): void {
   try {
     map = createMap({ container, style: { version: 8, sources: {}, layers: [] } });
   } catch {
-    send({ type: 'unsupported' });
+    sendMessage({ type: 'unsupported' });
     return;
   }
   listenToMap(map);
   listenToHost<MessageToPage>((message) => void handleMessage(map, message));
-  send({ type: 'ready' });
+  sendMessage({ type: 'ready' });
 }
 
 startPage();

@@ -16,7 +16,7 @@ function isDenied(): boolean {
   return localStorage.getItem('preview.speech.permission') === 'denied';
 }
 
-function waitFor(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -27,11 +27,11 @@ export const cannedSpeech: SpeechInput = {
   async listen({ locale, onPartialTranscript, signal }) {
     const transcript =
       localStorage.getItem('preview.speech.transcript') ?? TRANSCRIPT_BY_LOCALE[locale];
-    await waitFor(LISTENING_MS / 2);
+    await waitForDuration(LISTENING_MS / 2);
     if (!signal.aborted) {
       onPartialTranscript(transcript.slice(0, transcript.length / 2));
     }
-    await waitFor(LISTENING_MS / 2);
+    await waitForDuration(LISTENING_MS / 2);
     return signal.aborted || transcript === '' ? null : transcript;
   },
 };

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { LOCATION_TIMEOUT_MS } from '@/hooks/useCurrentLocation';
 import { setSavedLocation, useLocationsStore } from '@/stores/locationsStore';
+import { usePositionStore } from '@/stores/positionStore';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import { chooseEndpoint, findItineraryCards, PLAN_URL } from '../support/planActions';
@@ -158,6 +159,15 @@ describe('results', () => {
     await renderApp({ url: '/plan?to=48.85,2.35' });
 
     expect(await screen.findByText('Journey planning covers Hong Kong only.')).toBeOnTheScreen();
+  });
+
+  test('stay on screen when the position is lost', async () => {
+    await renderApp({ url: '/plan?to=22.3245,114.166' });
+    await findItineraryCards();
+
+    act(() => usePositionStore.setState({ position: null, isUnavailable: true }));
+
+    expect(await findItineraryCards()).not.toHaveLength(0);
   });
 
   test('offers a refresh once an itinerary has left', async () => {

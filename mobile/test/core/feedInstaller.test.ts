@@ -28,7 +28,7 @@ function createPhone(installedAtMs = 1000) {
 
 type Phone = ReturnType<typeof createPhone>;
 
-function cutDownload({ feedStore }: Phone): void {
+function interruptDownload({ feedStore }: Phone): void {
   feedStore.download = async (_url, fileName) => {
     feedStore.files.set(fileName, halfOfNewFeed);
     throw new Error('unexpected end of stream');
@@ -55,7 +55,7 @@ test('an unchanged feed is not downloaded', async () => {
 });
 
 describe.each<[fault: string, failure: string, injectFault: (phone: Phone) => void]>([
-  ['the download is cut', 'connection', cutDownload],
+  ['the download is cut', 'connection', interruptDownload],
   [
     'the download ends early without an error',
     'corrupt',
@@ -78,7 +78,7 @@ describe.each<[fault: string, failure: string, injectFault: (phone: Phone) => vo
     'the disk is full',
     'storage',
     (phone) => {
-      cutDownload(phone);
+      interruptDownload(phone);
       phone.feedStore.freeByteCount = 0;
     },
   ],

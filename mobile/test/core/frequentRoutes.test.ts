@@ -1,13 +1,13 @@
 import { listFrequentRoutes, updateEntry, type FrequentRoute } from '@/core/frequentRoutes';
 
-import { buildTimetable, locate } from '../support/buildTimetable';
+import { buildTimetable, createCoordinate } from '../support/buildTimetable';
 
 const NOW = '2027-01-13T09:41:00+08:00';
 const numbers = Array.from({ length: 12 }, (_, index) => index + 1);
 const timetable = buildTimetable({
   stops: [
-    { id: 'A', ...locate(0) },
-    { id: 'B', ...locate(1000) },
+    { id: 'A', ...createCoordinate(0) },
+    { id: 'B', ...createCoordinate(1000) },
   ],
   routes: numbers.map((number) => ({
     id: `${number}`,

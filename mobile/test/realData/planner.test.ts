@@ -35,13 +35,13 @@ function createRequest(
   };
 }
 
-const plan = (...parameters: Parameters<typeof createRequest>) =>
+const planRequest = (...parameters: Parameters<typeof createRequest>) =>
   planJourney(timetable, createRequest(...parameters));
 const listRouteIds = (itinerary: Itinerary) => getRideLegs(itinerary).map((leg) => leg.route.id);
 const listModes = (itinerary: Itinerary) => getRideLegs(itinerary).map((leg) => leg.mode);
 
 test('does not walk straight across the water from Ap Lei Chau to Aberdeen', async () => {
-  const itineraries = await plan('apLeiChau', 'aberdeen', '10:00');
+  const itineraries = await planRequest('apLeiChau', 'aberdeen', '10:00');
   const straightMin = getDistanceM(LOCATIONS.apLeiChau, LOCATIONS.aberdeen) / 80;
   const walks = itineraries.filter((itinerary) => getRideLegs(itinerary).length === 0);
   expect(itineraries).not.toEqual([]);
@@ -49,18 +49,20 @@ test('does not walk straight across the water from Ap Lei Chau to Aberdeen', asy
 });
 
 test('every itinerary from Central to Cheung Chau has a ferry', async () => {
-  const itineraries = await plan('central', 'cheungChau', '10:00');
+  const itineraries = await planRequest('central', 'cheungChau', '10:00');
   expect(new Set(itineraries.map((itinerary) => listModes(itinerary).includes('ferry')))).toEqual(
     new Set([true]),
   );
 });
 
 test('offers the Tsuen Wan Line from Central to Tsuen Wan', async () => {
-  expect((await plan('central', 'MTR-TSW', '10:00')).map(listRouteIds)).toContainEqual(['MTR-TWL']);
+  expect((await planRequest('central', 'MTR-TSW', '10:00')).map(listRouteIds)).toContainEqual([
+    'MTR-TWL',
+  ]);
 });
 
 test('offers night buses and no train from Central to Tsuen Wan at 02:30', async () => {
-  const modes = (await plan('central', 'MTR-TSW', '02:30')).flatMap(listModes);
+  const modes = (await planRequest('central', 'MTR-TSW', '02:30')).flatMap(listModes);
   expect(new Set(modes)).toEqual(new Set(['bus']));
 });
 
@@ -68,18 +70,18 @@ test.each([
   ['21:30', true],
   ['22:30', false],
 ])('a train from University reaches Lok Ma Chau at %s: %s', async (time, hasTrain) => {
-  const legs = (await plan('MTR-UNI', 'MTR-LMC', time)).flatMap(getRideLegs);
+  const legs = (await planRequest('MTR-UNI', 'MTR-LMC', time)).flatMap(getRideLegs);
   expect(legs.some((leg) => leg.toStop.id === 'MTR-LMC')).toBe(hasTrain);
 });
 
 test('offers only a walk for 100 m', async () => {
   const to = { lat: LOCATIONS.ladiesMarket.lat + 0.0009, lon: LOCATIONS.ladiesMarket.lon };
-  expect((await plan('ladiesMarket', to, '10:00')).map(listModes)).toEqual([[]]);
+  expect((await planRequest('ladiesMarket', to, '10:00')).map(listModes)).toEqual([[]]);
 });
 
 test('offers a walk for 600 m, and no ride that is slower and walks as far', async () => {
   const to = { lat: LOCATIONS.ladiesMarket.lat + 0.0054, lon: LOCATIONS.ladiesMarket.lon };
-  const itineraries = await plan('ladiesMarket', to, '10:00');
+  const itineraries = await planRequest('ladiesMarket', to, '10:00');
   const walk = itineraries.find((itinerary) => getRideLegs(itinerary).length === 0)!;
   const noBetter = itineraries.filter(
     ({ endMs, walkMin }) => endMs >= walk.endMs && walkMin >= walk.walkMin,
@@ -92,29 +94,29 @@ test.each([
   ['the middle of the harbour', { lat: 22.2895, lon: 114.1685 }],
   ['Paris', { lat: 48.8584, lon: 2.2945 }],
 ])('finds nothing from %s', async (_, from) => {
-  expect(await plan(from, 'ladiesMarket', '10:00')).toEqual([]);
+  expect(await planRequest(from, 'ladiesMarket', '10:00')).toEqual([]);
 });
 
 test('Central to Tsim Sha Tsui costs $10.6', async () => {
-  const [first] = await plan('MTR-CEN', 'MTR-TST', '10:00');
+  const [first] = await planRequest('MTR-CEN', 'MTR-TST', '10:00');
   expect(first.fareHkd).toBe(10.6);
 });
 
 test('does not take the Airport Express from Hong Kong to Tsing Yi', async () => {
-  expect((await plan('MTR-HOK', 'MTR-TSY', '18:00')).flatMap(listRouteIds)).not.toContain(
+  expect((await planRequest('MTR-HOK', 'MTR-TSY', '18:00')).flatMap(listRouteIds)).not.toContain(
     'MTR-AEL',
   );
 });
 
 test('offers the way by MTR alone from Olympic to Lok Ma Chau', async () => {
-  const itineraries = await plan('MTR-OLY', 'MTR-LMC', '11:00');
+  const itineraries = await planRequest('MTR-OLY', 'MTR-LMC', '11:00');
   expect(itineraries.map((itinerary) => [...new Set(listModes(itinerary))])).toContainEqual([
     'rail',
   ]);
 });
 
 test('rides up the Peak instead of walking up from Mid-Levels', async () => {
-  const itineraries = await plan('central', 'peakTower', '16:00');
+  const itineraries = await planRequest('central', 'peakTower', '16:00');
   const lastStops = itineraries.map((itinerary) => getRideLegs(itinerary).at(-1)!.toStop);
   const distances = lastStops.map((stop) => getDistanceM(stop, LOCATIONS.peakTower));
   expect(Math.max(...distances)).toBeLessThan(300);

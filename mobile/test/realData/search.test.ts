@@ -13,11 +13,11 @@ beforeAll(async () => {
   timetable = await openFeedFile(process.env.FEED_FILE!);
 });
 
-const search = (mode: SearchMode, searchText: string, agencyIds?: string[]) =>
+const runSearch = (mode: SearchMode, searchText: string, agencyIds?: string[]) =>
   searchTimetable(timetable, { mode, searchText, agencyIds });
 const findRoutes = (searchText: string, agencyIds?: string[]) =>
-  search('routeNumber', searchText, agencyIds).routes;
-const findStops = (searchText: string) => search('stopName', searchText).stops;
+  runSearch('routeNumber', searchText, agencyIds).routes;
+const findStops = (searchText: string) => runSearch('stopName', searchText).stops;
 
 describe('route number', () => {
   it('lists the five routes numbered 1 first, told apart by operator and region', () => {
@@ -104,7 +104,7 @@ describe('name', () => {
   it.each(['tram', '電車'])('lists the tram routes first for "%s"', (searchText) => {
     const tramRoutes = timetable.routes.filter(({ agencyIds }) => agencyIds[0] === 'TRAM');
     expect(
-      search('stopName', searchText)
+      runSearch('stopName', searchText)
         .routes.slice(0, 6)
         .map(({ id }) => id),
     ).toEqual(tramRoutes.map(({ id }) => id));
@@ -112,7 +112,7 @@ describe('name', () => {
 
   it.each(['star ferry', '天星'])('lists the Star Ferry routes first for "%s"', (searchText) => {
     expect(
-      search('stopName', searchText)
+      runSearch('stopName', searchText)
         .routes.slice(0, 2)
         .map(({ id }) => id)
         .sort(),
@@ -129,7 +129,7 @@ describe('name', () => {
 });
 
 it('finds La Salle Road by the stop number kc738', () => {
-  expect(search('stopNumber', 'kc738').stops.map(({ name }) => name.en)).toEqual([
+  expect(runSearch('stopNumber', 'kc738').stops.map(({ name }) => name.en)).toEqual([
     expect.stringContaining('La Salle Road'),
   ]);
 });

@@ -2,7 +2,7 @@
  * Builds a `Timetable` from plain objects, ordered and laid out as the server's feed is.
  *
  *     buildTimetable({
- *       stops: [{ id: 'A', ...locate(0, 0) }, { id: 'B', ...locate(2000, 0) }],
+ *       stops: [{ id: 'A', ...createCoordinate(0, 0) }, { id: 'B', ...createCoordinate(2000, 0) }],
  *       routes: [{ id: '1', patterns: [{ stops: ['A', 'B'], departures: ['10:00'] }] }],
  *     })
  */
@@ -19,7 +19,7 @@ const FIXTURE_ORIGIN: Coordinate = { lat: 22.3, lon: 114.17 };
 const collator = new Intl.Collator('en', { numeric: true });
 
 /** The coordinate `eastM` and `northM` from a fixed point in Kowloon. */
-export function locate(eastM: number, northM = 0): Coordinate {
+export function createCoordinate(eastM: number, northM = 0): Coordinate {
   const lonScale = Math.cos((FIXTURE_ORIGIN.lat * Math.PI) / 180);
   return {
     lat: FIXTURE_ORIGIN.lat + northM / METRES_PER_LATITUDE_DEGREE,

@@ -1,7 +1,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 
 import { listenToRideTracker } from '@/services/getOffReminder';
@@ -10,6 +10,10 @@ import { ServicesContext } from '@/services/ServicesContext';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 
 const APP_DIRECTORY = path.join(__dirname, '../../app');
+const appContext = getMockContext(APP_DIRECTORY);
+
+// With a cold cache, loading the screens takes most of a minute, which must not count against a test.
+appContext.keys().forEach((fileName) => appContext(fileName));
 
 /** A Wednesday morning. */
 export const TEST_TIME = '2027-01-13T09:41:00+08:00';

@@ -3,7 +3,7 @@ import { advanceReminder, createReminder, type ReminderStep } from '@/core/remin
 import { buildRide } from '@/core/reminder/ride';
 import type { PositionFix, Ride } from '@/core/reminder/types';
 
-import { buildTimetable, getTimeMs, locate, type RouteSpec } from './buildTimetable';
+import { buildTimetable, getTimeMs, createCoordinate, type RouteSpec } from './buildTimetable';
 
 export type Point = [eastM: number, northM: number];
 
@@ -27,7 +27,10 @@ export function buildTestRide(stops: Point[], options: RideOptions = {}): Ride {
   const { boardingTimeMs, mode, hasShapes = true } = options;
   const ids = stops.map((_, index) => `stop${index}`);
   const midpoints = stops.slice(1).map(([eastM, northM], index) => {
-    const midpoint = locate((eastM + stops[index][0]) / 2, (northM + stops[index][1]) / 2);
+    const midpoint = createCoordinate(
+      (eastM + stops[index][0]) / 2,
+      (northM + stops[index][1]) / 2,
+    );
     return [index + 1, [midpoint]];
   });
   const pattern = {
@@ -36,7 +39,7 @@ export function buildTestRide(stops: Point[], options: RideOptions = {}): Ride {
     hopShapes: hasShapes ? Object.fromEntries(midpoints) : {},
   };
   const timetable = buildTimetable({
-    stops: stops.map((point, index) => ({ id: ids[index], ...locate(...point) })),
+    stops: stops.map((point, index) => ({ id: ids[index], ...createCoordinate(...point) })),
     routes: [{ id: '1', mode: mode ?? 'bus', patterns: [pattern] }],
   });
   const request = { pattern: timetable.patterns[0], fromSeq: 1, toSeq: stops.length };
@@ -46,7 +49,7 @@ export function buildTestRide(stops: Point[], options: RideOptions = {}): Ride {
 /** Where the rider is at each fix interval. An `accuracyM` of null delivers no fix. */
 export type Track = { point: Point; accuracyM: number | null }[];
 
-export function travel(
+export function simulateTravel(
   path: Point[],
   { speedMps = 8, accuracyM = 10 as number | null } = {},
 ): Track {
@@ -65,7 +68,7 @@ export function travel(
   });
 }
 
-export function stay(point: Point, seconds: number, accuracyM: number | null = 10): Track {
+export function simulateHalt(point: Point, seconds: number, accuracyM: number | null = 10): Track {
   return Array.from({ length: (seconds * 1000) / FIX_INTERVAL_MS }, () => ({ point, accuracyM }));
 }
 
@@ -95,7 +98,7 @@ export function replayTrack(ride: Ride, ...tracks: Track[]) {
     nowMs += FIX_INTERVAL_MS;
     showDueAlert(point);
     const fixes: PositionFix[] =
-      accuracyM === null ? [] : [{ ...locate(...point), accuracyM, timeMs: nowMs }];
+      accuracyM === null ? [] : [{ ...createCoordinate(...point), accuracyM, timeMs: nowMs }];
     step = advanceReminder(step.reminder, fixes, nowMs);
     pending = step.alert ? { ...step.alert, dueAtMs: nowMs + step.alert.delayMs } : pending;
     showDueAlert(point);

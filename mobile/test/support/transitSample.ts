@@ -26,7 +26,11 @@ export async function pressButton(user: User, name: string | RegExp): Promise<vo
   await advanceTime(0);
 }
 
-export async function typeAndPause(user: User, fieldLabel: string, text: string): Promise<void> {
+export async function typeAndWaitForDebounce(
+  user: User,
+  fieldLabel: string,
+  text: string,
+): Promise<void> {
   await user.type(screen.getByLabelText(fieldLabel), text);
   await advanceTime(SEARCH_DEBOUNCE_MS);
 }

@@ -36,12 +36,12 @@ export function useMapPage(
   const sceneText = JSON.stringify({ type: 'scene', scene } satisfies MessageToPage);
   useEffect(() => pageRef.current?.postMessage(sceneText), [sceneText]);
 
-  function send(message: MessageToPage): void {
+  function sendMessage(message: MessageToPage): void {
     pageRef.current?.postMessage(JSON.stringify(message));
   }
 
   function requestImage(): void {
-    send({ type: 'capture', attribution: t('map.attribution') });
+    sendMessage({ type: 'capture', attribution: t('map.attribution') });
   }
 
   function restorePage(): void {
@@ -49,7 +49,7 @@ export function useMapPage(
     if (!mapArchive) {
       const patterns = timetable.routes.flatMap((route) => route.patterns.slice(0, 1));
       const polylines = patterns.map((pattern) => getPatternPolyline(timetable, pattern));
-      send({ type: 'network', polylines });
+      sendMessage({ type: 'network', polylines });
     }
     if (pendingCaptures.current.length > 0) {
       requestImage();
@@ -59,7 +59,7 @@ export function useMapPage(
   async function sendRange(requestId: number, offset: number, length: number): Promise<void> {
     // The page reports a failed read, and draws the rest of the map.
     const bytes = await mapArchive?.readRange(offset, length).catch(() => undefined);
-    send({ type: 'range', requestId, base64: bytes ? fromByteArray(bytes) : null });
+    sendMessage({ type: 'range', requestId, base64: bytes ? fromByteArray(bytes) : null });
   }
 
   function handleMessage(text: string): void {

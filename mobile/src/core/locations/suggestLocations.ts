@@ -90,7 +90,7 @@ function isDuplicate(first: SearchCentre, second: SearchCentre): boolean {
   return hasSameName && getDistanceM(first, second) < DUPLICATE_DISTANCE_M;
 }
 
-/** Joins the lists in order, and keeps the first of the suggestions that name the same spot. */
+/** Joins the lists in order, and keeps the first of the suggestions that name the same location. */
 export function mergeSuggestions(...lists: LocationSuggestion[][]): LocationSuggestion[] {
   const merged: LocationSuggestion[] = [];
   for (const suggestion of lists.flat()) {

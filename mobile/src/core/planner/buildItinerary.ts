@@ -23,7 +23,7 @@ const NO_STOPS = { fromStop: null, toStop: null, exitLabel: null, entranceLabel:
 
 export function buildWalkItinerary(path: WalkPath, startMs: number): Itinerary {
   const leg = buildWalkLeg({ ...path, seconds: getWalkSeconds(path.distanceM) }, startMs);
-  return summariseLegs('walk', [leg], 0);
+  return createItineraryFromLegs('walk', [leg], 0);
 }
 
 export function buildItinerary(context: PlanContext, journey: Journey): Itinerary {
@@ -39,10 +39,10 @@ export function buildItinerary(context: PlanContext, journey: Journey): Itinerar
 
   const id = rides.map((ride) => `${ride.boardPosition}-${ride.alightPosition}`).join('+');
   const timedLegs = legs.filter((leg) => leg.endMs > leg.startMs);
-  return summariseLegs(`${id}@${journey.startSeconds}`, timedLegs, journey.fareHkd);
+  return createItineraryFromLegs(`${id}@${journey.startSeconds}`, timedLegs, journey.fareHkd);
 }
 
-function summariseLegs(id: string, legs: Leg[], fareHkd: number | null): Itinerary {
+function createItineraryFromLegs(id: string, legs: Leg[], fareHkd: number | null): Itinerary {
   const { startMs } = legs[0];
   const { endMs } = legs[legs.length - 1];
   const walks = legs.filter((leg) => leg.mode === 'walk');

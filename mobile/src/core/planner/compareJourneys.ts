@@ -37,7 +37,7 @@ export function hasFewerTransfers(journey: Journey, other: Journey): boolean {
     : getTransferCount(journey) < getTransferCount(other);
 }
 
-export function walksLess(journey: Journey, other: Journey): boolean {
+export function hasLessWalking(journey: Journey, other: Journey): boolean {
   return (
     other.walkM - journey.walkM >= MIN_WALK_SAVING_M && journey.effortSeconds < other.effortSeconds
   );
@@ -79,11 +79,11 @@ export function hasSameRoutes(journey: Journey, other: Journey): boolean {
 export function isPointless(journey: Journey, other: Journey): boolean {
   if (journey.rides.length <= other.rides.length) return false;
   if (other.rides.length === 0) {
-    const savesWalking = journey.walkM < other.walkM / 2 && walksLess(journey, other);
+    const savesWalking = journey.walkM < other.walkM / 2 && hasLessWalking(journey, other);
     return !savesWalking && !isFaster(journey, other);
   }
   if (journey.score < other.score - MIN_TIME_SAVING_PER_TRANSFER_SECONDS) return false;
-  if (isFaster(journey, other) || walksLess(journey, other) || isCheaper(journey, other)) {
+  if (isFaster(journey, other) || hasLessWalking(journey, other) || isCheaper(journey, other)) {
     return false;
   }
   if (includesRoutes(journey, other)) return true;

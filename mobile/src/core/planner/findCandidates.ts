@@ -22,10 +22,12 @@ export function* findCandidates(context: PlanContext): Generator<Ride[][], void>
   const profiles = getSearchProfiles(context.timetable);
   const { primary, opposite } = getDirections(context);
   const startSeconds = context.isArriveBy ? -context.requestSeconds : context.requestSeconds;
-  const search = (profile: SearchProfile, query: Omit<SearchQuery, keyof SearchProfile>) =>
-    runSearch({ ...query, ...excludePatterns(profile, context.excludedPatterns) });
+  const searchWithProfile = (
+    profile: SearchProfile,
+    query: Omit<SearchQuery, keyof SearchProfile>,
+  ) => runSearch({ ...query, ...excludePatterns(profile, context.excludedPatterns) });
 
-  const exact = search(profiles.exact, {
+  const exact = searchWithProfile(profiles.exact, {
     ...primary,
     startSeconds,
     costLimit: startSeconds + SEARCH_HORIZON_SECONDS,
@@ -38,7 +40,7 @@ export function* findCandidates(context: PlanContext): Generator<Ride[][], void>
 
   // The latest time at each stop that still arrives within the slack. It confines the later
   // searches to a corridor between the endpoints.
-  const oppositeBounds = search(profiles.exact, {
+  const oppositeBounds = searchWithProfile(profiles.exact, {
     ...opposite,
     startSeconds: -exact.costLimit,
     costLimit: -startSeconds + 1,
@@ -51,13 +53,13 @@ export function* findCandidates(context: PlanContext): Generator<Ride[][], void>
   const { balanced, leastWalking, avoidBuses, onlyRail, excludeRail } = profiles;
   for (const profile of [balanced, leastWalking, avoidBuses, onlyRail, excludeRail]) {
     yield takeCandidates(
-      search(profile, { ...primary, ...penalised, startSeconds, oppositeBounds }),
+      searchWithProfile(profile, { ...primary, ...penalised, startSeconds, oppositeBounds }),
     );
   }
 
   // The searches above vary the last ride. This one varies the first, and finds later starts.
   yield takeCandidates(
-    search(balanced, {
+    searchWithProfile(balanced, {
       ...opposite,
       ...penalised,
       startSeconds: -(earliestArrivalSeconds + PROFILE_SLACK_SECONDS / 2),

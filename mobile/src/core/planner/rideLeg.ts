@@ -58,7 +58,7 @@ export function buildRideLeg(context: PlanContext, ride: Ride, fare: RideFare): 
     stopTimes,
     alternativeRoutes: findAlternativeRoutes(context, ride, parallelRides),
     ...fare,
-    isLastDeparture: !sameRouteRides.some((other) => runsLater(context, ride, other)),
+    isLastDeparture: !sameRouteRides.some((other) => hasLaterRun(context, ride, other)),
   };
 }
 
@@ -101,7 +101,7 @@ function findAlternativeRoutes(context: PlanContext, ride: Ride, parallelRides: 
 }
 
 /** Whether the pattern of `other` leaves the boarding stop after `ride`, in the same service. */
-function runsLater(context: PlanContext, ride: Ride, other: Ride): boolean {
+function hasLaterRun(context: PlanContext, ride: Ride, other: Ride): boolean {
   const { timetable, dayNumber, forward } = context;
   const sameTimeTripSeconds =
     getBoardSeconds(context, ride) - forward.positionOffsets[other.boardPosition];

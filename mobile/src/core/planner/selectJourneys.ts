@@ -11,7 +11,7 @@ import {
   isPointless,
   isRailOnly,
   isVariant,
-  walksLess,
+  hasLessWalking,
 } from './compareJourneys';
 import type { Journey } from './journey';
 import type { PlanContext } from './planContext';
@@ -42,7 +42,7 @@ export function selectJourneys(context: PlanContext, journeys: Journey[]): Journ
 
   const [best] = ranked;
   const selected = [best];
-  const select = (journey: Journey | undefined, maxCount = MAX_ITINERARY_COUNT) => {
+  const selectJourney = (journey: Journey | undefined, maxCount = MAX_ITINERARY_COUNT) => {
     if (journey && selected.length < maxCount) selected.push(journey);
   };
   /** The journeys within `margin` that `differs` tells apart from each selected one. */
@@ -59,20 +59,26 @@ export function selectJourneys(context: PlanContext, journeys: Journey[]): Journ
   const hasOtherCorridor = (journey: Journey, other: Journey) =>
     !isVariant(context, journey, other) && journey.rides.length <= Math.max(best.rides.length, 2);
 
-  select(ranked.find((journey) => journey.rides.length === 0 && journey !== best));
-  select(findDifferent(isOnlyByRail, ADVANTAGE_MARGIN)[0]);
-  select(minBy(findDifferent(isFaster, ADVANTAGE_MARGIN), getHurriedScore));
-  for (const differs of [hasFewerTransfers, hasOtherMode, walksLess, hasOtherMode, isCheaper]) {
-    select(findDifferent(differs, ADVANTAGE_MARGIN)[0]);
+  selectJourney(ranked.find((journey) => journey.rides.length === 0 && journey !== best));
+  selectJourney(findDifferent(isOnlyByRail, ADVANTAGE_MARGIN)[0]);
+  selectJourney(minBy(findDifferent(isFaster, ADVANTAGE_MARGIN), getHurriedScore));
+  for (const differs of [
+    hasFewerTransfers,
+    hasOtherMode,
+    hasLessWalking,
+    hasOtherMode,
+    isCheaper,
+  ]) {
+    selectJourney(findDifferent(differs, ADVANTAGE_MARGIN)[0]);
   }
   for (let count = selected.length; count < MAX_ITINERARY_COUNT; count++) {
-    select(findDifferent(hasOtherCorridor, CORRIDOR_MARGIN)[0]);
+    selectJourney(findDifferent(hasOtherCorridor, CORRIDOR_MARGIN)[0]);
   }
   if (best.rides.length > 0) {
     for (const differs of [hasOtherMode, hasOtherMode, hasOtherCorridor]) {
       const fallbacks = findDifferent(differs, FALLBACK_MARGIN);
       const fallback = fallbacks.find((journey) => isSimpleFallback(journey, best));
-      select(fallback, MIN_JOURNEY_COUNT);
+      selectJourney(fallback, MIN_JOURNEY_COUNT);
     }
   }
   return selected.sort((left, right) => left.score - right.score);

@@ -22,7 +22,7 @@ export function WebViewHost({
   const [restartCount, setRestartCount] = useState(0);
   const isBundled = 'html' in source;
   // A web view whose process was killed cannot reload, so a new one replaces it.
-  const restart = (): void => setRestartCount(restartCount + 1);
+  const restartWebView = (): void => setRestartCount(restartCount + 1);
 
   useImperativeHandle(ref, () => ({
     // The library's postMessage targets `document` on Android but `window` on iOS.
@@ -46,8 +46,8 @@ export function WebViewHost({
         onMessage={isBundled ? ({ nativeEvent }) => onMessage?.(nativeEvent.data) : undefined}
         onError={onLoadError}
         onHttpError={onLoadError}
-        onContentProcessDidTerminate={restart}
-        onRenderProcessGone={restart}
+        onContentProcessDidTerminate={restartWebView}
+        onRenderProcessGone={restartWebView}
         setSupportMultipleWindows={false}
         scrollEnabled={!isBundled}
         nestedScrollEnabled

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
-import { getButtonLabels, pressButton, typeAndPause } from '../../support/transitSample';
+import { getButtonLabels, pressButton, typeAndWaitForDebounce } from '../../support/transitSample';
 
 const RESULT_ROW = /^\w+, /;
 const getResultNumbers = () => getButtonLabels(RESULT_ROW).map((label) => label.split(',')[0]);
@@ -9,7 +9,7 @@ const getResultNumbers = () => getButtonLabels(RESULT_ROW).map((label) => label.
 test('acceptance check 2: typing "1" lists the routes that start with 1, exact matches first', async () => {
   const { user } = await renderApp();
 
-  await typeAndPause(user, 'Route number', '1');
+  await typeAndWaitForDebounce(user, 'Route number', '1');
 
   expect(getResultNumbers().slice(0, 8)).toEqual(['1', '1', '1', '1', '1A', '10', '10', '11']);
   expect(getResultNumbers().filter((number) => !number.startsWith('1'))).toEqual([]);
@@ -17,7 +17,7 @@ test('acceptance check 2: typing "1" lists the routes that start with 1, exact m
 
 test("acceptance check 3: a company filter leaves only that company's routes", async () => {
   const { user } = await renderApp();
-  await typeAndPause(user, 'Route number', '1');
+  await typeAndWaitForDebounce(user, 'Route number', '1');
 
   await pressButton(user, 'Citybus');
 
@@ -60,7 +60,7 @@ test('acceptance check 6: with no realtime answer, Stop Detail shows times label
 test('acceptance check 11: in airplane mode, a route can be searched and opened', async () => {
   const { user, services } = await renderApp({ isOnline: false });
 
-  await typeAndPause(user, 'Route number', '1A');
+  await typeAndWaitForDebounce(user, 'Route number', '1A');
   await pressButton(user, /^1A, /);
 
   expect(screen.getByRole('button', { name: /^Middle Road.*scheduled/ })).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import {
   getButtonLabels,
   getRecordBuilders,
   pressButton,
-  typeAndPause,
+  typeAndWaitForDebounce,
 } from '../../support/transitSample';
 
 const TIMELINE_ROW = /scheduled|live, in|Terminus$/;
@@ -121,7 +121,7 @@ describe('Stop Detail', () => {
   ])('filters its routes by "%s"', async (keyword, numbers) => {
     const { user } = await renderApp({ url: '/stop/4025' });
 
-    await typeAndPause(user, 'Filter routes', keyword);
+    await typeAndWaitForDebounce(user, 'Filter routes', keyword);
 
     expect(getNumbers()).toEqual(numbers);
   });

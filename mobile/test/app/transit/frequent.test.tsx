@@ -9,7 +9,7 @@ import {
   getButtonLabels,
   getRecordBuilders,
   pressButton,
-  typeAndPause,
+  typeAndWaitForDebounce,
 } from '../../support/transitSample';
 
 const FREQUENT_ROW = /^\w+ to /;
@@ -84,7 +84,7 @@ test('keeps only the matching routes above a search', async () => {
   await storeEntries({ routeId: '1053' }, { routeId: '1253' });
   const { user } = await renderApp();
 
-  await typeAndPause(user, 'Route number', '6');
+  await typeAndWaitForDebounce(user, 'Route number', '6');
 
   expect(getNumbers()).toEqual(['6']);
 });

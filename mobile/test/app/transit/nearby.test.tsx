@@ -9,7 +9,7 @@ import {
   getButtonLabels,
   getRecordBuilders,
   pressButton,
-  typeAndPause,
+  typeAndWaitForDebounce,
 } from '../../support/transitSample';
 
 jest.mock('expo-linking', () => ({
@@ -92,7 +92,7 @@ describe('filters', () => {
   test('by stop name', async () => {
     const { user } = await openNearby();
 
-    await typeAndPause(user, 'Stop name or route number', 'middle');
+    await typeAndWaitForDebounce(user, 'Stop name or route number', 'middle');
 
     expect(getStopNames()).toEqual(['Middle Road', 'Middle Road']);
   });
@@ -100,7 +100,7 @@ describe('filters', () => {
   test('by route number, listing only that route', async () => {
     const { user } = await openNearby();
 
-    await typeAndPause(user, 'Stop name or route number', '1a');
+    await typeAndWaitForDebounce(user, 'Stop name or route number', '1a');
 
     expect(new Set(getButtonLabels(/^\w+ to /).map((label) => label.split(' ')[0]))).toEqual(
       new Set(['1A']),

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
 import { advanceTime, renderApp } from '../../support/renderApp';
-import { getButtonLabels, pressButton, typeAndPause } from '../../support/transitSample';
+import { getButtonLabels, pressButton, typeAndWaitForDebounce } from '../../support/transitSample';
 
 describe('search', () => {
   test('waits for a pause of 250 ms', async () => {
@@ -19,7 +19,7 @@ describe('search', () => {
   test('takes at most 40 characters', async () => {
     const { user } = await renderApp();
 
-    await typeAndPause(user, 'Route number', 'x'.repeat(41));
+    await typeAndWaitForDebounce(user, 'Route number', 'x'.repeat(41));
 
     expect(screen.getByLabelText('Route number')).toHaveDisplayValue('x'.repeat(40));
   });
@@ -27,7 +27,7 @@ describe('search', () => {
   test('tells routes of one number apart by operator and region', async () => {
     const { user } = await renderApp();
 
-    await typeAndPause(user, 'Route number', '1');
+    await typeAndWaitForDebounce(user, 'Route number', '1');
 
     expect(screen.getByRole('button', { name: /^1, The Peak/ })).toHaveTextContent(
       /Minibus · Hong Kong Island/,
@@ -37,7 +37,7 @@ describe('search', () => {
   test('marks a night route as not running', async () => {
     const { user } = await renderApp();
 
-    await typeAndPause(user, 'Route number', 'n21');
+    await typeAndWaitForDebounce(user, 'Route number', 'n21');
 
     expect(screen.getByRole('button', { name: /^N21, / })).toHaveTextContent(
       /Not running now · Next: tomorrow 00:30/,
@@ -48,7 +48,7 @@ describe('search', () => {
     const { user } = await renderApp();
     await user.press(screen.getByRole('radio', { name: 'Stop no.' }));
 
-    await typeAndPause(user, 'Stop number', 'kc738');
+    await typeAndWaitForDebounce(user, 'Stop number', 'kc738');
     await pressButton(user, /^La Salle Road, KC738/);
 
     expect(screen.getByRole('heading', { name: 'La Salle Road' })).toBeOnTheScreen();
@@ -56,7 +56,7 @@ describe('search', () => {
 
   test('offers a name search when no number matches, and lists a line above its stops', async () => {
     const { user } = await renderApp();
-    await typeAndPause(user, 'Route number', 'star ferry');
+    await typeAndWaitForDebounce(user, 'Route number', 'star ferry');
 
     await pressButton(user, 'Search by name');
 
@@ -84,7 +84,7 @@ describe('company chips', () => {
   test('can be cleared from an empty result', async () => {
     updateSettings({ companyFilter: ['NLB'] });
     const { user } = await renderApp();
-    await typeAndPause(user, 'Route number', '1A');
+    await typeAndWaitForDebounce(user, 'Route number', '1A');
 
     await pressButton(user, 'Show all companies');
 

@@ -5,12 +5,12 @@ import type { Prediction, ServiceAlert } from '@/core/arrivals/types';
 import { formatClockTime } from '@/core/time';
 import { getPatternServices, getStopServices } from '@/core/timetable/stopServices';
 
-import { buildTimetable, getTimeMs, locate } from '../../support/buildTimetable';
+import { buildTimetable, getTimeMs, createCoordinate } from '../../support/buildTimetable';
 import { createAlert, createPrediction } from '../../support/operatorRecords';
 
 const NOW_MS = getTimeMs('09:41');
 const timetable = buildTimetable({
-  stops: ['A', 'B', 'C', 'Branch'].map((id, index) => ({ id, ...locate(index * 1000) })),
+  stops: ['A', 'B', 'C', 'Branch'].map((id, index) => ({ id, ...createCoordinate(index * 1000) })),
   routes: [
     { id: '1', patterns: [{ stops: ['A', 'B'], departures: ['23:50'] }] },
     {
@@ -32,7 +32,7 @@ function createContext(predictions: Prediction[] = [], alerts: ServiceAlert[] = 
   return { timetable, liveData: indexLiveData(timetable, predictions, alerts), nowMs: NOW_MS };
 }
 
-const predict = (secondsToGo: number, overrides?: Partial<Prediction>) =>
+const createPredictionIn = (secondsToGo: number, overrides?: Partial<Prediction>) =>
   createPrediction(service, NOW_MS, secondsToGo, overrides);
 const getBoard = (...records: Parameters<typeof createContext>) =>
   getArrivalBoard(createContext(...records), service);
@@ -53,35 +53,37 @@ describe('without live data', () => {
 
 describe('predictions', () => {
   it('rounds 119 s down to 1 min', () => {
-    expect(getBoard([predict(119)]).arrivals[0].minutes).toBe(1);
+    expect(getBoard([createPredictionIn(119)]).arrivals[0].minutes).toBe(1);
   });
 
   it('gives the soonest three', () => {
-    const board = getBoard([600, 120, 900, 300].map((seconds) => predict(seconds)));
+    const board = getBoard([600, 120, 900, 300].map((seconds) => createPredictionIn(seconds)));
     expect(board.arrivals.map(({ minutes }) => minutes)).toEqual([2, 5, 10]);
   });
 
   it('adds no scheduled bus to those that the operator predicts', () => {
-    expect(getBoard([predict(120)]).arrivals).toHaveLength(1);
+    expect(getBoard([createPredictionIn(120)]).arrivals).toHaveLength(1);
   });
 
   it.each([
     [120, null],
     [121, 2],
   ])('marks a value that is %i s old with staleMinutes %s', (ageSeconds, expected) => {
-    const board = getBoard([predict(300, { fetchedMs: NOW_MS - ageSeconds * 1000 })]);
+    const board = getBoard([createPredictionIn(300, { fetchedMs: NOW_MS - ageSeconds * 1000 })]);
     expect(board.arrivals[0].staleMinutes).toBe(expected);
   });
 
   it('returns to the timetable when the data is over 10 minutes old', () => {
-    expect(getBoard([predict(300, { fetchedMs: NOW_MS - 601_000 })]).arrivals[0].source).toBe(
-      'scheduled',
-    );
+    expect(
+      getBoard([createPredictionIn(300, { fetchedMs: NOW_MS - 601_000 })]).arrivals[0].source,
+    ).toBe('scheduled');
   });
 
   it('marks a past time as departed', () => {
     expect(
-      getBoard([predict(-10), predict(300)]).arrivals.map(({ hasDeparted }) => hasDeparted),
+      getBoard([createPredictionIn(-10), createPredictionIn(300)]).arrivals.map(
+        ({ hasDeparted }) => hasDeparted,
+      ),
     ).toEqual([true, false]);
   });
 
@@ -91,18 +93,22 @@ describe('predictions', () => {
   });
 
   it('ends the service once the last bus has left, whatever the timetable says', () => {
-    expect(getBoard([predict(-10, { isLastDeparture: true })])).toMatchObject({
+    expect(getBoard([createPredictionIn(-10, { isLastDeparture: true })])).toMatchObject({
       status: { kind: 'ended' },
       arrivals: [],
     });
   });
 
   it("resolves a variant's id to its route", () => {
-    expect(getBoard([predict(300, { routeId: '2 special' })]).arrivals[0].source).toBe('realtime');
+    expect(getBoard([createPredictionIn(300, { routeId: '2 special' })]).arrivals[0].source).toBe(
+      'realtime',
+    );
   });
 
   it("ignores the opposite direction's", () => {
-    expect(getBoard([predict(300, { direction: 2 })]).arrivals[0].source).toBe('scheduled');
+    expect(getBoard([createPredictionIn(300, { direction: 2 })]).arrivals[0].source).toBe(
+      'scheduled',
+    );
   });
 
   it('assigns a prediction to one of the two calls of a loop', () => {
@@ -121,21 +127,21 @@ describe('a special departure', () => {
   );
 
   it('shows the vehicles that go to its own terminus', () => {
-    const context = createContext([predict(60), createPrediction(branch, NOW_MS, 300)]);
+    const context = createContext([createPredictionIn(60), createPrediction(branch, NOW_MS, 300)]);
     expect(getArrivalBoard(context, branch).arrivals.map(({ minutes }) => minutes)).toEqual([5]);
   });
 
   it('does not show a vehicle that may follow the regular route', () => {
-    expect(getArrivalBoard(createContext([predict(60)]), express).arrivals[0].source).toBe(
-      'scheduled',
-    );
+    expect(
+      getArrivalBoard(createContext([createPredictionIn(60)]), express).arrivals[0].source,
+    ).toBe('scheduled');
   });
 });
 
 describe('alerts', () => {
   it('shows a suspension in place of predictions and scheduled times', () => {
     const alert = createAlert(service, NOW_MS, 'suspension');
-    expect(getBoard([predict(120)], [alert])).toEqual({
+    expect(getBoard([createPredictionIn(120)], [alert])).toEqual({
       status: { kind: 'suspended' },
       arrivals: [],
       alert,
@@ -159,7 +165,10 @@ describe('alerts', () => {
 
   it('keeps the times during a delay', () => {
     const alert = createAlert(service, NOW_MS, 'delay');
-    expect(getBoard([predict(120)], [alert])).toMatchObject({ arrivals: [{ minutes: 2 }], alert });
+    expect(getBoard([createPredictionIn(120)], [alert])).toMatchObject({
+      arrivals: [{ minutes: 2 }],
+      alert,
+    });
   });
 });
 

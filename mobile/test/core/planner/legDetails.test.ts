@@ -1,12 +1,16 @@
-import { locate, type PatternSpec, type TimetableSpec } from '../../support/buildTimetable';
+import {
+  createCoordinate,
+  type PatternSpec,
+  type TimetableSpec,
+} from '../../support/buildTimetable';
 import { getRideLegs } from '../../support/itineraryChecks';
-import { createRoute, createStops, planOn } from './planFixture';
+import { createRoute, createStops, planOnNetwork } from './planFixture';
 
 const stops = createStops({ A: 0, B: 3000, C: 6000 });
 
 describe('fares', () => {
   const planTwoBuses = (secondFareHkd?: number) =>
-    planOn({
+    planOnNetwork({
       stops,
       routes: [
         createRoute('1', ['A', 'B'], { fareHkd: 6.7 }),
@@ -29,7 +33,7 @@ describe('fares', () => {
         ['A', 'C', 10.6],
       ],
     };
-    return planOn(spec);
+    return planOnNetwork(spec);
   }
 
   test('adds the fares of separate rides', async () => {
@@ -62,7 +66,7 @@ describe('fares', () => {
   });
 
   test('a walk is free', async () => {
-    const [walk] = await planOn({ stops }, { to: locate(100) });
+    const [walk] = await planOnNetwork({ stops }, { to: createCoordinate(100) });
     expect(walk.fareHkd).toBe(0);
   });
 });
@@ -70,7 +74,7 @@ describe('fares', () => {
 describe('last departure', () => {
   async function isLastDeparture(patterns: Partial<PatternSpec>[], time: string) {
     const route = { id: '1', patterns: patterns.map((spec) => ({ stops: ['A', 'C'], ...spec })) };
-    const [first] = await planOn({ stops, routes: [route] }, { time });
+    const [first] = await planOnNetwork({ stops, routes: [route] }, { time });
     return getRideLegs(first)[0].isLastDeparture;
   }
 

@@ -1,7 +1,11 @@
 /** Small random networks with loops, boarding restrictions and service on both sides of midnight. */
 import fc from 'fast-check';
 
-import { locate, type PatternSpec, type TimetableSpec } from '../../support/buildTimetable';
+import {
+  createCoordinate,
+  type PatternSpec,
+  type TimetableSpec,
+} from '../../support/buildTimetable';
 
 export const STOP_COUNT = 12;
 
@@ -67,7 +71,7 @@ export const networkArbitrary: fc.Arbitrary<TimetableSpec> = fc
     stops: stops.map(({ eastM, northM, ...stop }, index) => ({
       ...stop,
       id: `S${index}`,
-      ...locate(eastM, northM),
+      ...createCoordinate(eastM, northM),
     })),
     routes: patterns.map((pattern, index) => ({ id: `${index}`, patterns: [pattern] })),
   }));

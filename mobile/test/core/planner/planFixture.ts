@@ -5,7 +5,7 @@ import { formatClockTime } from '../../../src/core/time';
 import {
   buildTimetable,
   getTimeMs,
-  locate,
+  createCoordinate,
   type PatternSpec,
   type RouteSpec,
   type StopSpec,
@@ -13,12 +13,16 @@ import {
 } from '../../support/buildTimetable';
 import { getRideLegs } from '../../support/itineraryChecks';
 
-const ORIGIN = locate(0);
-const DESTINATION = locate(6000);
+const ORIGIN = createCoordinate(0);
+const DESTINATION = createCoordinate(6000);
 
 /** Stops on the line from `ORIGIN` to `DESTINATION`, by their distance from the origin in metres. */
 export function createStops(eastMById: Record<string, number>, extra: Partial<StopSpec> = {}) {
-  return Object.entries(eastMById).map(([id, eastM]) => ({ id, ...locate(eastM), ...extra }));
+  return Object.entries(eastMById).map(([id, eastM]) => ({
+    id,
+    ...createCoordinate(eastM),
+    ...extra,
+  }));
 }
 
 export function createRoute(
@@ -43,7 +47,7 @@ export function createRequest(options: PlanOptions = {}): PlanRequest {
   return { from, to, timeKind, timeMs: getTimeMs(time, date) };
 }
 
-export function planOn(spec: TimetableSpec, options?: PlanOptions): Promise<Itinerary[]> {
+export function planOnNetwork(spec: TimetableSpec, options?: PlanOptions): Promise<Itinerary[]> {
   return planJourney(buildTimetable(spec), createRequest(options));
 }
 

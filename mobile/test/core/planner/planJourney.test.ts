@@ -1,7 +1,7 @@
 import { PlanAbortedError, planJourney } from '../../../src/core/planner/planJourney';
 import { formatClockTime } from '../../../src/core/time';
 import { DAY_MASKS } from '../../../src/core/timetable/schedule';
-import { buildTimetable, locate } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate } from '../../support/buildTimetable';
 import { getRideLegs } from '../../support/itineraryChecks';
 import {
   createRequest,
@@ -9,7 +9,7 @@ import {
   createStops,
   describeRides,
   listRoutes,
-  planOn,
+  planOnNetwork,
 } from './planFixture';
 
 const stops = createStops({ A: 0, B: 3000, C: 6000 });
@@ -18,19 +18,19 @@ const direct = { stops, routes: [createRoute('1', ['A', 'B', 'C'])] };
 function createChain(rideCount: number) {
   const ids = Array.from({ length: rideCount + 1 }, (_, index) => `S${index}`);
   return {
-    stops: ids.map((id, index) => ({ id, ...locate((6000 * index) / rideCount) })),
+    stops: ids.map((id, index) => ({ id, ...createCoordinate((6000 * index) / rideCount) })),
     routes: ids.slice(1).map((id, index) => createRoute(`${index + 1}`, [ids[index], id])),
   };
 }
 
 describe('rides', () => {
   test('takes the next departure', async () => {
-    const [first] = await planOn(direct, { time: '10:01' });
+    const [first] = await planOnNetwork(direct, { time: '10:01' });
     expect(describeRides(first)).toEqual(['1 A 10:10 C 10:20']);
   });
 
   test('lists the time at each stop of a ride', async () => {
-    const [first] = await planOn(direct);
+    const [first] = await planOnNetwork(direct);
     const stopTimes = getRideLegs(first)[0].stopTimes;
     expect(stopTimes.map(({ stop, timeMs }) => `${stop.id} ${formatClockTime(timeMs)}`)).toEqual([
       'A 10:00',
@@ -40,12 +40,12 @@ describe('rides', () => {
   });
 
   test('makes up to 3 transfers', async () => {
-    const [first] = await planOn(createChain(4));
+    const [first] = await planOnNetwork(createChain(4));
     expect(first.transfers).toBe(3);
   });
 
   test('finds nothing that needs 4 transfers', async () => {
-    expect(await planOn(createChain(5))).toEqual([]);
+    expect(await planOnNetwork(createChain(5))).toEqual([]);
   });
 
   test.each([
@@ -53,23 +53,23 @@ describe('rides', () => {
     ['alighting', { noAlightingSeqs: [3] }],
   ])('does not use a stop that forbids %s', async (_, restriction) => {
     const routes = [createRoute('1', ['A', 'B', 'C'], restriction)];
-    expect(await planOn({ stops, routes })).toEqual([]);
+    expect(await planOnNetwork({ stops, routes })).toEqual([]);
   });
 
   test('rides a loop to its second call at the terminus', async () => {
     const routes = [createRoute('1', ['C', 'B', 'A', 'C'])];
-    const [first] = await planOn({ stops, routes });
+    const [first] = await planOnNetwork({ stops, routes });
     expect(getRideLegs(first)).toMatchObject([{ fromSeq: 3, toSeq: 4 }]);
   });
 
   test('does not leave and reboard a bus route', async () => {
     const routes = [{ id: '1', patterns: [{ stops: ['A', 'B'] }, { stops: ['B', 'C'] }] }];
-    expect(await planOn({ stops, routes })).toEqual([]);
+    expect(await planOnNetwork({ stops, routes })).toEqual([]);
   });
 
   test('changes between the branches of a railway line', async () => {
     const patterns = [{ stops: ['A', 'B'] }, { stops: ['B', 'C'] }];
-    const [first] = await planOn({ stops, routes: [{ id: 'TKL', mode: 'rail', patterns }] });
+    const [first] = await planOnNetwork({ stops, routes: [{ id: 'TKL', mode: 'rail', patterns }] });
     expect(first.transfers).toBe(1);
   });
 });
@@ -79,7 +79,7 @@ describe('transfers', () => {
 
   test('leaves a buffer between two buses', async () => {
     const onward = createRoute('2', ['B', 'C'], { departures: ['10:06', '10:07'] });
-    const [first] = await planOn({ stops, routes: [feeder, onward] });
+    const [first] = await planOnNetwork({ stops, routes: [feeder, onward] });
     expect(describeRides(first)[1]).toBe('2 B 10:07 C 10:12');
   });
 
@@ -90,13 +90,13 @@ describe('transfers', () => {
       interchangeSeconds: 240,
     }));
     const onward = createRoute('2', ['B', 'C'], { departures: ['10:08', '10:09'] });
-    const [first] = await planOn({ stops: stations, routes: [feeder, onward] });
+    const [first] = await planOnNetwork({ stops: stations, routes: [feeder, onward] });
     expect(describeRides(first)[1]).toBe('2 B 10:09 C 10:14');
   });
 
   test('walks the street distance between two stops', async () => {
-    const [first] = await planOn({
-      stops: [...stops, { id: 'D', ...locate(3100) }],
+    const [first] = await planOnNetwork({
+      stops: [...stops, { id: 'D', ...createCoordinate(3100) }],
       routes: [feeder, createRoute('2', ['D', 'C'])],
       transfers: [['B', 'D', 320]],
     });
@@ -105,8 +105,8 @@ describe('transfers', () => {
   });
 
   test('keeps the walk between two stops at one point', async () => {
-    const [first] = await planOn({
-      stops: [...stops, { id: 'D', ...locate(3000) }],
+    const [first] = await planOnNetwork({
+      stops: [...stops, { id: 'D', ...createCoordinate(3000) }],
       routes: [feeder, createRoute('2', ['D', 'C'])],
       transfers: [['B', 'D', 0]],
     });
@@ -118,19 +118,25 @@ describe('transfers', () => {
       createRoute('1', ['A', 'B']),
       createRoute('2', ['B', 'C'], { departures: ['11:00'] }),
     ];
-    const [first] = await planOn({ stops, routes });
+    const [first] = await planOnNetwork({ stops, routes });
     expect(describeRides(first)[0]).toBe('1 A 10:50 B 10:55');
   });
 });
 
 describe('service days', () => {
   const planNight = (departures: string[], time: string, date?: string) =>
-    planOn({ stops, routes: [createRoute('1', ['A', 'C'], { departures })] }, { time, date });
+    planOnNetwork(
+      { stops, routes: [createRoute('1', ['A', 'C'], { departures })] },
+      { time, date },
+    );
 
   test("uses the previous service day's departure after midnight", async () => {
     const windows = [{ first: '24:35', last: '24:35', headwayMin: 1, dayMask: 0b100 }];
     const routes = [createRoute('1', ['A', 'C'], { windows })];
-    const itineraries = await planOn({ stops, routes }, { time: '00:20', date: '2027-01-14' });
+    const itineraries = await planOnNetwork(
+      { stops, routes },
+      { time: '00:20', date: '2027-01-14' },
+    );
     expect(itineraries.map(describeRides)).toEqual([['1 A 00:35 C 00:40']]);
   });
 
@@ -148,30 +154,33 @@ describe('service days', () => {
       createRoute('1', ['A', 'B'], { departures: ['00:50'] }),
       createRoute('2', ['B', 'C'], { departures: ['05:30'] }),
     ];
-    expect(await planOn({ stops, routes }, { time: '00:45' })).toEqual([]);
+    expect(await planOnNetwork({ stops, routes }, { time: '00:45' })).toEqual([]);
   });
 
   test('does not run a weekday service on a public holiday', async () => {
     const dayMask = DAY_MASKS.mondayToFriday;
     const windows = [{ first: '10:00', last: '11:00', headwayMin: 10, dayMask }];
     const routes = [createRoute('1', ['A', 'C'], { windows })];
-    expect(await planOn({ stops, routes, holidays: ['2027-01-13'] })).toEqual([]);
+    expect(await planOnNetwork({ stops, routes, holidays: ['2027-01-13'] })).toEqual([]);
   });
 });
 
 describe('arrive by', () => {
   test('takes the latest ride that arrives in time', async () => {
-    const [first] = await planOn(direct, { timeKind: 'arriveBy', time: '10:29' });
+    const [first] = await planOnNetwork(direct, { timeKind: 'arriveBy', time: '10:29' });
     expect(describeRides(first)).toEqual(['1 A 10:10 C 10:20']);
   });
 
   test('starts on the previous date when it must', async () => {
-    const [first] = await planOn(direct, { timeKind: 'arriveBy', time: '00:15' });
+    const [first] = await planOnNetwork(direct, { timeKind: 'arriveBy', time: '00:15' });
     expect(describeRides(first)).toEqual(['1 A 23:00 C 23:10']);
   });
 
   test('ends a walk at the requested time', async () => {
-    const itineraries = await planOn(direct, { timeKind: 'arriveBy', to: locate(100) });
+    const itineraries = await planOnNetwork(direct, {
+      timeKind: 'arriveBy',
+      to: createCoordinate(100),
+    });
     expect(itineraries.map(({ endMs }) => formatClockTime(endMs))).toEqual(['10:00']);
   });
 });
@@ -180,20 +189,20 @@ describe('premium services', () => {
   const coach = createRoute('coach', ['A', 'C', 'border'], {}, { agencyIds: ['XB'] });
   const express = createRoute('MTR-AEL', ['A', 'C', 'MTR-AIR'], {}, { mode: 'rail' });
   const terminals = [
-    { id: 'border', ...locate(6000, 20_000) },
-    { id: 'MTR-AIR', ...locate(-20_000) },
+    { id: 'border', ...createCoordinate(6000, 20_000) },
+    { id: 'MTR-AIR', ...createCoordinate(-20_000) },
   ];
   const spec = { stops: [...stops, ...terminals], routes: [coach, express] };
 
   test('are not offered for a local trip', async () => {
-    expect(await planOn(spec)).toEqual([]);
+    expect(await planOnNetwork(spec)).toEqual([]);
   });
 
   test.each([
     ['coach', terminals[0]],
     ['MTR-AEL', terminals[1]],
   ])('%s is offered to its terminal', async (routeId, to) => {
-    expect(listRoutes(await planOn(spec, { to }))[0]).toBe(routeId);
+    expect(listRoutes(await planOnNetwork(spec, { to }))[0]).toBe(routeId);
   });
 });
 

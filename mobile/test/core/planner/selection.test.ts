@@ -1,6 +1,6 @@
-import { locate, type PatternSpec, type RouteSpec } from '../../support/buildTimetable';
+import { createCoordinate, type PatternSpec, type RouteSpec } from '../../support/buildTimetable';
 import { getRideLegs } from '../../support/itineraryChecks';
-import { createRoute, createStops, describeRides, listRoutes, planOn } from './planFixture';
+import { createRoute, createStops, describeRides, listRoutes, planOnNetwork } from './planFixture';
 
 const stops = createStops({ A: 0, B: 3000, C: 6000 });
 
@@ -26,7 +26,7 @@ function planWithConnection(directMin: number) {
     createTrip('1', ['A', 'B'], 10),
     createTrip('2', ['B', 'C'], 8, { departures: ['10:12'] }),
   ];
-  return planOn({ stops, routes });
+  return planOnNetwork({ stops, routes });
 }
 
 describe('alternatives', () => {
@@ -39,8 +39,8 @@ describe('alternatives', () => {
   });
 
   test('offers a slower journey that walks much less', async () => {
-    const itineraries = await planOn({
-      stops: [...stops, { id: 'far', ...locate(6000, 700) }],
+    const itineraries = await planOnNetwork({
+      stops: [...stops, { id: 'far', ...createCoordinate(6000, 700) }],
       transfers: [['C', 'far', 750]],
       routes: [createTrip('express', ['A', 'far'], 10), createTrip('local', ['A', 'C'], 32)],
     });
@@ -52,7 +52,7 @@ describe('alternatives', () => {
       createTrip('bus', ['A', 'C'], 15),
       createTrip('train', ['A', 'C'], 25, {}, { mode: 'rail' }),
     ];
-    expect(listRoutes(await planOn({ stops, routes }))).toEqual(['bus', 'train']);
+    expect(listRoutes(await planOnNetwork({ stops, routes }))).toEqual(['bus', 'train']);
   });
 
   test('offers a clearly slower mode as a fallback', async () => {
@@ -60,7 +60,7 @@ describe('alternatives', () => {
       createTrip('train', ['A', 'C'], 5, {}, { mode: 'rail' }),
       createTrip('bus', ['A', 'C'], 18),
     ];
-    expect(listRoutes(await planOn({ stops, routes }))).toEqual(['train', 'bus']);
+    expect(listRoutes(await planOnNetwork({ stops, routes }))).toEqual(['train', 'bus']);
   });
 
   test('offers the way by rail alone beside a faster bus and train', async () => {
@@ -70,7 +70,7 @@ describe('alternatives', () => {
       createTrip('feeder', ['A', 'B'], 15, {}, rail),
       createTrip('trunk', ['B', 'C'], 10, { departures: ['10:08', '10:18'] }, rail),
     ];
-    expect(listRoutes(await planOn({ stops, routes }))).toContain('feeder+trunk');
+    expect(listRoutes(await planOnNetwork({ stops, routes }))).toContain('feeder+trunk');
   });
 
   test('lists routes that serve the same leg on that leg', async () => {
@@ -79,18 +79,18 @@ describe('alternatives', () => {
       createTrip('6', ['A', 'C'], 21, { departures: ['10:04'] }),
       createTrip('late', ['A', 'C'], 20, { departures: ['12:00'] }),
     ];
-    const itineraries = await planOn({ stops, routes });
+    const itineraries = await planOnNetwork({ stops, routes });
     expect(listRoutes(itineraries)).toEqual(['1A']);
     expect(getRideLegs(itineraries[0])[0].alternativeRoutes.map(({ id }) => id)).toEqual(['6']);
   });
 
   test('offers the next departure of a journey, and no more of them', async () => {
-    const itineraries = await planOn({ stops, routes: [createRoute('1', ['A', 'C'])] });
+    const itineraries = await planOnNetwork({ stops, routes: [createRoute('1', ['A', 'C'])] });
     expect(itineraries.map(describeRides)).toEqual([['1 A 10:00 C 10:05'], ['1 A 10:10 C 10:15']]);
   });
 
   test('walks instead of riding one short hop', async () => {
-    const itineraries = await planOn({
+    const itineraries = await planOnNetwork({
       stops: createStops({ A: 0, near: 400, C: 6000 }),
       transfers: [['A', 'near', 400]],
       routes: [
@@ -109,7 +109,7 @@ describe('tags', () => {
   });
 
   test('are absent when the itineraries do not differ', async () => {
-    const itineraries = await planOn({ stops, routes: [createRoute('1', ['A', 'C'])] });
+    const itineraries = await planOnNetwork({ stops, routes: [createRoute('1', ['A', 'C'])] });
     expect(itineraries.map(({ tags }) => tags)).toEqual([[], []]);
   });
 
@@ -118,7 +118,7 @@ describe('tags', () => {
       createTrip('express', ['A', 'C'], 15, { fareHkd: 20 }),
       createTrip('local', ['A', 'C'], 25, { fareHkd: 5 }),
     ];
-    const itineraries = await planOn({ stops, routes });
+    const itineraries = await planOnNetwork({ stops, routes });
     expect(listRoutes(itineraries.filter(({ tags }) => tags.includes('cheapest')))).toEqual([
       'local',
     ]);

@@ -7,8 +7,8 @@ import {
   parsePath,
   replayTrack,
   START_MS,
-  stay,
-  travel,
+  simulateHalt,
+  simulateTravel,
   type Point,
 } from '../../support/replayRide';
 
@@ -25,15 +25,18 @@ function expectOneAlertNear({ alerts }: ReturnType<typeof replayTrack>, [eastM, 
 }
 
 test('alerts once, at the stop before the last', () => {
-  expectOneAlertNear(replayTrack(buildTestRide(STRAIGHT), travel(STRAIGHT)), [1500, 0]);
+  expectOneAlertNear(replayTrack(buildTestRide(STRAIGHT), simulateTravel(STRAIGHT)), [1500, 0]);
 });
 
 test('ends at the last stop', () => {
-  expect(replayTrack(buildTestRide(STRAIGHT), travel(STRAIGHT)).reminder).toBeNull();
+  expect(replayTrack(buildTestRide(STRAIGHT), simulateTravel(STRAIGHT)).reminder).toBeNull();
 });
 
 test('counts the stops that remain', () => {
-  const { reminder, nowMs } = replayTrack(buildTestRide(STRAIGHT), travel(parsePath('0,0 700,0')));
+  const { reminder, nowMs } = replayTrack(
+    buildTestRide(STRAIGHT),
+    simulateTravel(parsePath('0,0 700,0')),
+  );
 
   expect(getReminderStatus(reminder!, nowMs)).toEqual({
     basis: 'position',
@@ -43,29 +46,29 @@ test('counts the stops that remain', () => {
 });
 
 test('does not alert while the rider waits for longer than the ride takes', () => {
-  expect(replayTrack(buildTestRide(STRAIGHT), stay([0, 0], 1200)).alerts).toEqual([]);
+  expect(replayTrack(buildTestRide(STRAIGHT), simulateHalt([0, 0], 1200)).alerts).toEqual([]);
 });
 
 test('does not alert by time in a traffic jam', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel(parsePath('0,0 700,0')),
-    stay([700, 0], 1500),
-    travel(parsePath('700,0 2000,0')),
+    simulateTravel(parsePath('0,0 700,0')),
+    simulateHalt([700, 0], 1500),
+    simulateTravel(parsePath('700,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1500, 0]);
 });
 
 test('ignores the alert stop across the street on the way out', () => {
-  const result = replayTrack(buildTestRide(OUT_AND_BACK), travel(OUT_AND_BACK));
+  const result = replayTrack(buildTestRide(OUT_AND_BACK), simulateTravel(OUT_AND_BACK));
 
   expectOneAlertNear(result, [500, 15]);
   expect(result.alerts[0].elapsedSeconds).toBeGreaterThan(2000 / 8);
 });
 
 test('ignores the first of two passes along the same street', () => {
-  const result = replayTrack(buildTestRide(DOUBLE_PASS), travel(DOUBLE_PASS));
+  const result = replayTrack(buildTestRide(DOUBLE_PASS), simulateTravel(DOUBLE_PASS));
 
   expectOneAlertNear(result, [700, 0]);
   expect(result.alerts[0].elapsedSeconds).toBeGreaterThan(2300 / 8);
@@ -75,25 +78,25 @@ test('does not end at the start of a circular ride', () => {
   const circle = parsePath('0,0 600,0 600,600 0,600 0,0');
 
   expectOneAlertNear(
-    replayTrack(buildTestRide(circle), stay([0, 0], 120), travel(circle)),
+    replayTrack(buildTestRide(circle), simulateHalt([0, 0], 120), simulateTravel(circle)),
     [0, 600],
   );
 });
 
 test('ignores a street that crosses the route at the alert stop', () => {
-  const crossing = travel(parsePath('1500,600 1500,-600'));
+  const crossing = simulateTravel(parsePath('1500,600 1500,-600'));
 
   expect(replayTrack(buildTestRide(STRAIGHT), crossing).alerts).toEqual([]);
 });
 
 test('ignores a parallel street', () => {
-  const parallel = travel(parsePath('0,120 2000,120'));
+  const parallel = simulateTravel(parsePath('0,120 2000,120'));
 
   expect(replayTrack(buildTestRide(STRAIGHT), parallel).alerts).toEqual([]);
 });
 
 test('ignores travel along the route in the opposite direction', () => {
-  const opposite = travel(parsePath('2000,0 0,0'));
+  const opposite = simulateTravel(parsePath('2000,0 0,0'));
 
   expect(replayTrack(buildTestRide(STRAIGHT), opposite).alerts).toEqual([]);
 });
@@ -101,17 +104,17 @@ test('ignores travel along the route in the opposite direction', () => {
 test('ignores an earlier leg that runs along the end of the ride before boarding', () => {
   const ride = buildTestRide(STRAIGHT, { boardingTimeMs: START_MS + 15 * 60_000 });
 
-  expect(replayTrack(ride, travel(parsePath('1100,0 2000,0'))).alerts).toEqual([]);
+  expect(replayTrack(ride, simulateTravel(parsePath('1100,0 2000,0'))).alerts).toEqual([]);
 });
 
 test('follows a rider who catches an earlier vehicle than planned', () => {
   const ride = buildTestRide(STRAIGHT, { boardingTimeMs: START_MS + 15 * 60_000 });
 
-  expectOneAlertNear(replayTrack(ride, travel(STRAIGHT)), [1500, 0]);
+  expectOneAlertNear(replayTrack(ride, simulateTravel(STRAIGHT)), [1500, 0]);
 });
 
 test('finds a rider who sets the reminder in the middle of the ride', () => {
-  const result = replayTrack(buildTestRide(STRAIGHT), travel(parsePath('1100,0 2000,0')));
+  const result = replayTrack(buildTestRide(STRAIGHT), simulateTravel(parsePath('1100,0 2000,0')));
 
   expectOneAlertNear(result, [1500, 0]);
 });
@@ -119,9 +122,9 @@ test('finds a rider who sets the reminder in the middle of the ride', () => {
 test('ignores one fix that jumps to the alert stop', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel(parsePath('0,0 400,0')),
-    stay([1550, 0], 3),
-    travel(parsePath('400,0 2000,0')),
+    simulateTravel(parsePath('0,0 400,0')),
+    simulateHalt([1550, 0], 3),
+    simulateTravel(parsePath('400,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1500, 0]);
@@ -131,9 +134,9 @@ test('ignores one fix that jumps to the alert stop', () => {
 test('resumes after a gap in the signal', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel(parsePath('0,0 300,0')),
-    travel(parsePath('300,0 1300,0'), { accuracyM: null }),
-    travel(parsePath('1300,0 2000,0')),
+    simulateTravel(parsePath('0,0 300,0')),
+    simulateTravel(parsePath('300,0 1300,0'), { accuracyM: null }),
+    simulateTravel(parsePath('1300,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1500, 0]);
@@ -142,9 +145,9 @@ test('resumes after a gap in the signal', () => {
 test('alerts at the first fix when the alert stop was passed during a gap', () => {
   const result = replayTrack(
     buildTestRide(STRAIGHT),
-    travel(parsePath('0,0 300,0')),
-    travel(parsePath('300,0 1700,0'), { accuracyM: null }),
-    travel(parsePath('1700,0 2000,0')),
+    simulateTravel(parsePath('0,0 300,0')),
+    simulateTravel(parsePath('300,0 1700,0'), { accuracyM: null }),
+    simulateTravel(parsePath('1700,0 2000,0')),
   );
 
   expectOneAlertNear(result, [1700, 0]);
@@ -153,22 +156,24 @@ test('alerts at the first fix when the alert stop was passed during a gap', () =
 test('finds the return direction after a gap that hides the turn', () => {
   const result = replayTrack(
     buildTestRide(OUT_AND_BACK),
-    travel(parsePath('0,0 700,0')),
-    travel(parsePath('700,0 1500,0 1500,15 1000,15'), { accuracyM: null }),
-    travel(parsePath('1000,15 100,15')),
+    simulateTravel(parsePath('0,0 700,0')),
+    simulateTravel(parsePath('700,0 1500,0 1500,15 1000,15'), { accuracyM: null }),
+    simulateTravel(parsePath('1000,15 100,15')),
   );
 
   expectOneAlertNear(result, [500, 15]);
 });
 
 test('rejoins the route after a diversion', () => {
-  const diversion = travel(parsePath('0,0 400,0 400,300 1100,300 1100,0 2000,0'));
+  const diversion = simulateTravel(parsePath('0,0 400,0 400,300 1100,300 1100,0 2000,0'));
 
   expectOneAlertNear(replayTrack(buildTestRide(STRAIGHT), diversion), [1500, 0]);
 });
 
 test('follows a winding road where the route has no shape', () => {
-  const winding = travel(parsePath('0,0 250,140 500,0 750,-140 1000,0 1250,140 1500,0 2000,0'));
+  const winding = simulateTravel(
+    parsePath('0,0 250,140 500,0 750,-140 1000,0 1250,140 1500,0 2000,0'),
+  );
 
   expectOneAlertNear(
     replayTrack(buildTestRide(STRAIGHT, { hasShapes: false }), winding),
@@ -179,20 +184,23 @@ test('follows a winding road where the route has no shape', () => {
 test('follows a ferry that is off its usual course, and alerts halfway on a ride of one hop', () => {
   const ride = buildTestRide(parsePath('0,0 1400,0'), { mode: 'ferry' });
 
-  expectOneAlertNear(replayTrack(ride, travel(parsePath('0,0 700,250 1400,0'))), [700, 250]);
+  expectOneAlertNear(
+    replayTrack(ride, simulateTravel(parsePath('0,0 700,250 1400,0'))),
+    [700, 250],
+  );
 });
 
 test('alerts 2 km ahead when the last hop is a highway', () => {
   const highway = parsePath('0,0 500,0 12000,0');
 
   expectOneAlertNear(
-    replayTrack(buildTestRide(highway), travel(highway, { speedMps: 20 })),
+    replayTrack(buildTestRide(highway), simulateTravel(highway, { speedMps: 20 })),
     [10_000, 0],
   );
 });
 
 test('alerts on the way back with any position error of up to 25 m on each axis', () => {
-  const track = travel(OUT_AND_BACK);
+  const track = simulateTravel(OUT_AND_BACK);
   const errorM = fc.integer({ min: -25, max: 25 });
   const errors = fc.array(fc.tuple(errorM, errorM), {
     minLength: track.length,
@@ -218,5 +226,5 @@ test('alerts by position on a ride that is scheduled to take less than a minute'
   const ride = buildTestRide(parsePath('0,0 200,0'));
   ride.stops[1].offsetSeconds = 20;
 
-  expectOneAlertNear(replayTrack(ride, travel(parsePath('0,0 200,0'))), [100, 0]);
+  expectOneAlertNear(replayTrack(ride, simulateTravel(parsePath('0,0 200,0'))), [100, 0]);
 });

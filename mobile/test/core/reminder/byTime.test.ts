@@ -1,13 +1,13 @@
 import { getReminderStatus } from '@/core/reminder/reminder';
 import { buildRide } from '@/core/reminder/ride';
 
-import { buildTimetable, locate } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate } from '../../support/buildTimetable';
 import {
   buildTestRide,
   replayTrack,
   START_MS,
-  stay,
-  travel,
+  simulateHalt,
+  simulateTravel,
   type Point,
 } from '../../support/replayRide';
 
@@ -16,7 +16,7 @@ const STATIONS: Point[] = [0, 1000, 2000, 3000, 4000].map((eastM) => [eastM, 0])
 const ride = buildTestRide(STATIONS, { mode: 'rail' });
 
 function loseSignal(seconds: number) {
-  return stay([0, 0], seconds, null);
+  return simulateHalt([0, 0], seconds, null);
 }
 
 test('alerts at the scheduled time of the stop before the last when there is no position', () => {
@@ -42,13 +42,13 @@ test('counts from the planned boarding time', () => {
 });
 
 test('counts from the moment that a late rider enters the station', () => {
-  const { alerts } = replayTrack(ride, stay([0, 150], 600), loseSignal(450));
+  const { alerts } = replayTrack(ride, simulateHalt([0, 150], 600), loseSignal(450));
 
   expect(alerts).toMatchObject([{ basis: 'time', elapsedSeconds: 960 }]);
 });
 
 test('counts from the last confirmed position when a slow train enters a tunnel', () => {
-  const slowTrack = travel([STATIONS[0], STATIONS[2]], { speedMps: 4 });
+  const slowTrack = simulateTravel([STATIONS[0], STATIONS[2]], { speedMps: 4 });
 
   const [alert] = replayTrack(ride, slowTrack, loseSignal(300)).alerts;
 
@@ -56,25 +56,25 @@ test('counts from the last confirmed position when a slow train enters a tunnel'
 });
 
 test('treats the positions from mobile masts as no position', () => {
-  const { alerts } = replayTrack(ride, stay([0, 0], 450, 800));
+  const { alerts } = replayTrack(ride, simulateHalt([0, 0], 450, 800));
 
   expect(alerts).toMatchObject([{ basis: 'time', elapsedSeconds: 360 }]);
 });
 
 test('alerts again by position when the alert by time proves premature', () => {
-  const { alerts } = replayTrack(ride, loseSignal(390), travel(STATIONS.slice(1)));
+  const { alerts } = replayTrack(ride, loseSignal(390), simulateTravel(STATIONS.slice(1)));
 
   expect(alerts.map((alert) => alert.basis)).toEqual(['time', 'position']);
 });
 
 test('does not repeat an alert by time that the next position bears out', () => {
-  const { alerts } = replayTrack(ride, loseSignal(390), travel(STATIONS.slice(3)));
+  const { alerts } = replayTrack(ride, loseSignal(390), simulateTravel(STATIONS.slice(3)));
 
   expect(alerts.map((alert) => alert.basis)).toEqual(['time']);
 });
 
 test('ends when the rider comes up at an exit of the last station', () => {
-  expect(replayTrack(ride, loseSignal(540), stay([4000, 180], 3)).reminder).toBeNull();
+  expect(replayTrack(ride, loseSignal(540), simulateHalt([4000, 180], 3)).reminder).toBeNull();
 });
 
 test('ends 10 minutes after the scheduled arrival when no position returns', () => {
@@ -85,14 +85,17 @@ test('ends 10 minutes after the scheduled arrival when no position returns', () 
 });
 
 test('ends without an alert when the rider never boards', () => {
-  expect(replayTrack(ride, stay([0, 900], 6000))).toMatchObject({ reminder: null, alerts: [] });
+  expect(replayTrack(ride, simulateHalt([0, 900], 6000))).toMatchObject({
+    reminder: null,
+    alerts: [],
+  });
 });
 
 test('refuses a ride that does not go forward', () => {
   const timetable = buildTimetable({
     stops: [
-      { id: 'A', ...locate(0) },
-      { id: 'B', ...locate(500) },
+      { id: 'A', ...createCoordinate(0) },
+      { id: 'B', ...createCoordinate(500) },
     ],
     routes: [{ id: '1', patterns: [{ stops: ['A', 'B'] }] }],
   });

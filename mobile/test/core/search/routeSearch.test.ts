@@ -5,11 +5,11 @@ import {
 } from '@/core/search/routeSearch';
 import type { Route } from '@/core/timetable/types';
 
-import { buildTimetable, locate, type RouteSpec } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate, type RouteSpec } from '../../support/buildTimetable';
 
 const stops = [
-  { id: 'Star Ferry Terminus', ...locate(0) },
-  { id: 'B', ...locate(2000) },
+  { id: 'Star Ferry Terminus', ...createCoordinate(0) },
+  { id: 'B', ...createCoordinate(2000) },
 ];
 const patterns = [{ stops: ['Star Ferry Terminus', 'B'] }];
 const createRoute = (id: string, spec: Partial<RouteSpec> = {}): RouteSpec => ({

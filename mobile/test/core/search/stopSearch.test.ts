@@ -2,7 +2,7 @@ import { searchTimetable, type SearchRequest } from '@/core/search/searchTimetab
 
 import {
   buildTimetable,
-  locate,
+  createCoordinate,
   type RouteSpec,
   type StopSpec,
 } from '../../support/buildTimetable';
@@ -20,10 +20,10 @@ const characterFolding = {
 };
 
 function createStop(en: string, zh = en, spec: Partial<StopSpec> = {}): StopSpec {
-  return { id: en, name: { en, zh }, ...locate(0), ...spec };
+  return { id: en, name: { en, zh }, ...createCoordinate(0), ...spec };
 }
 
-function search(
+function runSearch(
   stops: StopSpec[],
   searchText: string,
   request: Partial<SearchRequest> = {},
@@ -33,8 +33,8 @@ function search(
   return searchTimetable(timetable, { mode: 'stopName', searchText, ...request });
 }
 
-const findIds = (...parameters: Parameters<typeof search>) =>
-  search(...parameters).stops.map(({ id }) => id);
+const findIds = (...parameters: Parameters<typeof runSearch>) =>
+  runSearch(...parameters).stops.map(({ id }) => id);
 const createMany = (count: number, zh: string) =>
   Array.from({ length: count }, (_, index) => createStop(`A ${index}`, zh));
 
@@ -103,7 +103,7 @@ describe('stop name search', () => {
 
   it('returns at most 100 stops and routes together', () => {
     const routes = [{ id: '1', patterns: [{ stops: ['A 0', 'A 1'] }] }];
-    const results = search(createMany(150, '大埔'), '大埔', {}, routes);
+    const results = runSearch(createMany(150, '大埔'), '大埔', {}, routes);
     expect([results.stops.length, results.routes.length]).toEqual([99, 1]);
   });
 
@@ -117,7 +117,7 @@ describe('stop name search', () => {
   });
 
   it('finds nothing for blank text', () => {
-    expect(search([createStop('Mong Kok')], '  ')).toEqual({ routes: [], stops: [] });
+    expect(runSearch([createStop('Mong Kok')], '  ')).toEqual({ routes: [], stops: [] });
   });
 });
 

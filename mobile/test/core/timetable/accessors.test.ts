@@ -4,7 +4,7 @@ import { getStopVisits } from '../../../src/core/timetable/patterns';
 import { DAY_MASKS, getPatternDepartures } from '../../../src/core/timetable/schedule';
 import { getPatternPolyline } from '../../../src/core/timetable/shapes';
 import { findStopsWithin } from '../../../src/core/timetable/stopsWithin';
-import { buildTimetable, locate, type PatternSpec } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate, type PatternSpec } from '../../support/buildTimetable';
 
 const stops = [
   { id: 'A', lat: 22.3, lon: 114.1 },
@@ -96,12 +96,12 @@ test('getStopVisits lists both calls of a loop at its terminus', () => {
 test('findStopsWithin returns the stops inside the circle, nearest first', () => {
   const timetable = buildTimetable({
     stops: [
-      { id: 'east', ...locate(490, 0) },
-      { id: 'south', ...locate(0, -300) },
-      { id: 'corner', ...locate(400, 400) },
-      { id: 'north', ...locate(0, 510) },
+      { id: 'east', ...createCoordinate(490, 0) },
+      { id: 'south', ...createCoordinate(0, -300) },
+      { id: 'corner', ...createCoordinate(400, 400) },
+      { id: 'north', ...createCoordinate(0, 510) },
     ],
   });
-  const ids = findStopsWithin(timetable, locate(0), 500).map(({ stop }) => stop.id);
+  const ids = findStopsWithin(timetable, createCoordinate(0), 500).map(({ stop }) => stop.id);
   expect(ids).toEqual(['south', 'east']);
 });

@@ -5,14 +5,14 @@ import {
   type NearbyFilter,
 } from '@/core/timetable/nearby';
 
-import { buildTimetable, locate } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate } from '../../support/buildTimetable';
 
 const timetable = buildTimetable({
   stops: [
-    { id: 'Pier 1', ...locate(0, 480), mode: 'ferry' },
-    { id: 'Middle Road', ...locate(100), codes: ['YT119'] },
-    { id: 'Canton Road', ...locate(-300) },
-    { id: 'Far', ...locate(520) },
+    { id: 'Pier 1', ...createCoordinate(0, 480), mode: 'ferry' },
+    { id: 'Middle Road', ...createCoordinate(100), codes: ['YT119'] },
+    { id: 'Canton Road', ...createCoordinate(-300) },
+    { id: 'Far', ...createCoordinate(520) },
   ],
   routes: [
     { id: '1A', patterns: [{ stops: ['Middle Road', 'Far'] }] },
@@ -21,12 +21,12 @@ const timetable = buildTimetable({
 });
 
 function findNearby(eastM: number) {
-  const { radiusM, stops } = findNearbyStops(timetable, locate(eastM));
+  const { radiusM, stops } = findNearbyStops(timetable, createCoordinate(eastM));
   return [radiusM, stops.map(({ stop }) => stop.id)];
 }
 
 function filter(changes: Partial<NearbyFilter>) {
-  const { stops } = findNearbyStops(timetable, locate(0));
+  const { stops } = findNearbyStops(timetable, createCoordinate(0));
   return filterNearbyStops(timetable, stops, { keyword: '', mode: null, ...changes }).map(
     ({ stop }) => stop.id,
   );

@@ -7,13 +7,13 @@ import { readSampleFeed } from '../../support/sampleFeed';
 /** Reads the sample feed after `changeSql`, handing out each BLOB at an odd byte offset. */
 function readSample(changeSql = '') {
   const database = new Database(readSampleFeed()).exec(changeSql);
-  const misalign = (row: Record<string, unknown>) =>
+  const misalignBlobs = (row: Record<string, unknown>) =>
     Buffer.isBuffer(row.data)
       ? { ...row, data: Buffer.concat([Buffer.alloc(1), row.data]).subarray(1) }
       : row;
   return readTimetable({
     getAllAsync: async <Row>(sql: string) =>
-      database.prepare<[], Record<string, unknown>>(sql).all().map(misalign) as Row[],
+      database.prepare<[], Record<string, unknown>>(sql).all().map(misalignBlobs) as Row[],
   });
 }
 

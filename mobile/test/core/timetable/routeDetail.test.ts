@@ -6,10 +6,10 @@ import {
   getPatternChoices,
 } from '@/core/timetable/routeDetail';
 
-import { buildTimetable, locate, type PatternSpec } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate, type PatternSpec } from '../../support/buildTimetable';
 
 function buildRoute(...patterns: PatternSpec[]) {
-  const stops = ['A', 'B', 'C'].map((id, index) => ({ id, ...locate(index * 1000) }));
+  const stops = ['A', 'B', 'C'].map((id, index) => ({ id, ...createCoordinate(index * 1000) }));
   const timetable = buildTimetable({ stops, routes: [{ id: '1', patterns }] });
   return { timetable, route: timetable.routes[0], pattern: timetable.patterns[0] };
 }
@@ -30,13 +30,13 @@ it('offers special departures as choices, but not short workings', () => {
 
 it('skips the terminus when finding the nearest stop to board at', () => {
   const { timetable, pattern } = buildRoute({ stops: ['A', 'B', 'C'] });
-  expect(findNearestVisit(timetable, pattern, locate(2000))?.stop.id).toBe('B');
+  expect(findNearestVisit(timetable, pattern, createCoordinate(2000))?.stop.id).toBe('B');
 });
 
 it.each([
-  ['the pinned stop', 'B', locate(0), 'B'],
-  ['the nearest stop without a pinned one', null, locate(0), 'A'],
-  ['the nearest stop when the pinned one has left the feed', 'gone', locate(0), 'A'],
+  ['the pinned stop', 'B', createCoordinate(0), 'B'],
+  ['the nearest stop without a pinned one', null, createCoordinate(0), 'A'],
+  ['the nearest stop when the pinned one has left the feed', 'gone', createCoordinate(0), 'A'],
   ['nothing without a pinned stop or a position', null, null, undefined],
 ])('boards at %s', (_, stopId, position, expected) => {
   const { timetable, pattern } = buildRoute({ stops: ['A', 'B', 'C'] });

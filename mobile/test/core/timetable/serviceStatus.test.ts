@@ -1,7 +1,12 @@
 import { DAY_MASKS } from '@/core/timetable/schedule';
 import { getRouteStatus } from '@/core/timetable/serviceStatus';
 
-import { buildTimetable, getTimeMs, locate, type WindowSpec } from '../../support/buildTimetable';
+import {
+  buildTimetable,
+  getTimeMs,
+  createCoordinate,
+  type WindowSpec,
+} from '../../support/buildTimetable';
 
 const DAY_ROUTE = { first: '05:35', last: '23:35', headwayMin: 10 };
 const NIGHT_ROUTE = { first: '00:20', last: '04:50', headwayMin: 30 };
@@ -15,8 +20,8 @@ const WEEKDAY_PEAK = {
 function getStatus(window: WindowSpec, nowMs: number) {
   const timetable = buildTimetable({
     stops: [
-      { id: 'A', ...locate(0) },
-      { id: 'B', ...locate(9000) },
+      { id: 'A', ...createCoordinate(0) },
+      { id: 'B', ...createCoordinate(9000) },
     ],
     routes: [
       { id: '1', patterns: [{ stops: ['A', 'B'], offsetsMin: [0, 40], windows: [window] }] },

@@ -6,9 +6,14 @@ import {
   getStopServices,
 } from '@/core/timetable/stopServices';
 
-import { buildTimetable, getTimeMs, locate, type PatternSpec } from '../../support/buildTimetable';
+import {
+  buildTimetable,
+  getTimeMs,
+  createCoordinate,
+  type PatternSpec,
+} from '../../support/buildTimetable';
 
-const stops = ['A', 'B', 'C'].map((id, index) => ({ id, ...locate(index * 1000) }));
+const stops = ['A', 'B', 'C'].map((id, index) => ({ id, ...createCoordinate(index * 1000) }));
 const buildRoute = (...patterns: PatternSpec[]) =>
   buildTimetable({
     stops,

@@ -8,7 +8,12 @@ import {
   getServiceTime,
 } from '@/core/timetable/weeklySchedule';
 
-import { buildTimetable, getTimeMs, locate, type WindowSpec } from '../../support/buildTimetable';
+import {
+  buildTimetable,
+  getTimeMs,
+  createCoordinate,
+  type WindowSpec,
+} from '../../support/buildTimetable';
 
 const HOUR = 3600;
 const FRIDAY = 0b1_0000;
@@ -16,8 +21,8 @@ const FRIDAY = 0b1_0000;
 function buildPattern(...windows: WindowSpec[]) {
   const timetable = buildTimetable({
     stops: [
-      { id: 'A', ...locate(0) },
-      { id: 'B', ...locate(1000) },
+      { id: 'A', ...createCoordinate(0) },
+      { id: 'B', ...createCoordinate(1000) },
     ],
     routes: [{ id: '1', patterns: [{ stops: ['A', 'B'], windows }] }],
     holidays: ['2027-02-08'],

@@ -14,12 +14,13 @@ beforeAll(async () => {
   timetable = await openFeedFile(SAMPLE_FEED_PATH);
 });
 
-const ask = (request: unknown) => answerRequest(timetable, JSON.stringify(request));
-const includeObject = (fields: object) => expect.arrayContaining([expect.objectContaining(fields)]);
+const sendRequest = (request: unknown) => answerRequest(timetable, JSON.stringify(request));
+const createContainsMatcher = (fields: object) =>
+  expect.arrayContaining([expect.objectContaining(fields)]);
 
 describe('replies', () => {
   test('search gives routes with the fields of the spec', async () => {
-    const { routes } = await ask({ type: 'search', mode: 'routeNumber', searchText: '1a' });
+    const { routes } = await sendRequest({ type: 'search', mode: 'routeNumber', searchText: '1a' });
     expect(routes).toMatchObject([
       { id: '1053', agencyId: 'KMB', shortName: '1A', mode: 'bus', directions: 2 },
     ]);
@@ -27,34 +28,42 @@ describe('replies', () => {
 
   test('search with a time says whether a route is running', async () => {
     const request = { type: 'search', mode: 'routeNumber', searchText: 'N21', departAt: NOON };
-    expect((await ask(request)).routes).toMatchObject([{ isRunning: false }]);
+    expect((await sendRequest(request)).routes).toMatchObject([{ isRunning: false }]);
   });
 
   test('nearby gives the radius and each distance', async () => {
-    expect(await ask({ type: 'nearby', lat: 22.2975, lon: 114.1722 })).toEqual({
+    expect(await sendRequest({ type: 'nearby', lat: 22.2975, lon: 114.1722 })).toEqual({
       radiusM: 500,
-      stops: includeObject({ id: 'MTR-TST', code: 'TST', distanceM: expect.any(Number) }),
+      stops: createContainsMatcher({ id: 'MTR-TST', code: 'TST', distanceM: expect.any(Number) }),
     });
   });
 
   test('departures are in Hong Kong time whatever the offset of the request', async () => {
     const request = { type: 'departures', stopId: '4001', departAt: '2027-01-13T15:38:00Z' };
-    expect((await ask(request)).arrivals).toEqual(
-      includeObject({ routeId: '1001', etaAt: '2027-01-13T23:40:00+08:00', source: 'scheduled' }),
+    expect((await sendRequest(request)).arrivals).toEqual(
+      createContainsMatcher({
+        routeId: '1001',
+        etaAt: '2027-01-13T23:40:00+08:00',
+        source: 'scheduled',
+      }),
     );
   });
 
   test('plan gives legs with route, stops and fare', async () => {
-    const { itineraries } = await ask({ type: 'plan', ...ENDPOINTS, departAt: NOON });
+    const { itineraries } = await sendRequest({ type: 'plan', ...ENDPOINTS, departAt: NOON });
     const ride = { mode: 'rail', routeId: 'MTR-TWL', fromStopId: 'MTR-TST', toStopId: 'MTR-CEN' };
     expect(itineraries).toEqual(
-      includeObject({ legs: includeObject({ ...ride, fareHkd: expect.any(Number) }) }),
+      createContainsMatcher({
+        legs: createContainsMatcher({ ...ride, fareHkd: expect.any(Number) }),
+      }),
     );
   });
 
   test('plan accepts arriveBy', async () => {
-    const { itineraries } = await ask({ type: 'plan', ...ENDPOINTS, arriveBy: NOON });
-    expect(itineraries).toEqual(includeObject({ startAt: expect.stringContaining('T11:') }));
+    const { itineraries } = await sendRequest({ type: 'plan', ...ENDPOINTS, arriveBy: NOON });
+    expect(itineraries).toEqual(
+      createContainsMatcher({ startAt: expect.stringContaining('T11:') }),
+    );
   });
 });
 
@@ -67,7 +76,7 @@ test.each([
   ['departAt', { type: 'departures', stopId: '4001', departAt: '2027-02-30T10:00:00+08:00' }],
   ['arriveBy', { type: 'plan', ...ENDPOINTS, departAt: NOON, arriveBy: NOON }],
 ])('an invalid %s is named in the error', async (field, request) => {
-  expect(await ask(request)).toEqual({ error: expect.stringMatching(`^${field}: `) });
+  expect(await sendRequest(request)).toEqual({ error: expect.stringMatching(`^${field}: `) });
 });
 
 describe('the command', () => {

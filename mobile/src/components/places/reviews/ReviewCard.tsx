@@ -23,18 +23,22 @@ export function ReviewCard({ review, isOwn, actions, children }: ReviewCardProps
   const { t } = useTranslation();
   const styles = useStyles();
   const age = formatAge(t, Date.parse(review.updatedAt), getNowMs());
-  const owner = isOwn && t('places.reviews.yours');
+  const ownLabel = isOwn && t('places.reviews.yours');
 
   return (
     <View style={[styles.card, isOwn && styles.ownCard]}>
       <View style={styles.header}>
         <View
           accessible
-          aria-label={joinPhrases(owner, t('places.rating.stars', { count: review.rating }), age)}
+          aria-label={joinPhrases(
+            ownLabel,
+            t('places.rating.stars', { count: review.rating }),
+            age,
+          )}
           style={styles.rating}
         >
           <Stars rating={review.rating} />
-          <AppText variant="secondary">{joinDetails(owner, age)}</AppText>
+          <AppText variant="secondary">{joinDetails(ownLabel, age)}</AppText>
         </View>
         {actions}
       </View>
