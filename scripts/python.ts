@@ -11,7 +11,7 @@ const python = spawn(getPythonPath(), pythonArguments, {
   env: getPythonEnvironment(),
   stdio: 'inherit',
 });
-for (const signal of ['SIGINT', 'SIGTERM'] as const) {
-  process.on(signal, () => python.kill(signal));
-}
+// Ctrl+C reaches Python through the process group, and a second SIGINT would cut its shutdown short.
+process.on('SIGINT', () => {});
+process.on('SIGTERM', () => python.kill('SIGTERM'));
 python.on('exit', (exitCode) => process.exit(exitCode ?? 1));
