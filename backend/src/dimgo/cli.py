@@ -30,7 +30,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
     open_migrated_database(Settings()).dispose()
     configure_logging()
     uvicorn.run(
-        "dimgo.main:create_app",
+        "dimgo.main:create_server_app",
         factory=True,
         host=host,
         port=port,

@@ -1,5 +1,7 @@
 """Assembles the HTTP API."""
 
+import gc
+
 import httpx
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
@@ -40,4 +42,12 @@ def create_app(
     app.include_router(geocoding_router)
     app.include_router(directions_router)
     app.include_router(operations_router)
+    return app
+
+
+def create_server_app() -> FastAPI:
+    """The app of a production process."""
+    app = create_app()
+    # A full collection would otherwise scan every imported module, and stall all requests.
+    gc.freeze()
     return app

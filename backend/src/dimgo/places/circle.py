@@ -10,7 +10,12 @@ HAVERSINE_SQL = """(
     sin(radians(lat - :lat) / 2) ^ 2
     + :cos_lat * cos(radians(lat)) * sin(radians(lon - :lon) / 2) ^ 2
 )"""
-IN_CIRCLE_SQL = f"{HAVERSINE_SQL} <= :max_haversine"
+# A distance in the plane, scaled by the largest cosine within the circle, is never below the true
+# one. So it accepts most matches without trigonometry, and the haversine decides the rest.
+IN_CIRCLE_SQL = f"""(
+    (lat - :lat) * (lat - :lat) + (lon - :lon) * (lon - :lon) * :max_cos_squared < :radius_squared
+    OR {HAVERSINE_SQL} <= :max_haversine
+)"""
 
 # Two wider conditions, one of which must accompany IN_CIRCLE_SQL for an index to apply.
 IN_BOUNDS_SQL = "st_point(lon, lat) && st_makeenvelope(:west, :south, :east, :north)"
@@ -37,6 +42,8 @@ class Circle(NamedTuple):
     def build_parameters(self) -> dict[str, object]:
         """Return the parameters of the SQL above."""
         bounds = self.compute_bounds()
+        radius_degrees = math.degrees(self.radius_m / EARTH_RADIUS_M)
+        lowest_lat = max(abs(self.lat) - radius_degrees, 0)
         return {
             **bounds._asdict(),
             "cells": [
@@ -47,5 +54,7 @@ class Circle(NamedTuple):
             "lat": self.lat,
             "lon": self.lon,
             "cos_lat": math.cos(math.radians(self.lat)),
+            "max_cos_squared": math.cos(math.radians(lowest_lat)) ** 2,
+            "radius_squared": radius_degrees**2,
             "max_haversine": math.sin(self.radius_m / EARTH_RADIUS_M / 2) ** 2,
         }

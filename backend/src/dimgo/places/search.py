@@ -17,8 +17,8 @@ from dimgo.places.search_text import list_keyword_patterns
 MAX_CLUSTER_COUNT = 400
 DEFAULT_CELLS_PER_RADIUS = 4
 # If the matches were evenly spread, the small circle would hold this many times the page.
-SMALL_CIRCLE_AREA_MARGIN = 6
-MAX_SMALL_CIRCLE_SHARE = 0.04
+SMALL_CIRCLE_AREA_MARGIN = 2
+MAX_SMALL_RADIUS_SHARE = 0.5
 
 
 class MatchQuery(NamedTuple):
@@ -63,11 +63,12 @@ def _find_page(session: Session, query: PlaceSearchQuery, total_count: int) -> l
     if query.offset >= total_count:
         return []
     page_share = (query.offset + query.limit) / total_count
-    if page_share < MAX_SMALL_CIRCLE_SHARE:
-        radius_m = query.radius_m * math.sqrt(page_share * SMALL_CIRCLE_AREA_MARGIN)
+    radius_m = query.radius_m * math.sqrt(page_share * SMALL_CIRCLE_AREA_MARGIN)
+    while radius_m < query.radius_m * MAX_SMALL_RADIUS_SHARE:
         place_ids = find_nearest_place_ids(session, query, radius_m)
         if len(place_ids) == query.limit:
             return place_ids
+        radius_m *= 2
     return find_nearest_place_ids(session, query, query.radius_m)
 
 
