@@ -3,10 +3,10 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
-import { createApp } from '@/createApp';
+import { createRootComponent } from '@/createRootComponent';
 
 import { loadFonts } from './loadFonts';
 import { createPreviewServices } from './services';
 
 loadFonts();
-registerRootComponent(createApp(createPreviewServices()));
+registerRootComponent(createRootComponent(createPreviewServices()));

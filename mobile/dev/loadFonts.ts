@@ -1,4 +1,3 @@
-/// <reference lib="dom.iterable" />
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -15,12 +14,15 @@ const FONT_BY_WEIGHT = {
   700: Inter_700Bold,
 };
 
-/** Loads the fonts that a native build embeds. */
+/** Loads the fonts that a native build embeds, by style rules, which a captured view inherits. */
 export function loadFonts(): void {
+  const style = document.head.appendChild(document.createElement('style'));
   for (const [weight, font] of Object.entries(FONT_BY_WEIGHT)) {
-    const fontFace = new FontFace(FONT_FAMILY, `url("${Asset.fromModule(font).uri}")`, { weight });
-    document.fonts.add(fontFace);
-    void fontFace.load();
+    const source = `url("${Asset.fromModule(font).uri}")`;
+    style.append(
+      `@font-face { font-family: ${FONT_FAMILY}; font-weight: ${weight}; src: ${source} }`,
+    );
+    void document.fonts.load(`${weight} 1em ${FONT_FAMILY}`);
   }
   void Ionicons.loadFont();
 }

@@ -5,8 +5,8 @@ import { isInHongKong } from '../src/core/geo';
 
 const URBAN_AREA_BOUNDS: MapScene['focusBounds'] & object = [114.08, 22.24, 114.27, 22.38];
 const MAX_STREET_ZOOM = 16.3;
-/** Room for a pin's height and a label's width around the focused points. */
-const MARGIN_PX = { top: 36, bottom: 36, left: 44, right: 44 };
+/** Room around the focused points for a pin, its label and the attribution. */
+const MARGIN_PX = { top: 36, bottom: 50, left: 44, right: 44 };
 /** The smallest height to fit the points in, however large the insets are. */
 const MIN_FIT_HEIGHT_PX = 80;
 

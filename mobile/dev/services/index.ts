@@ -1,4 +1,4 @@
-import { createApiClient } from '@/api/client';
+import { createBackendClient } from '@/api/client';
 import type { AppServices } from '@/services/appServices';
 import { createArrivalsSource } from '@/services/arrivals';
 import { createPlacesSource } from '@/services/places';
@@ -13,7 +13,7 @@ import { dialogShare } from './share';
 import { cannedSpeech } from './speech';
 
 export function createPreviewServices(): AppServices {
-  const api = createApiClient(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000');
+  const api = createBackendClient(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000');
   return {
     api,
     arrivals: createArrivalsSource(api),

@@ -1,10 +1,11 @@
 /**
  * Hears canned text. In the browser's local storage, `preview.speech.transcript` replaces the text
- * (empty: nothing is recognised), and `preview.speech.permission` can be `denied`.
+ * (empty: nothing is recognised), `preview.speech.durationMs` sets how long it listens, and
+ * `preview.speech.permission` can be `denied`.
  */
 import type { SpeechInput, SpeechLocale } from '@/services/speech';
 
-const LISTENING_MS = 1500;
+const DEFAULT_DURATION_MS = 1500;
 
 const TRANSCRIPT_BY_LOCALE: Record<SpeechLocale, string> = {
   'en-US': 'Star Ferry',
@@ -27,11 +28,14 @@ export const cannedSpeech: SpeechInput = {
   async listen({ locale, onPartialTranscript, signal }) {
     const transcript =
       localStorage.getItem('preview.speech.transcript') ?? TRANSCRIPT_BY_LOCALE[locale];
-    await waitForDuration(LISTENING_MS / 2);
+    const durationMs = Number(
+      localStorage.getItem('preview.speech.durationMs') ?? DEFAULT_DURATION_MS,
+    );
+    await waitForDuration(durationMs / 2);
     if (!signal.aborted) {
       onPartialTranscript(transcript.slice(0, transcript.length / 2));
     }
-    await waitForDuration(LISTENING_MS / 2);
+    await waitForDuration(durationMs / 2);
     return signal.aborted || transcript === '' ? null : transcript;
   },
 };

@@ -48,12 +48,28 @@ test('choosing on the map', async ({ page, t }) => {
 
 test('voice input', async ({ page, t }) => {
   await openApp(page, '/plan');
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
-  await page
-    .getByRole('button', { name: t('locations.speech.speak', { field: t('plan.to') }) })
-    .click();
-  await page.clock.runFor(50);
+  await page.evaluate(() => localStorage.setItem('preview.speech.durationMs', '600000'));
+  const microphoneName = t('locations.speech.speak', { field: t('plan.to') });
+  await page.getByRole('button', { name: microphoneName }).click();
   await captureScreen(page, 'plan-listening');
+
+  await page.evaluate(() => {
+    localStorage.setItem('preview.speech.durationMs', '0');
+    localStorage.setItem('preview.speech.transcript', '');
+  });
+  await page.getByRole('radio', { name: t('locations.speech.locales.zh-CN') }).click();
+  await page.getByText(t('locations.speech.notRecognised')).waitFor();
+  await captureScreen(page, 'plan-not-recognised');
+});
+
+test.describe('with location denied', () => {
+  test.use({ permissions: [] });
+
+  test('choosing a starting point', async ({ page, t }) => {
+    await openApp(page, TO_STANLEY);
+    await page.getByText(t('plan.missing.from.title')).waitFor();
+    await captureScreen(page, 'plan-denied');
+  });
 });
 
 test('no route', async ({ page, t }) => {

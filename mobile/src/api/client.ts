@@ -2,7 +2,7 @@ import { create, isAxiosError, type AxiosInstance } from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 8000;
 
-export function createApiClient(apiUrl: string): AxiosInstance {
+export function createBackendClient(apiUrl: string): AxiosInstance {
   return create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,

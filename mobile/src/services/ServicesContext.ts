@@ -7,7 +7,7 @@ export const ServicesContext = createContext<AppServices | null>(null);
 export function useServices(): AppServices {
   const services = useContext(ServicesContext);
   if (!services) {
-    throw new Error('useServices requires a ServicesContext provider; see createApp');
+    throw new Error('useServices requires a ServicesContext provider; see createRootComponent');
   }
   return services;
 }

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { Prediction } from '@/core/arrivals/types';
+
 import { CAPTURED_VIEW_URI } from '../fakes/createFakeServices';
 import { openFirstItinerary, PLAN_URL, pressShare } from '../support/planActions';
 import { advanceTime, renderApp, TEST_TIME } from '../support/renderApp';
@@ -12,6 +14,18 @@ const FIRST_RIDE = {
   seq: 3,
   fetchedMs: NOW_MS,
 } as const;
+
+function predictFirstRide(minutes: number): Prediction {
+  return {
+    ...FIRST_RIDE,
+    etaMs: NOW_MS + minutes * 60_000,
+    source: 'realtime',
+    destination: { en: 'Tsuen Wan', zh: '荃灣' },
+    platform: null,
+    remark: null,
+    isLastDeparture: false,
+  };
+}
 
 describe('steps', () => {
   test('a ride expands to the stops that it passes', async () => {
@@ -55,19 +69,19 @@ describe('steps', () => {
 describe('live data', () => {
   test('shows the live time of the first ride', async () => {
     await openFirstItinerary({
-      prepare: ({ arrivals }) =>
-        arrivals.predictions.push({
-          ...FIRST_RIDE,
-          etaMs: NOW_MS + 6.5 * 60_000,
-          source: 'realtime',
-          destination: { en: 'Tsuen Wan', zh: '荃灣' },
-          platform: null,
-          remark: null,
-          isLastDeparture: false,
-        }),
+      prepare: ({ arrivals }) => arrivals.predictions.push(predictFirstRide(6.5)),
     });
 
     expect(await screen.findByLabelText(/^Next at this stop, .*6 min/)).toBeOnTheScreen();
+  });
+
+  test('leaves out a train that has just departed', async () => {
+    await openFirstItinerary({
+      prepare: ({ arrivals }) =>
+        arrivals.predictions.push(predictFirstRide(-1), predictFirstRide(6.5)),
+    });
+
+    expect(await screen.findByLabelText(/^Next at this stop/)).not.toHaveTextContent(/Departed/);
   });
 
   test('warns when the route of a leg is suspended', async () => {

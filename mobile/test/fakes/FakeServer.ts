@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import { createApiClient } from '@/api/client';
+import { createBackendClient } from '@/api/client';
 
 interface Reply {
   status?: number;
@@ -13,7 +13,7 @@ type Handler = (request: InternalAxiosRequestConfig) => Reply | Promise<Reply>;
 
 /** Answers the app's real axios client. A request without a handler fails as a network error. */
 export class FakeServer {
-  readonly api = createApiClient('https://api.test');
+  readonly api = createBackendClient('https://api.test');
   readonly requests: InternalAxiosRequestConfig[] = [];
   private readonly handlers = new Map<string, Handler>();
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useColors } from '@/theme/theme';
 
 import { AppText } from './AppText';
@@ -18,9 +19,12 @@ interface EmptyStateProps {
 /** Fills a list that is empty, failed, offline or lacks a permission. Put it in a scroll view. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const colors = useColors();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      <SkylineIllustration icon={icon} />
+      <View style={isShortScreen && styles.smallIllustration}>
+        <SkylineIllustration icon={icon} />
+      </View>
       <AppText variant="heading" role="heading" style={[styles.text, styles.title]}>
         {title}
       </AppText>
@@ -36,6 +40,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 6, paddingHorizontal: 20, paddingVertical: 28 },
+  // Keeps the action in view on a small phone.
+  smallIllustration: { marginTop: -42, marginBottom: -26, transform: [{ scale: 0.62 }] },
   text: { maxWidth: 320, textAlign: 'center' },
   title: { marginTop: 10 },
   action: { marginTop: 12, paddingHorizontal: 24 },

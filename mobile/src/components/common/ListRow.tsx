@@ -27,14 +27,8 @@ export function ListRow({
     <Touchable aria-label={label} {...pressableProps} style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="row" numberOfLines={2}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        )}
+        <AppText variant="row">{title}</AppText>
+        {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
       {trailing}
     </Touchable>

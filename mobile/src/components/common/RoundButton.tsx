@@ -45,5 +45,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   plain: {},
   tonal: { backgroundColor: colors.tint },
-  floating: { backgroundColor: colors.card, boxShadow: `0 2px 10px ${colors.shadow}` },
+  floating: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    boxShadow: `0 2px 10px ${colors.shadow}`,
+  },
 }));

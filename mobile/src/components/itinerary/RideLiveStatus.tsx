@@ -25,7 +25,10 @@ export function RideLiveStatus({
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { status, alert, arrivals } = serviceBoard.board;
+  const { status, alert } = serviceBoard.board;
+  // "Departed" here would read as if the planned ride had left.
+  const arrivals = serviceBoard.board.arrivals.filter(({ hasDeparted }) => !hasDeparted);
+  const upcoming = { ...serviceBoard, board: { ...serviceBoard.board, arrivals } };
   const hasLiveTime = arrivals.some(({ source }) => source === 'realtime');
   const label = t('plan.itinerary.nextArrival');
 
@@ -39,11 +42,11 @@ export function RideLiveStatus({
       {isFirstRide && (hasLiveTime || status.kind === 'ended') && (
         <View
           accessible
-          aria-label={`${label}, ${describeBoard(t, serviceBoard, nowMs)}`}
+          aria-label={`${label}, ${describeBoard(t, upcoming, nowMs)}`}
           style={styles.arrival}
         >
           <AppText variant="secondary">{label}</AppText>
-          <ArrivalTime {...serviceBoard} nowMs={nowMs} />
+          <ArrivalTime {...upcoming} nowMs={nowMs} />
         </View>
       )}
     </>

@@ -22,7 +22,7 @@ export function BandMenuButton({ icon, label, ...buttonProps }: BandMenuButtonPr
       <AppText
         variant="heading"
         color={colors.onBand}
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.3}
         style={styles.label}
       >

@@ -1,7 +1,7 @@
 /** The services of a phone. Only the production entry imports this directory. */
 import Constants from 'expo-constants';
 
-import { createApiClient } from '@/api/client';
+import { createBackendClient } from '@/api/client';
 
 import type { AppServices } from '../appServices';
 import { createArrivalsSource } from '../arrivals';
@@ -18,7 +18,7 @@ import { deviceSpeech } from './speech';
 import { WebViewHost } from './WebViewHost';
 
 export function createDeviceServices(): AppServices {
-  const api = createApiClient(Constants.expoConfig?.extra?.apiUrl);
+  const api = createBackendClient(Constants.expoConfig?.extra?.apiUrl);
   const mapArchiveAsset = findMapArchiveAsset();
   return {
     api,

@@ -72,7 +72,7 @@ export function PlaceResults({
       places={search.places}
       near={namedCentre}
       header={
-        <View style={styles.header}>
+        <View style={[styles.header, keyword !== '' && styles.headerWithoutChips]}>
           {isBrowsing ? <CategoryGrid category={category} onChange={setCategory} /> : chips}
           {controls}
         </View>
@@ -86,4 +86,5 @@ export function PlaceResults({
 
 const styles = StyleSheet.create({
   header: { gap: 8, paddingTop: 10 },
+  headerWithoutChips: { paddingTop: 16 },
 });

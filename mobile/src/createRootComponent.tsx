@@ -6,7 +6,7 @@ import { listenToRideTracker } from '@/services/getOffReminder';
 import { ServicesContext } from '@/services/ServicesContext';
 
 /** The root component. The production and dev entries differ only in `services`. */
-export function createApp(services: AppServices): ComponentType {
+export function createRootComponent(services: AppServices): ComponentType {
   listenToRideTracker(services);
   return function App() {
     return (
