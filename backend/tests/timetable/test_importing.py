@@ -123,6 +123,13 @@ def test_refuses_a_station_list_without_its_last_row(engine, tmp_path, name):
         publish(engine, files)
 
 
+def test_refuses_an_operator_stop_list_that_is_cut_between_rows(engine, files):
+    path = files.mtr_directory / "mtr_bus_stops.csv"
+    path.write_bytes(b"\n".join(path.read_bytes().splitlines()[:3]))
+    with pytest.raises(SourceError, match=r"mtr_bus_stops\.csv: implausibly small"):
+        publish(engine, files, replace(NO_MINIMUM_COUNTS, min_match_share=0.85))
+
+
 def test_refuses_a_second_import_while_one_runs(engine, tmp_path):
     with hold_import_lock(engine), pytest.raises(ImportStateError, match="another import"):
         import_all(engine, locate_source_files(tmp_path), NO_MINIMUM_COUNTS)

@@ -21,6 +21,7 @@ from dimgo.timetable.holidays import read_holidays
 from dimgo.timetable.limits import (
     ImportLimits,
     check_gtfs_size,
+    check_match_shares,
     check_rail_size,
     check_rail_terminals,
     check_retained_routes,
@@ -93,6 +94,7 @@ def import_timetable(
     on_progress("Timetable", 4, _STEP_COUNT)
     feed = publish_feed(session, network, write_feed(content), content.feed_date)
     match_shares = publish_operator_stops(session, network, matches)
+    check_match_shares(match_shares, files, limits)
     on_progress("Timetable", _STEP_COUNT, _STEP_COUNT)
     return TimetableImport(feed, len(network.stops), len(network.routes), match_shares, report)
 

@@ -24,12 +24,14 @@ class ImportLimits:
     min_rail_route_count: int = 21
     min_through_fare_count: int = 12_500
     min_place_count: int = 19_000
+    # The share of each operator's pattern stops that its own stop lists must cover.
+    min_match_share: float = 0.85
     # The share of the published feed's number of routes that a new feed must reach.
     min_retained_route_share: float = 0.75
 
 
 # For a deliberately small data set, such as a sample. The comparison with the published feed stays.
-NO_MINIMUM_COUNTS = ImportLimits(0, 0, 0, 0, 0, 0, 0, 0)
+NO_MINIMUM_COUNTS = ImportLimits(0, 0, 0, 0, 0, 0, 0, 0, 0)
 
 
 def check_gtfs_size(network: Network, files: SourceFiles, limits: ImportLimits) -> None:
@@ -83,6 +85,23 @@ def check_retained_routes(
             f"implausibly small: {route_count} routes, "
             f"but the published feed has {published_route_count}",
         )
+
+
+def check_match_shares(shares: dict[str, float], files: SourceFiles, limits: ImportLimits) -> None:
+    """An incomplete stop list would silently cost its operator's live arrivals."""
+    sources = {
+        "KMB": files.kmb_directory,
+        "CTB": files.citybus_directory,
+        "NLB": files.nlb_directory,
+        "MTRB": files.mtr_directory / "mtr_bus_stops.csv",
+    }
+    for operator, share in shares.items():
+        if share < limits.min_match_share:
+            raise SourceError(
+                sources[operator],
+                f"implausibly small: expected to match at least {limits.min_match_share:.0%} "
+                f"of the pattern stops of {operator}, got {share:.0%}",
+            )
 
 
 def count_source_routes(network: Network) -> int:
