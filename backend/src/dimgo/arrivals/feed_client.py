@@ -45,15 +45,15 @@ class FeedClient:
         self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
         self._backoff = Backoff()
         # A failure is cached too, as None, so that riders' polling does not become retries.
-        self._load_cached = alru_cache(maxsize=CACHE_SIZE, ttl=CACHE_SECONDS)(self._load)
+        self._load_cached = alru_cache(maxsize=CACHE_SIZE, ttl=CACHE_SECONDS)(self._load_reply)
 
     async def get(self, schema: type[Body], path: str, **query: str) -> Reply[Body]:
-        return await self._fetch(schema, "GET", path, tuple(query.items()))
+        return await self._fetch_reply(schema, "GET", path, tuple(query.items()))
 
     async def post(self, schema: type[Body], path: str, **json_fields: str) -> Reply[Body]:
-        return await self._fetch(schema, "POST", path, tuple(json_fields.items()))
+        return await self._fetch_reply(schema, "POST", path, tuple(json_fields.items()))
 
-    async def _fetch(
+    async def _fetch_reply(
         self, schema: type[Body], method: str, path: str, fields: Fields
     ) -> Reply[Body]:
         reply = await self._load_cached(schema, method, self._base_url + path, fields)
@@ -61,23 +61,25 @@ class FeedClient:
             raise FeedUnavailableError(f"{method} {self._base_url}{path} failed")
         return reply
 
-    async def _load(
+    async def _load_reply(
         self, schema: type[BaseModel], method: str, url: str, fields: Fields
     ) -> Reply[Any] | None:
         try:
             async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS), self._semaphore:
                 if self._backoff.is_paused:
                     return None
-                response = await self._send(method, url, dict(fields))
+                response = await self._send_request(method, url, dict(fields))
             body = schema.model_validate_json(response.content.decode("utf-8-sig", "replace"))
         except (TimeoutError, httpx.HTTPError, ValidationError) as error:
             self._record_error(error)
-            logger.warning("arrival_feed_failed", feed=self._base_url, cause=_describe(error))
+            logger.warning(
+                "arrival_feed_failed", feed=self._base_url, cause=_describe_failure(error)
+            )
             return None
         self._backoff.record_success()
         return Reply(body, _get_sent_at(response))
 
-    async def _send(self, method: str, url: str, fields: dict[str, str]) -> httpx.Response:
+    async def _send_request(self, method: str, url: str, fields: dict[str, str]) -> httpx.Response:
         if method == "POST":
             response = await self._http_client.post(url, json=fields)
         else:
@@ -94,7 +96,7 @@ class FeedClient:
                 self._backoff.record_failure()
 
 
-def _describe(error: Exception) -> str:
+def _describe_failure(error: Exception) -> str:
     """Name the failure without its URL, which would tell the log where a rider is."""
     if isinstance(error, httpx.HTTPStatusError):
         return f"HTTP {error.response.status_code}"

@@ -28,7 +28,9 @@ def download_street_pictures(fetcher: Fetcher, url: str, output_path: Path) -> N
         if len(reply["features"]) >= PICTURES_PER_REQUEST and box.east - box.west > MIN_BOX_DEGREES:
             boxes += _split_box(box)
         else:
-            features |= {item["id"]: _trim(item) for item in reply["features"] if _is_usable(item)}
+            features |= {
+                item["id"]: _trim_feature(item) for item in reply["features"] if _is_usable(item)
+            }
         fetcher.on_progress(len(features), None)
     collection = {"type": "FeatureCollection", "features": list(features.values())}
     output_path.write_text(json.dumps(collection), encoding="utf-8")
@@ -51,7 +53,7 @@ def _is_usable(feature: Feature) -> bool:
     return True
 
 
-def _trim(feature: Feature) -> Feature:
+def _trim_feature(feature: Feature) -> Feature:
     """The links and the camera's EXIF data are most of a feature's size."""
     properties = {
         key: value for key, value in feature.get("properties", {}).items() if key != "exif"

@@ -49,7 +49,9 @@ def download_sources(
         for download in {download.setting_name: download for download in downloads}.values():
             if not (refresh or _is_missing(download)):
                 continue
-            fetcher = Fetcher(client, partial(on_progress, f"Download {_describe(download).name}"))
+            fetcher = Fetcher(
+                client, partial(on_progress, f"Download {_get_destination(download).name}")
+            )
             try:
                 _replace_files(download, settings, fetcher)
             except SourceError as error:
@@ -79,7 +81,7 @@ def _replace_files(download: Download, settings: Settings, fetcher: Fetcher) -> 
                 staged_path.replace(path)
     except _DOWNLOAD_ERRORS as error:
         raise SourceError(
-            _describe(download), f"download failed: {_describe_error(error)}"
+            _get_destination(download), f"download failed: {_describe_error(error)}"
         ) from error
 
 
@@ -95,6 +97,6 @@ def _is_missing(download: Download) -> bool:
     return not all(path.exists() for path in download.paths)
 
 
-def _describe(download: Download) -> Path:
+def _get_destination(download: Download) -> Path:
     """Return the download's file, or the directory of its several files."""
     return download.paths[0] if len(download.paths) == 1 else download.paths[0].parent

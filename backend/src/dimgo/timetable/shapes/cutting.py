@@ -37,7 +37,7 @@ def cut_line(line: FloatArray, stops: FloatArray) -> list[FloatArray | None] | N
     A hop is None when one of its stops is off the line. The result is None when the line does not
     follow the stops in either direction.
     """
-    line = _simplify(line, tolerance_m=1)
+    line = _simplify_line(line, tolerance_m=1)
     projection = _project_in_order(line, stops)
     if projection.mean_distance_m > ROADSIDE_DISTANCE_M:
         reversed_projection = _project_in_order(line[::-1], stops)
@@ -51,7 +51,7 @@ def cut_line(line: FloatArray, stops: FloatArray) -> list[FloatArray | None] | N
     ]
 
 
-def _simplify(points: FloatArray, tolerance_m: float) -> FloatArray:
+def _simplify_line(points: FloatArray, tolerance_m: float) -> FloatArray:
     line = shapely.simplify(shapely.linestrings(points), tolerance_m, preserve_topology=False)
     simplified: FloatArray = shapely.get_coordinates(line)
     return simplified if len(simplified) >= 2 else points[[0, -1]]
@@ -85,7 +85,7 @@ def _choose_segments(costs: FloatArray) -> NDArray[np.intp]:
 def _cut_hop(projection: _Projection, hop: int) -> FloatArray:
     line, segments, points, distances = projection
     vertices = line[segments[hop] + 1 : segments[hop + 1] + 1]
-    section = _simplify(np.vstack([points[hop], vertices, points[hop + 1]]), TOLERANCE_M)
+    section = _simplify_line(np.vstack([points[hop], vertices, points[hop + 1]]), TOLERANCE_M)
     start = 1 if distances[hop] <= ROADSIDE_DISTANCE_M else 0
     end = -1 if distances[hop + 1] <= ROADSIDE_DISTANCE_M else None
     return section[start:end]
