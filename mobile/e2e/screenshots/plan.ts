@@ -25,6 +25,20 @@ test('choosing a destination', async ({ page, t }) => {
   await captureScreen(page, 'plan-time');
 });
 
+test('saving Home', async ({ page, t }) => {
+  await openApp(page, '/plan');
+  await page.getByRole('button', { name: t('locations.home') }).click();
+  await page.getByRole('textbox', { name: t('locations.search') }).fill('taikoo shing');
+  await page.waitForResponse('**/geocode?*');
+  await captureScreen(page, 'location-picker');
+
+  await page
+    .getByRole('button', { name: /^(Taikoo Shing|太古城)/i })
+    .first()
+    .click();
+  await captureScreen(page, 'plan-saved');
+});
+
 test('an itinerary', async ({ page, t }) => {
   await openApp(page, TO_STANLEY);
   await page.getByRole('button', ITINERARY_CARD).first().waitFor();
