@@ -5,8 +5,8 @@ import path from 'node:path';
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 
 // Other ports than those of `npm run dev`, so that both can run at once.
-const PREVIEW_PORT = 8182;
-const API_PORT = 8100;
+const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8182);
+const API_PORT = Number(process.env.E2E_API_PORT ?? 8100);
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 const API_START_TIME = '2027-01-13T09:41+0800';
 
