@@ -12,14 +12,14 @@ export type ServiceStatus =
 /** A service is running when its next departure is at most this far away. */
 const MAX_RUNNING_WAIT_MS = 60 * MS_PER_MINUTE;
 /** For riders, "today" ends at 04:00: a bus at 00:30 is still tonight's. */
-const OPERATING_DAY_OFFSET_MS = 4 * 60 * MS_PER_MINUTE;
+export const OPERATING_DAY_START_SECONDS = 4 * 3600;
 /** Covers a weekly service whose next day is a public holiday. */
 const LOOKAHEAD_MS = 15 * MS_PER_DAY;
 
 /** The instant at which the operating day that contains `epochMs` ends. */
 export function getOperatingDayEndMs(epochMs: number): number {
-  const day = getDayNumber(epochMs - OPERATING_DAY_OFFSET_MS);
-  return getDayStartMs(day + 1) + OPERATING_DAY_OFFSET_MS;
+  const day = getDayNumber(epochMs - OPERATING_DAY_START_SECONDS * 1000);
+  return getDayStartMs(day + 1) + OPERATING_DAY_START_SECONDS * 1000;
 }
 
 export function findNextDepartureMs(

@@ -6,12 +6,14 @@ import {
   findCurrentHeadway,
   getDaySchedules,
   getServiceTime,
+  getShortWorkings,
 } from '@/core/timetable/weeklySchedule';
 
 import {
   buildTimetable,
   getTimeMs,
   createCoordinate,
+  type PatternSpec,
   type WindowSpec,
 } from '../../support/buildTimetable';
 
@@ -19,12 +21,17 @@ const HOUR = 3600;
 const FRIDAY = 0b1_0000;
 
 function buildPattern(...windows: WindowSpec[]) {
+  return buildMainPattern({ windows });
+}
+
+/** The timetable of one route from A to B, and the route's first pattern. */
+function buildMainPattern(...patterns: Omit<PatternSpec, 'stops'>[]) {
   const timetable = buildTimetable({
     stops: [
       { id: 'A', ...createCoordinate(0) },
       { id: 'B', ...createCoordinate(1000) },
     ],
-    routes: [{ id: '1', patterns: [{ stops: ['A', 'B'], windows }] }],
+    routes: [{ id: '1', patterns: patterns.map((pattern) => ({ stops: ['A', 'B'], ...pattern })) }],
     holidays: ['2027-02-08'],
   });
   return [timetable, timetable.patterns[0]] as const;
@@ -92,6 +99,58 @@ describe('getDaySchedules', () => {
     const lateFriday = { first: '24:00', last: '24:00', headwayMin: 1, dayMask: FRIDAY };
     const schedules = getDaySchedules(...buildPattern(weekdays, lateFriday), 'weekday');
     expect(schedules.map(({ dayMask }) => dayMask)).toEqual([0b1111, FRIDAY]);
+  });
+});
+
+describe('departures in the early hours', () => {
+  const getSchedule = (...departures: string[]) =>
+    getDaySchedules(...buildMainPattern({ departures }), 'saturday')[0];
+
+  it("are not the day's first", () => {
+    expect(getSchedule('02:30', '06:30', '24:30').firstSeconds).toBe(6.5 * HOUR);
+  });
+
+  it('form a period of their own', () => {
+    const { periods } = getSchedule('03:00', '05:00', '23:30');
+    expect(periods.map(({ departures }) => departures)).toEqual([
+      [3 * HOUR, 5 * HOUR],
+      [23.5 * HOUR],
+    ]);
+  });
+
+  it('are the first of a night service', () => {
+    expect(getSchedule('01:30', '05:30').firstSeconds).toBe(1.5 * HOUR);
+  });
+
+  it('are the first of a service that runs around the clock', () => {
+    const pattern = buildPattern({ first: '00:00', last: '23:00', headwayMin: 60 });
+    expect(getDaySchedules(...pattern, 'saturday')[0].firstSeconds).toBe(0);
+  });
+});
+
+describe('getShortWorkings', () => {
+  const kind = 'shortWorking';
+
+  it('gives the first and last departure of each, earliest first', () => {
+    const pattern = buildMainPattern(
+      {},
+      { kind, departures: ['23:30', '24:00'] },
+      { kind, departures: ['05:30'] },
+    );
+    expect(getShortWorkings(...pattern, 'weekday')).toMatchObject([
+      { firstSeconds: 5.5 * HOUR, lastSeconds: 5.5 * HOUR },
+      { firstSeconds: 23.5 * HOUR, lastSeconds: 24 * HOUR },
+    ]);
+  });
+
+  it('omits those of other days', () => {
+    const windows = [{ first: '07:00', last: '09:00', headwayMin: 10, dayMask: FRIDAY }];
+    expect(getShortWorkings(...buildMainPattern({}, { kind, windows }), 'sunday')).toEqual([]);
+  });
+
+  it('omits those of the other direction', () => {
+    const pattern = buildMainPattern({}, { direction: 2 }, { kind, direction: 2 });
+    expect(getShortWorkings(...pattern, 'weekday')).toEqual([]);
   });
 });
 
