@@ -1,7 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { ToastHost } from '@/components/layout/ToastHost';
+import { ToastHost } from '@/components/common/ToastHost';
+import { TAB_BAR_HEIGHT } from '@/components/layout/TabBar';
 import { AppProviders } from '@/providers/AppProviders';
 import { TimetableProvider } from '@/providers/TimetableProvider';
 import { openInstalledFeed, type InstalledFeed } from '@/services/feedInstaller';
@@ -37,7 +38,7 @@ export function RootLayout(): ReactNode {
       <TimetableProvider initialFeed={startup.feed} fallback={<FirstLaunchScreen />}>
         <StackLayout />
       </TimetableProvider>
-      <ToastHost />
+      <ToastHost bottomOffset={TAB_BAR_HEIGHT} />
     </AppProviders>
   );
 }

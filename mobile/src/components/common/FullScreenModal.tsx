@@ -3,6 +3,8 @@ import { Modal } from 'react-native';
 
 import { useColors } from '@/theme/theme';
 
+import { ToastHost } from './ToastHost';
+
 interface FullScreenModalProps extends PropsWithChildren {
   /** Called by Android's back button. */
   onRequestClose: () => void;
@@ -12,14 +14,17 @@ interface FullScreenModalProps extends PropsWithChildren {
  * Covers the screen while it is mounted. Never unmount it together with a modal inside it: iOS
  * dismisses only the inner one, and the outer one stays on screen, empty.
  */
-export function FullScreenModal(props: FullScreenModalProps): ReactNode {
+export function FullScreenModal({ onRequestClose, children }: FullScreenModalProps): ReactNode {
   const colors = useColors();
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
       backdropColor={colors.background}
-      {...props}
-    />
+      onRequestClose={onRequestClose}
+    >
+      {children}
+      <ToastHost />
+    </Modal>
   );
 }

@@ -9,6 +9,7 @@ import { createThemedStyles, useColors } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
+import { ToastHost } from './ToastHost';
 
 interface ModalSheetProps extends PropsWithChildren {
   title: string;
@@ -52,6 +53,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          <ToastHost />
         </View>
       </KeyboardAvoidingView>
     </Modal>
