@@ -48,6 +48,14 @@ test.each(['/no-such-screen', '/(tabs)/(routes)/route/0', '/(tabs)/(places)/rout
   },
 );
 
+test('VoiceOver reads the position of a tab', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Nearby' })).toHaveAccessibilityValue({
+    text: 'Tab, 2 of 4',
+  });
+});
+
 test('a name in a link keeps its reserved characters', async () => {
   const name = 'M&S #1 + 5%20 100%';
   const path = `dimgo://plan?to=22.3,114.17&toName=${encodeURIComponent(name)}`;

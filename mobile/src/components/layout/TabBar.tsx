@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -38,12 +38,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         const isSelected = index === state.index;
         const color = isSelected ? colors.brand : colors.secondaryText;
         const label = t(`common.tabs.${name}`);
+        const position = t('common.tabPosition', { number: index + 1, total: TABS.length });
         return (
           <Touchable
             key={name}
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
+            // iOS has no trait for the role `tab`, so VoiceOver reads this in its place.
+            aria-valuetext={Platform.OS === 'ios' ? position : undefined}
             onPress={() => selectTab(index)}
             style={styles.tab}
           >

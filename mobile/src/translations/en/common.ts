@@ -1,6 +1,7 @@
 export const common = {
   appName: 'DimGo 點去',
   tabs: { routes: 'Routes', nearby: 'Nearby', plan: 'Plan', places: 'Places' },
+  tabPosition: 'Tab, {{number}} of {{total}}',
   modes: { walk: 'Walk', bus: 'Bus', tram: 'Tram', ferry: 'Ferry', rail: 'MTR' },
   all: 'All',
   back: 'Back',

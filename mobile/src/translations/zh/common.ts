@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const common: Translation<typeof en> = {
   appName: 'DimGo 點去',
   tabs: { routes: '路線', nearby: '附近', plan: '行程', places: '地點' },
+  tabPosition: '分頁，第 {{number}} 個，共 {{total}} 個',
   modes: { walk: '步行', bus: '巴士', tram: '電車', ferry: '渡輪', rail: '港鐵' },
   all: '全部',
   back: '返回',
