@@ -1,15 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { RowsCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { Touchable } from '@/components/common/Touchable';
 import { SettingsPage } from '@/components/settings/SettingsPage';
 import { openLink } from '@/navigation/openExternal';
-import { metrics } from '@/theme/metrics';
 import { joinPhrases } from '@/translations/joinText';
 
 const SECTIONS = [
@@ -69,36 +68,23 @@ export function CreditsScreen(): ReactNode {
   );
 }
 
-/** A `ListRow` would shorten a long credit, which its licence requires in full. */
 function SourceRow({ source }: { source: Source }): ReactNode {
   const { t } = useTranslation();
   const name = t(`settings.credits.sources.${source.name}.name`);
   const use = t(`settings.credits.sources.${source.name}.use`);
 
   return (
-    <Touchable
+    <ListRow
       role="link"
-      aria-label={joinPhrases(name, use)}
+      title={name}
+      subtitle={use}
+      label={joinPhrases(name, use)}
+      trailing={<Icon name="open-outline" size={17} />}
       onPress={() => openLink(source.url)}
-      style={styles.row}
-    >
-      <View style={styles.text}>
-        <AppText variant="row">{name}</AppText>
-        <AppText variant="secondary">{use}</AppText>
-      </View>
-      <Icon name="open-outline" size={17} />
-    </Touchable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { paddingHorizontal: 6, paddingTop: 16 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: metrics.margin,
-    paddingVertical: 11,
-  },
-  text: { flex: 1, gap: 1 },
 });
