@@ -4,17 +4,20 @@ import { View } from 'react-native';
 
 import { TabBar, TABS } from '@/components/layout/TabBar';
 import { ReminderBanner } from '@/components/reminder/ReminderBanner';
+import { useReminderTimer } from '@/hooks/useReminderTimer';
+import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 export function TabsLayout(): ReactNode {
   const styles = useStyles();
+  useReminderTimer();
   return (
     <View style={styles.container}>
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={(props) => (
           <>
-            <ReminderBanner />
+            <ReminderBanner style={styles.banner} />
             <TabBar {...props} />
           </>
         )}
@@ -29,4 +32,6 @@ export function TabsLayout(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, backgroundColor: colors.background },
+  // The lower edge runs behind the tab bar's rounded corners.
+  banner: { marginBottom: -metrics.cardRadius, paddingBottom: metrics.cardRadius },
 }));

@@ -58,6 +58,15 @@ test('an active reminder shows on every tab', async () => {
   expect(screen.getByRole('status')).toHaveTextContent(/Get off at La Salle Road/);
 });
 
+test('an active reminder shows in Settings', async () => {
+  const { user } = await setReminder();
+  await user.press(screen.getByRole('tab', { name: 'Plan' }));
+
+  await user.press(screen.getByRole('button', { name: 'Settings' }));
+
+  expect(screen.getByRole('status')).toHaveTextContent(/Get off at La Salle Road/);
+});
+
 test('the notification comes one stop before', async () => {
   const { services } = await setReminder();
 

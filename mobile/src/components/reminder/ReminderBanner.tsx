@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -8,33 +8,30 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { getReminderStatus } from '@/core/reminder/reminder';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getNowMs } from '@/services/clock';
-import { stopReminder, updateReminder } from '@/services/getOffReminder';
+import { stopReminder } from '@/services/getOffReminder';
 import { useServices } from '@/services/ServicesContext';
 import { useReminderStore, type ActiveReminder } from '@/stores/reminderStore';
-import { metrics } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/theme';
+import { useColors } from '@/theme/theme';
 
-const UPDATE_INTERVAL_MS = 5000;
-
-/** The active reminder, above the tab bar. */
-export function ReminderBanner(): ReactNode {
-  const active = useReminderStore((state) => state.active);
-  return active && <ActiveBanner active={active} />;
+interface ReminderBannerProps {
+  style: StyleProp<ViewStyle>;
 }
 
-function ActiveBanner({ active }: { active: ActiveReminder }): ReactNode {
+/** The active reminder, at the foot of the screen. */
+export function ReminderBanner({ style }: ReminderBannerProps): ReactNode {
+  const active = useReminderStore((state) => state.active);
+  return active && <ActiveBanner active={active} style={style} />;
+}
+
+function ActiveBanner({
+  active,
+  style,
+}: ReminderBannerProps & { active: ActiveReminder }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const colors = useColors();
-  const styles = useStyles();
   const stop = active.stopName[useLanguage()];
   const { basis, remainingStopCount, hasAlerted } = getReminderStatus(active.reminder, getNowMs());
-
-  // Underground no position arrives, so time alone moves the reminder on and ends it.
-  useEffect(() => {
-    const interval = setInterval(() => void updateReminder(services, []), UPDATE_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [services]);
 
   const backgroundColor = hasAlerted ? colors.callToAction : colors.band;
   const color = hasAlerted ? colors.onCallToAction : colors.onBand;
@@ -43,7 +40,7 @@ function ActiveBanner({ active }: { active: ActiveReminder }): ReactNode {
     : t(`reminder.banner.remaining.${basis}`, { count: remainingStopCount });
 
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={basis === 'time' ? 'timer-outline' : 'notifications'} size={22} color={color} />
       <View accessible role="status" aria-live="polite" style={styles.text}>
         <AppText variant="label" color={color} numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -63,16 +60,13 @@ function ActiveBanner({ active }: { active: ActiveReminder }): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
-  // The lower edge runs behind the tab bar's rounded corners.
+const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    marginBottom: -metrics.cardRadius,
-    paddingBottom: metrics.cardRadius,
     paddingLeft: 18,
     paddingRight: 6,
   },
   text: { flex: 1, paddingVertical: 9 },
-}));
+});
