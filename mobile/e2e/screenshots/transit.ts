@@ -17,7 +17,12 @@ async function waitForLiveTime(page: Page): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeInViewport();
 }
 
-async function searchBy(page: Page, t: TFunction, mode: 'stopNumber' | 'stopName', text: string) {
+async function searchInMode(
+  page: Page,
+  t: TFunction,
+  mode: 'stopNumber' | 'stopName',
+  text: string,
+) {
   await page.getByRole('radio', { name: t(`transit.routes.modes.${mode}`) }).click();
   await page.getByRole('textbox').fill(text);
 }
@@ -32,11 +37,11 @@ test('routes', async ({ page, t }) => {
   await page.getByRole('textbox').fill('N2');
   await page.getByRole('button', { name: t('transit.routes.hideKeypad') }).click();
   await captureScreen(page, 'routes-night');
-  await searchBy(page, t, 'stopName', 'causeway bay');
+  await searchInMode(page, t, 'stopName', 'causeway bay');
   await captureScreen(page, 'routes-name');
-  await searchBy(page, t, 'stopName', 'star ferry');
+  await searchInMode(page, t, 'stopName', 'star ferry');
   await captureScreen(page, 'routes-line');
-  await searchBy(page, t, 'stopNumber', 'ZZ999');
+  await searchInMode(page, t, 'stopNumber', 'ZZ999');
   await captureScreen(page, 'routes-no-results');
 });
 
@@ -91,19 +96,21 @@ for (const [name, url] of Object.entries({
   'route-rail': '/(tabs)/(routes)/route/MTR-EAL',
   'route-long-names': '/(tabs)/(routes)/route/2007435',
   'timetable-ferry': '/(tabs)/(routes)/timetable/7005',
-  'timetable-no-service': '/(tabs)/(routes)/timetable/1000035?direction=1',
   'stop-station': '/(tabs)/(routes)/stop/MTR-TST',
   'stop-long-name': '/(tabs)/(routes)/stop/20016538',
 })) {
-  test(name, async ({ page, t }) => {
+  test(name, async ({ page }) => {
     await openApp(page, url);
     await expect(page.getByRole('heading').first()).toBeInViewport();
-    if (name === 'timetable-no-service') {
-      await page.getByRole('radio', { name: t('transit.timetable.dayTypes.sunday') }).click();
-    }
     await captureScreen(page, name);
   });
 }
+
+test('timetable without service', async ({ page, t }) => {
+  await openApp(page, '/(tabs)/(routes)/timetable/1000035?direction=1');
+  await page.getByRole('radio', { name: t('transit.timetable.dayTypes.sunday') }).click();
+  await captureScreen(page, 'timetable-no-service');
+});
 
 test('stop detail', async ({ page, context, t }) => {
   await openApp(page, '/(tabs)/(routes)/stop/4076');

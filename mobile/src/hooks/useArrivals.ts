@@ -1,10 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { getArrivalBoard, type BoardContext } from '@/core/arrivals/arrivalBoard';
-import type { ServiceBoard } from '@/core/arrivals/boardOrder';
+import type { BoardContext } from '@/core/arrivals/arrivalBoard';
 import { indexLiveData } from '@/core/arrivals/liveData';
-import { getPatternServices } from '@/core/timetable/stopServices';
-import type { Pattern, Stop } from '@/core/timetable/types';
+import type { Stop } from '@/core/timetable/types';
 import { useOperatorRecords } from '@/query/arrivals';
 import type { ArrivalsQuery } from '@/services/arrivals';
 
@@ -33,8 +31,8 @@ export function useArrivals(query: ArrivalsQuery): Arrivals {
   const timetable = useTimetable();
   const nowMs = useNowMs();
   const isOnline = useIsOnline();
-  const hasSubject = 'routeId' in query || query.stopIds.length > 0;
-  const isEnabled = useIsScreenVisible() && isOnline && hasSubject;
+  const isQueryEmpty = 'stopIds' in query && query.stopIds.length === 0;
+  const isEnabled = useIsScreenVisible() && isOnline && !isQueryEmpty;
   const { predictions, alerts, hasFailed, refetch } = useOperatorRecords(query, isEnabled);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -53,17 +51,4 @@ export function useArrivals(query: ArrivalsQuery): Arrivals {
 
   const outage = !isOnline ? 'offline' : hasFailed ? 'failed' : null;
   return { context, outage, isRefreshing, refresh };
-}
-
-/** The board at the stop where each of `rides` starts. */
-export function useRideBoards(
-  rides: readonly { pattern: Pattern; fromSeq: number }[],
-): ServiceBoard[] {
-  const timetable = useTimetable();
-  const services = useMemo(
-    () => rides.map(({ pattern, fromSeq }) => getPatternServices(timetable, pattern)[fromSeq - 1]),
-    [rides, timetable],
-  );
-  const { context } = useArrivals(createStopsQuery(services.map(({ stop }) => stop)));
-  return services.map((service) => ({ service, board: getArrivalBoard(context, service) }));
 }

@@ -6,7 +6,7 @@ import { createCurrentLocationCentre } from '@/translations/locationNames';
 
 import { useCurrentLocation } from './useCurrentLocation';
 import { useIsScreenVisible } from './useIsScreenVisible';
-import { useSettledPosition } from './useSettledPosition';
+import { useDistanceFilteredPosition } from './useDistanceFilteredPosition';
 
 export interface ChosenCentre {
   /** Null while locating, and when there is neither a position nor a fallback. */
@@ -27,11 +27,11 @@ export function useChosenCentre(
   const [choice, setChoice] = useState(initialChoice);
   const shouldRequestPermission = useIsScreenVisible() && choice === 'current';
   const { status, position } = useCurrentLocation({ shouldRequestPermission });
-  const settledPosition = useSettledPosition(position);
+  const filteredPosition = useDistanceFilteredPosition(position);
   const canUseLocation = status !== 'denied' && status !== 'unavailable';
   const fallbackInUse = canUseLocation ? null : fallback;
   const namedCentre = choice === 'current' ? fallbackInUse : choice;
-  const centre = namedCentre ?? (settledPosition && createCurrentLocationCentre(settledPosition));
+  const centre = namedCentre ?? (filteredPosition && createCurrentLocationCentre(filteredPosition));
 
   return {
     centre,

@@ -14,7 +14,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 import { useTimetable } from './useTimetable';
 
 interface RouteSearch {
-  /** The text that `results` answer, trimmed. */
+  /** The debounced, trimmed text of `results`. */
   searchText: string;
   /** Without text, the routes of the chosen companies. */
   results: SearchResults;
@@ -34,8 +34,8 @@ export function useRouteSearch(
   const searchText = useDebouncedValue(typedText).trim();
 
   return useMemo(() => {
-    const isBrowsing = searchText === '' && agencyIds.length > 0;
-    const results = isBrowsing
+    const isFilterOnly = searchText === '' && agencyIds.length > 0;
+    const results = isFilterOnly
       ? { routes: findRoutesByNumber(timetable, '', agencyIds), stops: [] }
       : searchTimetable(timetable, { mode, searchText, agencyIds });
     const key = makeSearchKey(timetable, searchText);

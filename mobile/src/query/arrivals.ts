@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import type { Prediction, ServiceAlert } from '@/core/arrivals/types';
 import type { ArrivalsQuery } from '@/services/arrivals';
@@ -7,12 +6,12 @@ import { useServices } from '@/services/ServicesContext';
 
 const POLL_INTERVAL_MS = 30_000;
 /** Returning to a screen within this time repeats no request. */
-const FRESH_MS = 10_000;
+const STALE_TIME_MS = 10_000;
 /** Matches the time for which an alert stays in force without a refresh. */
-const ALERT_CACHE_MS = 60 * 60_000;
+const ALERT_CACHE_TIME_MS = 60 * 60_000;
 
 interface OperatorRecords {
-  /** None after a failure, so that the timetable takes over. */
+  /** Undefined after a failure, so that boards fall back to the timetable. */
   predictions: Prediction[] | undefined;
   /** The last known ones, also after a failure. */
   alerts: ServiceAlert[] | undefined;
@@ -26,7 +25,7 @@ export function useOperatorRecords(query: ArrivalsQuery, isEnabled: boolean): Op
   const options = {
     enabled: isEnabled,
     refetchInterval: POLL_INTERVAL_MS,
-    staleTime: FRESH_MS,
+    staleTime: STALE_TIME_MS,
     // Records name their own stop, so those of the previous query stay correct while this one loads.
     placeholderData: keepPreviousData,
   };
@@ -37,20 +36,17 @@ export function useOperatorRecords(query: ArrivalsQuery, isEnabled: boolean): Op
   });
   const alerts = useQuery({
     ...options,
-    gcTime: ALERT_CACHE_MS,
+    gcTime: ALERT_CACHE_TIME_MS,
     queryKey: ['alerts', query],
     queryFn: ({ signal }) => source.getAlerts(query, signal),
   });
 
-  const { data, error, refetch: refetchPredictions } = predictions;
-  const { data: alertData, refetch: refetchAlerts } = alerts;
-  return useMemo(
-    () => ({
-      predictions: error ? undefined : data,
-      alerts: alertData,
-      hasFailed: error !== null,
-      refetch: () => Promise.all([refetchPredictions(), refetchAlerts()]),
-    }),
-    [alertData, data, error, refetchAlerts, refetchPredictions],
-  );
+  // Without cached data, each poll resets `isError` until its own response arrives.
+  const hasFailed = predictions.isError || predictions.errorUpdatedAt > predictions.dataUpdatedAt;
+  return {
+    predictions: hasFailed ? undefined : predictions.data,
+    alerts: alerts.data,
+    hasFailed,
+    refetch: () => Promise.all([predictions.refetch(), alerts.refetch()]),
+  };
 }

@@ -78,8 +78,8 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
       : undefined;
   const linkedSeq = findVisit(timetable, pattern, linkedStopId)?.seq;
   const focusSeq = linkedSeq ?? nearest?.seq;
-  const isRiderOnRoute = nearest !== undefined && nearest.distanceM <= WIDE_NEARBY_RADIUS_M;
-  const map = useRouteMap(pattern, lineColor, isRiderOnRoute ? focusSeq : linkedSeq);
+  const isRiderNearRoute = nearest !== undefined && nearest.distanceM <= WIDE_NEARBY_RADIUS_M;
+  const map = useRouteMap(pattern, lineColor, isRiderNearRoute ? focusSeq : linkedSeq);
 
   useEffect(() => recordRouteUse(timetable, linkedPattern), [linkedPattern, timetable]);
 
@@ -92,7 +92,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
           <GetOffReminderButton
             variant="floating"
             pattern={pattern}
-            fromSeq={(isRiderOnRoute ? nearest.seq : linkedSeq) ?? 1}
+            fromSeq={(isRiderNearRoute ? nearest.seq : linkedSeq) ?? 1}
           />
           <PinButton pattern={pattern} frequentEntry={frequentEntry} />
         </>

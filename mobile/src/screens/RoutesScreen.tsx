@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { BandLayout } from '@/components/layout/BandLayout';
-import { CompanyChips, useCompanyFilter } from '@/components/routes/CompanyChips';
+import { CompanyChips } from '@/components/routes/CompanyChips';
 import { FrequentList } from '@/components/routes/FrequentList';
 import { NoResults } from '@/components/routes/NoResults';
 import { ResultList } from '@/components/routes/ResultList';
 import { RouteKeypad } from '@/components/routes/RouteKeypad';
 import { SearchCard } from '@/components/routes/SearchCard';
+import { useCompanyFilter } from '@/components/routes/useCompanyFilter';
 import type { SearchMode } from '@/core/search/searchTimetable';
 import { useFrequentBoards } from '@/hooks/useFrequentBoards';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';

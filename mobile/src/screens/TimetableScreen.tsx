@@ -12,7 +12,9 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { BandLayout } from '@/components/layout/BandLayout';
 import { ScheduleCard } from '@/components/timetable/ScheduleCard';
+import { joinNames } from '@/components/transit/joinNames';
 import { RouteHeading } from '@/components/transit/RouteHeading';
+import type { Language } from '@/core/language';
 import { getDayStartMs, isDeviceInOtherTimeZone, parseDayNumber } from '@/core/time';
 import { getPatternChoices } from '@/core/timetable/routeDetail';
 import { DAY_MASKS } from '@/core/timetable/schedule';
@@ -96,7 +98,8 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
                 {joinDetails(
                   pattern.label?.[language] ??
                     t('transit.timetable.departuresFrom', { origin: pattern.origin[language] }),
-                  schedule.dayMask !== DAY_TYPE_MASKS[dayType] && formatDays(t, schedule.dayMask),
+                  schedule.dayMask !== DAY_TYPE_MASKS[dayType] &&
+                    formatDays(t, language, schedule.dayMask),
                 )}
               </SectionTitle>
               <ScheduleCard
@@ -117,14 +120,14 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
 }
 
 /** For example `Mon, Tue` or `Public holidays`. */
-function formatDays(t: TFunction, dayMask: number): string {
+function formatDays(t: TFunction, language: Language, dayMask: number): string {
   if (dayMask === DAY_MASKS.holiday) {
     return t('transit.timetable.holiday');
   }
-  return range(7)
+  const names = range(7)
     .filter((weekdayIndex) => dayMask & (1 << weekdayIndex))
-    .map((weekdayIndex) => formatWeekday(t, weekdayIndex))
-    .join(', ');
+    .map((weekdayIndex) => formatWeekday(t, weekdayIndex));
+  return joinNames(names, language);
 }
 
 const styles = StyleSheet.create({

@@ -64,7 +64,7 @@ export function createArrivalsSource(api: AxiosInstance): ArrivalsSource {
       requests.map((params) => api.get<unknown>(path, { params, signal })),
     );
     const records = responses.flatMap(({ data }) => z.array(itemSchema).parse(data));
-    responses.forEach(readServerTime);
+    responses.forEach(synchronizeClockWithResponse);
     return records;
   }
 
@@ -77,15 +77,15 @@ export function createArrivalsSource(api: AxiosInstance): ArrivalsSource {
 }
 
 /** A cache in between keeps the origin's `Date` and reports the seconds since then in `Age`. */
-function readServerTime({ headers }: AxiosResponse): void {
+function synchronizeClockWithResponse({ headers }: AxiosResponse): void {
   const serverNowMs = Date.parse(String(headers.date)) + Number(headers.age ?? 0) * 1000;
   if (Number.isFinite(serverNowMs)) {
     synchronizeClock(serverNowMs);
   }
 }
 
-function convertPrediction(reply: z.infer<typeof predictionSchema>): Prediction {
-  const { etaAt, fetchedAt, destinationEn, destinationZh, remarkEn, remarkZh, ...fields } = reply;
+function convertPrediction(record: z.infer<typeof predictionSchema>): Prediction {
+  const { etaAt, fetchedAt, destinationEn, destinationZh, remarkEn, remarkZh, ...fields } = record;
   return {
     ...fields,
     etaMs: Date.parse(etaAt),
@@ -95,7 +95,7 @@ function convertPrediction(reply: z.infer<typeof predictionSchema>): Prediction 
   };
 }
 
-function convertAlert(reply: z.infer<typeof alertSchema>): ServiceAlert {
-  const { fetchedAt, textEn, textZh, ...fields } = reply;
+function convertAlert(record: z.infer<typeof alertSchema>): ServiceAlert {
+  const { fetchedAt, textEn, textZh, ...fields } = record;
   return { ...fields, fetchedMs: Date.parse(fetchedAt), text: { en: textEn, zh: textZh } };
 }

@@ -7,7 +7,7 @@ import { PillButton } from '@/components/common/PillButton';
 import { isRideLeg, type Journey } from '@/core/journey';
 import type { Itinerary, RideLeg } from '@/core/planner/types';
 import { MS_PER_MINUTE } from '@/core/time';
-import { useRideBoards } from '@/hooks/useArrivals';
+import { useRideBoards } from '@/hooks/useRideBoards';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNowMs } from '@/hooks/useNowMs';
 import { openPlacesNear } from '@/navigation/navigate';

@@ -9,6 +9,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Touchable } from '@/components/common/Touchable';
+import { joinNames } from '@/components/transit/joinNames';
 import { MODE_ICONS } from '@/components/transit/modeIcons';
 import { getRouteName } from '@/components/transit/routeText';
 import { ServiceRow } from '@/components/transit/ServiceRow';
@@ -59,11 +60,11 @@ export const NearbyCard = memo(function NearbyCard({
     [keyword, stop, timetable],
   );
   const walkMs = (distanceM / WALK_METRES_PER_MINUTE) * MS_PER_MINUTE;
-  const hasRoomForAll = services.length <= MAX_ROW_COUNTS[stop.mode];
-  const boards = hasRoomForAll
+  const areAllListed = services.length <= MAX_ROW_COUNTS[stop.mode];
+  const boards = areAllListed
     ? listBoardsByStatus(context, services)
     : listBoardsByTime(context, services, walkMs);
-  const rowCount = hasRoomForAll ? boards.length : SUMMARY_ROW_COUNT;
+  const rowCount = areAllListed ? boards.length : SUMMARY_ROW_COUNT;
   const entrances = timetable.entrancesByStopIndex.get(stop.index);
   const exitLabel = minBy(entrances, (entrance) => getDistanceM(position, entrance))?.label;
   const details = joinDetails(
@@ -119,7 +120,7 @@ function MoreRoutesButton({
         {t('transit.nearby.moreRoutes', { count: boards.length })}
       </AppText>
       <AppText variant="secondary" numberOfLines={1} style={styles.routeNames}>
-        {[...routeNames].join(', ')}
+        {joinNames([...routeNames], language)}
       </AppText>
       <Icon name="chevron-forward" size={16} />
     </Touchable>

@@ -28,10 +28,11 @@ import { formatDistance } from '@/translations/format';
 import { NearbyCard } from './NearbyCard';
 
 /** The cards that fit on a screen, polled until the list reports which are visible. */
-const FIRST_SCREEN_INDEXES = [0, 1, 2, 3];
-/** Beyond this offset the rider is reading the list, which must then keep its order. */
-const MAX_FOLLOWING_OFFSET = 40;
-const NOTICEABLE_MOVE_M = 50;
+const INITIAL_VISIBLE_INDEXES = [0, 1, 2, 3];
+/** Beyond this scroll offset the list keeps its order. */
+const SCROLL_THRESHOLD = 40;
+/** A scrolled list offers an update once the position is this far from the listed one. */
+const MOVEMENT_THRESHOLD_M = 50;
 
 interface NearbyListProps {
   position: Coordinate;
@@ -39,7 +40,7 @@ interface NearbyListProps {
   onClearFilter: () => void;
 }
 
-/** Follows the rider, except while a finger is on the list or the list is scrolled down. */
+/** Updates with `position`, except while the list is touched or scrolled down. */
 export function NearbyList({
   position: latestPosition,
   filter,
@@ -50,7 +51,7 @@ export function NearbyList({
   const listRef = useRef<FlashListRef<StopWithDistance>>(null);
   const [isTouched, setIsTouched] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
-  const [visibleIndexes, setVisibleIndexes] = useState(FIRST_SCREEN_INDEXES);
+  const [visibleIndexes, setVisibleIndexes] = useState(INITIAL_VISIBLE_INDEXES);
 
   const position = useHeldValue(latestPosition, isTouched || isScrolled);
   const nearby = useMemo(() => findNearbyStops(timetable, position), [position, timetable]);
@@ -63,9 +64,9 @@ export function NearbyList({
   );
   const arrivals = useArrivals(createStopsQuery(visibleStops));
   const context = useHeldValue(arrivals.context, isTouched);
-  // Notices stand above the cards, and would push them down.
-  const headerData = useHeldValue(context.liveData, isScrolled);
-  const hasMoved = isScrolled && getDistanceM(position, latestPosition) > NOTICEABLE_MOVE_M;
+  // A new notice in the header would shift the visible cards.
+  const headerLiveData = useHeldValue(context.liveData, isScrolled);
+  const hasMoved = isScrolled && getDistanceM(position, latestPosition) > MOVEMENT_THRESHOLD_M;
 
   const updateVisibleIndexes = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<StopWithDistance>[] }) =>
@@ -77,7 +78,7 @@ export function NearbyList({
     <>
       <ArrivalNotices
         arrivals={arrivals}
-        alerts={listNotices(headerData, context.nowMs)}
+        alerts={listNotices(headerLiveData, context.nowMs)}
         style={styles.notice}
       />
       {nearby.radiusM > NEARBY_RADIUS_M && (
@@ -108,7 +109,7 @@ export function NearbyList({
         }
         onViewableItemsChanged={updateVisibleIndexes}
         onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > MAX_FOLLOWING_OFFSET)
+          setIsScrolled(nativeEvent.contentOffset.y > SCROLL_THRESHOLD)
         }
         onTouchStart={() => setIsTouched(true)}
         onTouchEnd={() => setIsTouched(false)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ModalSheet } from '@/components/common/ModalSheet';
+import { metrics } from '@/theme/metrics';
 import { useColors } from '@/theme/theme';
 import { joinPhrases } from '@/translations/joinText';
 
@@ -26,7 +27,7 @@ export function ChoiceSheet<Value>({
   const colors = useColors();
   return (
     <ModalSheet title={title} onClose={onClose}>
-      <View role="radiogroup" style={styles.choices}>
+      <View role="radiogroup" aria-label={title} style={styles.choices}>
         {choices.map(({ value, label, details }, index) => {
           const isSelected = value === selectedValue;
           return (
@@ -57,5 +58,5 @@ export function ChoiceSheet<Value>({
 }
 
 const styles = StyleSheet.create({
-  choices: { marginHorizontal: -14 },
+  choices: { marginHorizontal: -metrics.margin },
 });

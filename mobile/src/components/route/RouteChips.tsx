@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChips, type Chip } from '@/components/common/FilterChips';
-import { formatNextRun } from '@/components/transit/arrivalText';
+import { formatNextDeparture } from '@/components/transit/arrivalText';
 import { getPublicCode } from '@/components/transit/stopText';
 import type { FrequentRoute } from '@/core/frequentRoutes';
 import { getPatternStop, getPatternStops } from '@/core/timetable/patterns';
@@ -83,7 +83,7 @@ function PatternSheet({ pattern, nowMs, onChangePattern, onClose }: SheetProps):
     return {
       value,
       label: value.label?.[language] ?? t('transit.route.regular'),
-      details: formatNextRun(t, { kind: 'ended', nextDepartureMs }, nowMs),
+      details: formatNextDeparture(t, nextDepartureMs, nowMs),
     };
   });
   return (

@@ -41,10 +41,10 @@ export function StopTimeline({
   const hasBeenTouched = useRef(false);
   // A row needs only the date, to say "tomorrow".
   const dayStartMs = getDayStartMs(getDayNumber(arrivals.context.nowMs));
-  const earlierCount = (focusSeq ?? 1) - 1;
+  const focusIndex = (focusSeq ?? 1) - 1;
 
-  /** Runs after every layout until the rider takes over, because the sheet sizes the list late. */
-  function scrollToFocus(): void {
+  /** Runs after every layout until the first touch, because the sheet sizes the list late. */
+  function scrollToFocusedRow(): void {
     if (!hasBeenTouched.current) {
       const y = Math.max(0, focusOffset.current - scrollMargin);
       scrollViewRef.current?.scrollTo({ y, animated: false });
@@ -73,8 +73,8 @@ export function StopTimeline({
   return (
     <SheetScrollView
       ref={scrollViewRef}
-      onLayout={scrollToFocus}
-      onContentSizeChange={scrollToFocus}
+      onLayout={scrollToFocusedRow}
+      onContentSizeChange={scrollToFocusedRow}
       onTouchStart={() => (hasBeenTouched.current = true)}
       refreshControl={
         <RefreshControl refreshing={arrivals.isRefreshing} onRefresh={arrivals.refresh} />
@@ -84,12 +84,12 @@ export function StopTimeline({
       <View
         onLayout={({ nativeEvent }) => {
           focusOffset.current = nativeEvent.layout.height;
-          scrollToFocus();
+          scrollToFocusedRow();
         }}
       >
-        {rows.slice(0, earlierCount)}
+        {rows.slice(0, focusIndex)}
       </View>
-      {rows.slice(earlierCount)}
+      {rows.slice(focusIndex)}
     </SheetScrollView>
   );
 }

@@ -11,8 +11,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openStop } from '@/navigation/navigate';
 
-const FOCUS_STOPS_BEFORE = 1;
-const FOCUS_STOPS_AFTER = 1;
+/** On each side of the focused stop. */
+const ADJACENT_STOP_COUNT = 1;
 
 /** The line and its stops. The camera fits the stops around `focusSeq`, or else the whole line. */
 export function useRouteMap(pattern: Pattern, color: string, focusSeq?: number): MapViewProps {
@@ -40,8 +40,8 @@ export function useRouteMap(pattern: Pattern, color: string, focusSeq?: number):
         focusSeq === undefined
           ? polyline.map(([lat, lon]) => ({ lat, lon }))
           : stops.slice(
-              Math.max(0, focusSeq - 1 - FOCUS_STOPS_BEFORE),
-              focusSeq + FOCUS_STOPS_AFTER,
+              Math.max(0, focusSeq - 1 - ADJACENT_STOP_COUNT),
+              focusSeq + ADJACENT_STOP_COUNT,
             ),
       onMarkerPress: openStop,
     };

@@ -8,7 +8,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Touchable } from '@/components/common/Touchable';
 import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
-import { getRouteName } from '@/components/transit/routeText';
+import { formatRouteTitle } from '@/components/transit/routeText';
 import type { FrequentBoard, FrequentBoards } from '@/hooks/useFrequentBoards';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
@@ -27,16 +27,22 @@ export function FrequentList({ rows, arrivals }: FrequentBoards): ReactNode {
   const timetable = useTimetable();
   const [isEditing, setIsEditing] = useState(false);
 
-  function getName({ entry, pattern }: FrequentBoard): string {
+  /** Includes the destination, because both directions of a route can be listed. */
+  function getRowName({ entry, pattern }: FrequentBoard): string {
     return pattern
-      ? getRouteName(timetable.routes[pattern.routeIndex], language)
+      ? formatRouteTitle(
+          t,
+          language,
+          timetable.routes[pattern.routeIndex],
+          pattern.destination[language],
+        )
       : entry.name[language];
   }
 
   function removeRow(row: FrequentBoard): void {
     const undo = removeFrequentRoute(timetable, row);
     showToast({
-      message: t('transit.frequent.removed', { route: getName(row) }),
+      message: t('transit.frequent.removed', { route: getRowName(row) }),
       action: { label: t('common.undo'), onPress: undo },
     });
   }
@@ -77,7 +83,7 @@ export function FrequentList({ rows, arrivals }: FrequentBoards): ReactNode {
                   <RoundButton
                     icon="trash-outline"
                     color={colors.danger}
-                    label={t('transit.frequent.removeRoute', { route: getName(row) })}
+                    label={t('transit.frequent.removeRoute', { route: getRowName(row) })}
                     onPress={() => removeRow(row)}
                   />
                 )}

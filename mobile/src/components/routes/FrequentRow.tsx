@@ -12,7 +12,7 @@ import {
 } from '@/components/transit/arrivalText';
 import { DestinationText } from '@/components/transit/DestinationText';
 import { RouteBadge } from '@/components/transit/RouteBadge';
-import { formatOperator, getRouteName } from '@/components/transit/routeText';
+import { formatOperator, formatRouteTitle } from '@/components/transit/routeText';
 import type { FrequentBoard } from '@/hooks/useFrequentBoards';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
@@ -74,7 +74,7 @@ export function FrequentRow({ row, nowMs, hasTime, isDisabled }: FrequentRowProp
       hasLaterArrivals={serviceBoard?.board.arrivals.at(0)?.source === 'realtime'}
       nowMs={nowMs}
       label={joinPhrases(
-        `${getRouteName(route, language)} ${t('transit.toDestination', { destination })}`,
+        formatRouteTitle(t, language, route, destination),
         entry.pinned && t('transit.frequent.pinned'),
         details,
         serviceBoard && describeBoard(t, serviceBoard, nowMs),

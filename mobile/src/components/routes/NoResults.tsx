@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { SearchMode } from '@/core/search/searchTimetable';
 
-import { clearCompanyFilter } from './CompanyChips';
+import { clearCompanyFilter } from './useCompanyFilter';
 
 interface NoResultsProps {
   mode: SearchMode;
@@ -20,8 +20,11 @@ export function NoResults({
   onSearchByName,
 }: NoResultsProps): ReactNode {
   const { t } = useTranslation();
-  const showAll = { label: t('transit.routes.showAllCompanies'), onPress: clearCompanyFilter };
-  const searchByName = { label: t('transit.routes.searchByName'), onPress: onSearchByName };
+  const showAllAction = {
+    label: t('transit.routes.showAllCompanies'),
+    onPress: clearCompanyFilter,
+  };
+  const searchByNameAction = { label: t('transit.routes.searchByName'), onPress: onSearchByName };
   return (
     <EmptyState
       icon="search"
@@ -29,7 +32,7 @@ export function NoResults({
       message={t(
         isFiltered ? 'transit.routes.filteredOut' : `transit.routes.noResultsHints.${mode}`,
       )}
-      action={isFiltered ? showAll : mode === 'stopName' ? undefined : searchByName}
+      action={isFiltered ? showAllAction : mode === 'stopName' ? undefined : searchByNameAction}
     />
   );
 }

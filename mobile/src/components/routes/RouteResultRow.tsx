@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
+import { formatNextDeparture } from '@/components/transit/arrivalText';
 import { RouteBadge } from '@/components/transit/RouteBadge';
 import { formatHeadway, formatOperator } from '@/components/transit/routeText';
 import { findOppositePattern } from '@/core/timetable/routeDetail';
@@ -13,7 +14,6 @@ import { findCurrentHeadway } from '@/core/timetable/weeklySchedule';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
 import { openRoute } from '@/navigation/navigate';
-import { formatDayAndTime } from '@/translations/formatDate';
 import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 interface RouteResultRowProps {
@@ -66,11 +66,9 @@ export const RouteResultRow = memo(function RouteResultRow({
 function formatService(t: TFunction, timetable: Timetable, route: Route, nowMs: number): string {
   const status = getRouteStatus(timetable, route, nowMs);
   if (status.kind !== 'running') {
-    const { nextDepartureMs } = status;
-    const time = nextDepartureMs !== null && formatDayAndTime(t, nextDepartureMs, nowMs);
     return joinDetails(
       t('transit.routes.notRunningNow'),
-      time && t('transit.arrivals.nextAt', { time }),
+      formatNextDeparture(t, status.nextDepartureMs, nowMs),
     );
   }
   // Railways and trams overlay several patterns, so one pattern's headway overstates the wait.

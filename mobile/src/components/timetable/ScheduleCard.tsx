@@ -29,9 +29,9 @@ export function ScheduleCard({ schedule, nowSeconds }: ScheduleCardProps): React
 
   return (
     <Card>
-      <View style={styles.bounds}>
-        <Bound label={t('transit.timetable.first')} seconds={firstSeconds} />
-        <Bound label={t('transit.timetable.last')} seconds={lastSeconds} />
+      <View style={styles.summary}>
+        <LabelledTime label={t('transit.timetable.first')} seconds={firstSeconds} />
+        <LabelledTime label={t('transit.timetable.last')} seconds={lastSeconds} />
       </View>
       {periods.map((period) =>
         period.headway ? (
@@ -57,11 +57,11 @@ function formatServiceTime(seconds: number): string {
   return formatClockTime(getDayStartMs(1) + seconds * 1000);
 }
 
-function Bound({ label, seconds }: { label: string; seconds: number }): ReactNode {
+function LabelledTime({ label, seconds }: { label: string; seconds: number }): ReactNode {
   const styles = useStyles();
   const time = formatServiceTime(seconds);
   return (
-    <View accessible aria-label={joinPhrases(label, time)} style={styles.bound}>
+    <View accessible aria-label={joinPhrases(label, time)} style={styles.labelledTime}>
       <AppText variant="secondary">{label}</AppText>
       <AppText variant="time">{time}</AppText>
     </View>
@@ -78,22 +78,22 @@ function HeadwayRow({ departures, headway, isCurrent }: HeadwayRowProps): ReactN
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
-  const span = [departures[0], departures[departures.length - 1]]
+  const timeRange = [departures[0], departures[departures.length - 1]]
     .map(formatServiceTime)
     .join(' – ');
-  const now = t('transit.timetable.now');
+  const nowLabel = t('transit.timetable.now');
   return (
     <View
       accessible
-      aria-label={joinPhrases(span, formatHeadway(t, headway), isCurrent && now)}
+      aria-label={joinPhrases(timeRange, formatHeadway(t, headway), isCurrent && nowLabel)}
       style={[styles.row, isCurrent && styles.currentRow]}
     >
       <AppText variant="row" style={styles.figures}>
-        {span}
+        {timeRange}
       </AppText>
       {isCurrent && (
         <AppText variant="caption" color={colors.onBrand} style={styles.nowTag}>
-          {now}
+          {nowLabel}
         </AppText>
       )}
       <AppText color={isCurrent ? colors.brand : colors.secondaryText} style={styles.headway}>
@@ -120,8 +120,8 @@ function DepartureTime({ seconds, isNext }: { seconds: number; isNext: boolean }
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bounds: { flexDirection: 'row', padding: metrics.margin },
-  bound: { flex: 1 },
+  summary: { flexDirection: 'row', padding: metrics.margin },
+  labelledTime: { flex: 1 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,16 +15,16 @@ import { listRouteNames } from './routeText';
 
 interface ArrivalNoticesProps {
   arrivals: Arrivals;
-  alerts?: (ServiceAlert | null)[];
+  alerts: (ServiceAlert | null)[];
   style?: StyleProp<ViewStyle>;
 }
 
 /** What qualifies the times below it: operators' alerts, missing live data, another time zone. */
-export function ArrivalNotices({ arrivals, alerts = [], style }: ArrivalNoticesProps): ReactNode {
+export function ArrivalNotices({ arrivals, alerts, style }: ArrivalNoticesProps): ReactNode {
   const { t } = useTranslation();
   const { outage, refresh, context } = arrivals;
-  const isAbroad = isDeviceInOtherTimeZone(context.nowMs);
-  if (!outage && !isAbroad && !alerts.some(Boolean)) {
+  const isInOtherTimeZone = isDeviceInOtherTimeZone(context.nowMs);
+  if (!outage && !isInOtherTimeZone && !alerts.some(Boolean)) {
     return null;
   }
   return (
@@ -39,7 +39,7 @@ export function ArrivalNotices({ arrivals, alerts = [], style }: ArrivalNoticesP
           action={{ label: t('common.retry'), onPress: refresh }}
         />
       )}
-      {isAbroad && <Notice icon="globe-outline" message={t('common.hongKongTime')} />}
+      {isInOtherTimeZone && <Notice icon="globe-outline" message={t('common.hongKongTime')} />}
     </View>
   );
 }

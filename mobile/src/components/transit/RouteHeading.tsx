@@ -13,7 +13,7 @@ import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { DestinationText } from './DestinationText';
 import { RouteBadge } from './RouteBadge';
-import { formatOperator, getRouteName } from './routeText';
+import { formatOperator, formatRouteTitle } from './routeText';
 
 interface RouteHeadingProps {
   pattern: Pattern;
@@ -36,7 +36,7 @@ export function RouteHeading({ pattern, note, onChangePattern }: RouteHeadingPro
     t('transit.route.from', { origin: pattern.origin[language] }),
     note,
   );
-  const title = `${getRouteName(route, language)} ${t('transit.toDestination', { destination })}`;
+  const title = formatRouteTitle(t, language, route, destination);
 
   return (
     <View style={styles.heading}>

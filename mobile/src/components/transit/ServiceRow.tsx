@@ -11,7 +11,7 @@ import { ArrivalRow } from './ArrivalRow';
 import { describeBoard, formatArrivalNotes, getNextDestination } from './arrivalText';
 import { DestinationText } from './DestinationText';
 import { RouteBadge } from './RouteBadge';
-import { formatOperator, getRouteName } from './routeText';
+import { formatOperator, formatRouteTitle } from './routeText';
 
 interface ServiceRowProps {
   serviceBoard: ServiceBoard;
@@ -42,7 +42,7 @@ export function ServiceRow({ serviceBoard, nowMs, isCompact = false }: ServiceRo
       serviceBoard={serviceBoard}
       nowMs={nowMs}
       label={joinPhrases(
-        `${getRouteName(route, language)} ${t('transit.toDestination', { destination })}`,
+        formatRouteTitle(t, language, route, destination),
         details,
         describeBoard(t, serviceBoard, nowMs),
       )}

@@ -26,9 +26,18 @@ export function formatStatus(t: TFunction, status: BoardStatus, mode: Mode): str
 /** When a service that has ended for the day next runs. Empty for any other. */
 export function formatNextRun(t: TFunction, status: BoardStatus, nowMs: number): string {
   const isClosed = status.kind === 'ended' || status.kind === 'notRunningToday';
-  return isClosed && status.nextDepartureMs !== null
-    ? t('transit.arrivals.nextAt', { time: formatDayAndTime(t, status.nextDepartureMs, nowMs) })
-    : '';
+  return isClosed ? formatNextDeparture(t, status.nextDepartureMs, nowMs) : '';
+}
+
+/** For example `Next: tomorrow 05:35`. Empty when `departureMs` is null. */
+export function formatNextDeparture(
+  t: TFunction,
+  departureMs: number | null,
+  nowMs: number,
+): string {
+  return departureMs === null
+    ? ''
+    : t('transit.arrivals.nextAt', { time: formatDayAndTime(t, departureMs, nowMs) });
 }
 
 /** For example `9, 17 min`, `09:58, 10:07` or `9 min, 10:07 scheduled`. */

@@ -5,6 +5,8 @@ import type { Language } from '@/core/language';
 import type { HeadwayRange } from '@/core/timetable/servicePeriods';
 import type { Route, Timetable } from '@/core/timetable/types';
 
+import { joinNames } from './joinNames';
+
 const MAX_LISTED_NAME_COUNT = 4;
 
 /** The number, else the name of the line. */
@@ -12,11 +14,21 @@ export function getRouteName(route: Route, language: Language): string {
   return route.shortName || (route.lineName ?? route.longName)[language];
 }
 
+/** For example `1A to Star Ferry`. */
+export function formatRouteTitle(
+  t: TFunction,
+  language: Language,
+  route: Route,
+  destination: string,
+): string {
+  return `${getRouteName(route, language)} ${t('transit.toDestination', { destination })}`;
+}
+
 /** The first few distinct names of `routes`: `1, 1A, 2, 6…`. */
 export function listRouteNames(routes: Route[], language: Language): string {
   const names = [...new Set(routes.map((route) => getRouteName(route, language)))];
   const ellipsis = names.length > MAX_LISTED_NAME_COUNT ? '…' : '';
-  return names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') + ellipsis;
+  return joinNames(names.slice(0, MAX_LISTED_NAME_COUNT), language) + ellipsis;
 }
 
 /** The line's name, else its operators: `KMB + Citybus`. */

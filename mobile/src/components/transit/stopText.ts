@@ -3,6 +3,8 @@ import { getStopRoutes } from '@/core/timetable/stopServices';
 import type { Stop, Timetable } from '@/core/timetable/types';
 import { joinDetails } from '@/translations/joinText';
 
+import { joinNames } from './joinNames';
+
 /** The number that riders can read at the stop. A station's code is not on its signs. */
 export function getPublicCode(stop: Stop): string | undefined {
   return stop.mode === 'rail' ? undefined : stop.codes.find((code) => code !== stop.id);
@@ -11,10 +13,10 @@ export function getPublicCode(stop: Stop): string | undefined {
 /** The companies that call at `stop`, such as `KMB, Citybus`. */
 export function formatStopOperators(language: Language, timetable: Timetable, stop: Stop): string {
   const agencyIds = new Set(getStopRoutes(timetable, stop).flatMap((route) => route.agencyIds));
-  return timetable.agencies
+  const names = timetable.agencies
     .filter(({ id }) => agencyIds.has(id))
-    .map(({ name }) => name[language])
-    .join(language === 'zh' ? '、' : ', ');
+    .map(({ name }) => name[language]);
+  return joinNames(names, language);
 }
 
 /** For example `YT119 · KMB, Citybus`. */

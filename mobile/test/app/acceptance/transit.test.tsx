@@ -48,7 +48,7 @@ test('acceptance check 5: Nearby lists stops by ascending distance, all within 5
   expect(Math.max(...distances)).toBeLessThanOrEqual(500);
 });
 
-test('acceptance check 6: with no realtime answer, Stop Detail shows times labelled "scheduled"', async () => {
+test('acceptance check 6: with no realtime prediction, Stop Detail shows times labelled "scheduled"', async () => {
   const { services } = await renderApp({ url: '/stop/4001' });
 
   expect(services.arrivals.queries).toEqual([{ stopIds: ['4001'] }]);

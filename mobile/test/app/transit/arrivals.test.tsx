@@ -13,11 +13,11 @@ beforeAll(async () => {
   records = await getRecordBuilders('1001', '4001');
 });
 
-async function openStop(answer: Partial<FakeArrivalsSource>, now?: string) {
+async function openStop(sourceState: Partial<FakeArrivalsSource>, now?: string) {
   const app = await renderApp({
     url: '/stop/4001',
     now,
-    prepare: ({ arrivals }) => Object.assign(arrivals, answer),
+    prepare: ({ arrivals }) => Object.assign(arrivals, sourceState),
   });
   await advanceTime(0);
   return app;
@@ -76,7 +76,7 @@ describe('live times', () => {
 });
 
 describe('falling back to the timetable', () => {
-  test('shows scheduled times at once while the answer is delayed', async () => {
+  test('shows scheduled times until the response arrives', async () => {
     await openStop({ predictions: [records.predict(310)], delayMs: 3000 });
     expect(getRow()).toHaveTextContent(/09:45.*scheduled/);
 
@@ -94,6 +94,15 @@ describe('falling back to the timetable', () => {
     expect(getRow()).toHaveTextContent(/09:45.*scheduled/);
   });
 
+  test('keeps the failure notice while the next poll is pending', async () => {
+    const { services } = await openStop({ error: new Error('Network Error') });
+
+    services.arrivals.delayMs = 8000;
+    await advanceTime(31_000);
+
+    expect(screen.getByText(/^Live times aren’t available/)).toBeOnTheScreen();
+  });
+
   test('offers a retry after a failure', async () => {
     const { services, user } = await openStop({
       predictions: [records.predict(630)],
@@ -106,7 +115,7 @@ describe('falling back to the timetable', () => {
     expect(await screen.findByText('10 min')).toBeOnTheScreen();
   });
 
-  test('says so when the connection is lost', async () => {
+  test('shows a notice and scheduled times when the connection is lost', async () => {
     await openStop({ predictions: [records.predict(600)] });
 
     await setConnected(false);
@@ -116,7 +125,7 @@ describe('falling back to the timetable', () => {
   });
 });
 
-describe('when no bus will come', () => {
+describe('a service that is not running', () => {
   test('shows a suspension and no time', async () => {
     await openStop({ predictions: [records.predict(300)], alerts: [records.alert('suspension')] });
 
@@ -133,13 +142,13 @@ describe('when no bus will come', () => {
     expect(getRow()).toHaveTextContent(/Suspended/);
   });
 
-  test('says that the last bus has left, and when the first comes', async () => {
+  test('shows the next departure after the last bus has left', async () => {
     await openStop({}, '2027-01-13T23:50:00+08:00');
 
     expect(getRow()).toHaveTextContent(/Last bus has left.*Next: tomorrow 05:35/);
   });
 
-  test('says that a route is not running today, and when it next does', async () => {
+  test('shows the next departure of a route that is not running today', async () => {
     await renderApp({ url: '/stop/4051', now: '2027-01-16T10:00:00+08:00' });
 
     expect(screen.getByRole('button', { name: /^287P to/ })).toHaveTextContent(
@@ -149,7 +158,7 @@ describe('when no bus will come', () => {
 });
 
 describe('polling', () => {
-  test('asks every 30 s', async () => {
+  test('repeats the request every 30 s', async () => {
     const { services } = await openStop({});
 
     await advanceTime(61_000);
@@ -166,7 +175,7 @@ describe('polling', () => {
     expect(services.arrivals.queries).toHaveLength(1);
   });
 
-  test('resumes at once when the app returns', async () => {
+  test('resumes immediately when the app returns to the foreground', async () => {
     const { services } = await openStop({});
     await setAppInForeground(false);
     await advanceTime(120_000);
@@ -192,7 +201,7 @@ test.each([
   ['London', 0, 1],
   ['Los Angeles', 480, 1],
 ])(
-  'gives Hong Kong times on a device in %s, labelled only abroad',
+  'shows Hong Kong times on a device in %s, labelled only in another time zone',
   async (_, offset, labelCount) => {
     const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
     await openStop({});

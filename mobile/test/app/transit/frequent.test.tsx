@@ -27,23 +27,32 @@ async function storeEntries(...entries: Partial<FrequentRoute>[]) {
   await AsyncStorage.setItem('dimgo.frequent', JSON.stringify({ version: 1, state }));
 }
 
-const getNumbers = () => getButtonLabels(FREQUENT_ROW).map((label) => label.split(' ')[0]);
+const getRouteNumbers = () => getButtonLabels(FREQUENT_ROW).map((label) => label.split(' ')[0]);
 
 test('opening a route adds 1 to its count', async () => {
   await storeEntries({ routeId: '1053', useCount: 3 });
   const { user } = await renderApp();
 
   await pressButton(user, /^1A to/);
-  await pressButton(user, 'Switch direction');
 
   expect(useFrequentStore.getState().entries).toMatchObject([{ routeId: '1053', useCount: 4 }]);
+});
+
+test('switching direction in a route opened from Frequent changes no count', async () => {
+  await storeEntries({ routeId: '1053', useCount: 3 });
+  const { user } = await renderApp();
+  await pressButton(user, /^1A to/);
+
+  await pressButton(user, 'Switch direction');
+
+  expect(useFrequentStore.getState().entries).toMatchObject([{ direction: 1, useCount: 4 }]);
 });
 
 test('lists pinned routes above more used ones', async () => {
   await storeEntries({ routeId: '1001', useCount: 9 }, { routeId: '1053', pinned: true });
   await renderApp();
 
-  expect(getNumbers()).toEqual(['1A', '1']);
+  expect(getRouteNumbers()).toEqual(['1A', '1']);
 });
 
 test('shows the live arrivals at the nearest stop', async () => {
@@ -61,7 +70,7 @@ test('shows the live arrivals at the nearest stop', async () => {
   ).toBeOnTheScreen();
 });
 
-test('shows the stop that the rider pinned in place of the nearest', async () => {
+test('shows the stop that the rider pinned instead of the nearest', async () => {
   const { user } = await renderApp({ url: '/route/1001' });
 
   await pressButton(user, 'Pin a stop');
@@ -86,7 +95,7 @@ test('keeps only the matching routes above a search', async () => {
 
   await typeAndWaitForDebounce(user, 'Route number', '6');
 
-  expect(getNumbers()).toEqual(['6']);
+  expect(getRouteNumbers()).toEqual(['6']);
 });
 
 test('removes a route with its button', async () => {
@@ -94,20 +103,32 @@ test('removes a route with its button', async () => {
   const { user } = await renderApp();
 
   await pressButton(user, 'Edit');
-  await pressButton(user, 'Remove 1A');
+  await pressButton(user, 'Remove 1A to Star Ferry');
 
-  expect(getNumbers()).toEqual(['6']);
+  expect(getRouteNumbers()).toEqual(['6']);
 });
 
-test('puts a removed route back in its position on undo', async () => {
+test('labels the remove buttons of two directions by destination', async () => {
+  await storeEntries({ routeId: '1001', direction: 1 }, { routeId: '1001', direction: 2 });
+  const { user } = await renderApp();
+
+  await pressButton(user, 'Edit');
+
+  expect(getButtonLabels(/^Remove/)).toEqual([
+    'Remove 1 to Star Ferry',
+    'Remove 1 to Chuk Yuen Estate',
+  ]);
+});
+
+test('restores a removed route at its index on undo', async () => {
   await storeEntries({ routeId: '1053', pinned: true }, { routeId: '1253', pinned: true });
   const { user } = await renderApp();
   await pressButton(user, 'Edit');
-  await pressButton(user, 'Remove 1A');
+  await pressButton(user, 'Remove 1A to Star Ferry');
 
   await pressButton(user, 'Undo');
 
-  expect(getNumbers()).toEqual(['1A', '6']);
+  expect(getRouteNumbers()).toEqual(['1A', '6']);
 });
 
 test('names a saved route that has left the timetable', async () => {
@@ -123,5 +144,5 @@ test('keeps the other routes when one stored entry is damaged', async () => {
   await storeEntries({ routeId: '1053', useCount: -1 }, { routeId: '1253' });
   await renderApp();
 
-  expect(getNumbers()).toEqual(['6']);
+  expect(getRouteNumbers()).toEqual(['6']);
 });

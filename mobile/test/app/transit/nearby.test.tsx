@@ -25,11 +25,11 @@ function openNearby(changes: Partial<FakeServices['location']> = {}) {
   return renderApp({ url: '/nearby', prepare: ({ location }) => Object.assign(location, changes) });
 }
 
-async function moveTo({ location }: FakeServices, position: Coordinate) {
+async function setPosition({ location }: FakeServices, position: Coordinate) {
   await act(async () => location.moveTo(position));
 }
 
-function scrollTo(y: number) {
+function scrollList(y: number) {
   const size = { width: 390, height: 600 };
   fireEvent.scroll(screen.getByLabelText('Nearby stops'), {
     nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
@@ -74,14 +74,14 @@ describe('the list', () => {
     expect(services.arrivals.queries).toMatchObject([{ stopIds: { length: 4 } }]);
   });
 
-  test('widens to 1 km and says so', async () => {
+  test('widens to 1 km with a notice', async () => {
     await openNearby({ position: { lat: 22.2025, lon: 114.0285 } });
 
     expect(screen.getByText('No stops within 500 m. Widened to 1 km.')).toBeOnTheScreen();
     expect(getStopNames()).toEqual(['Cheung Chau Ferry Pier']);
   });
 
-  test('says when there is no stop within 1 km', async () => {
+  test('shows an empty state when there is no stop within 1 km', async () => {
     await openNearby({ position: { lat: 22.41, lon: 114.3 } });
 
     expect(screen.getByText('No stops within 1 km')).toBeOnTheScreen();
@@ -125,31 +125,40 @@ describe('filters', () => {
   });
 });
 
-describe('as the rider moves', () => {
-  test('the list follows', async () => {
+describe('when the position changes', () => {
+  test('the list updates', async () => {
     const { services } = await openNearby();
 
-    await moveTo(services, MONG_KOK);
+    await setPosition(services, MONG_KOK);
 
     expect(getStopNames()[0]).toMatch(/^Mong Kok/);
   });
 
-  test('the list holds still under a finger, and follows once it lifts', async () => {
+  test('the list keeps its order during a touch', async () => {
     const { services } = await openNearby();
     fireEvent(screen.getByLabelText('Nearby stops'), 'touchStart');
 
-    await moveTo(services, MONG_KOK);
+    await setPosition(services, MONG_KOK);
+
     expect(getStopNames()[0]).toBe('Tsim Sha Tsui');
+  });
+
+  test('the list updates when the touch ends', async () => {
+    const { services } = await openNearby();
+    fireEvent(screen.getByLabelText('Nearby stops'), 'touchStart');
+    await setPosition(services, MONG_KOK);
+
     fireEvent(screen.getByLabelText('Nearby stops'), 'touchEnd');
     await advanceTime(0);
+
     expect(getStopNames()[0]).toMatch(/^Mong Kok/);
   });
 
-  test('a scrolled list holds still and offers an update', async () => {
+  test('a scrolled list keeps its order and offers an update', async () => {
     const { services } = await openNearby();
-    scrollTo(300);
+    scrollList(300);
 
-    await moveTo(services, MONG_KOK);
+    await setPosition(services, MONG_KOK);
 
     expect(getStopNames()[0]).toBe('Tsim Sha Tsui');
     expect(screen.getByRole('button', { name: 'You’ve moved. Update list' })).toBeOnTheScreen();
@@ -157,7 +166,7 @@ describe('as the rider moves', () => {
 });
 
 describe('without a position in Hong Kong', () => {
-  test('asks for the permission on first use', async () => {
+  test('requests the permission on first use', async () => {
     await openNearby({ permission: 'undetermined' });
 
     expect(await screen.findByRole('button', { name: /^Tsim Sha Tsui, MTR/ })).toBeOnTheScreen();
@@ -171,13 +180,13 @@ describe('without a position in Hong Kong', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('says when the device has no position', async () => {
+  test('shows an empty state when the device has no position', async () => {
     await openNearby({ position: null });
 
     expect(screen.getByText('Can’t find your location')).toBeOnTheScreen();
   });
 
-  test('says when the rider is abroad', async () => {
+  test('shows an empty state outside Hong Kong', async () => {
     await openNearby({ position: { lat: 51.5072, lon: -0.1276 } });
 
     expect(screen.getByText('You’re outside Hong Kong')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { advanceTime, renderApp } from '../../support/renderApp';
 import { getButtonLabels, pressButton, typeAndWaitForDebounce } from '../../support/transitSample';
 
 describe('search', () => {
-  test('waits for a pause of 250 ms', async () => {
+  test('is debounced by 250 ms', async () => {
     const { user } = await renderApp();
     await user.type(screen.getByLabelText('Route number'), '1A');
 
@@ -16,7 +16,7 @@ describe('search', () => {
     expect(getButtonLabels(/^1A, /)).toHaveLength(1);
   });
 
-  test('takes at most 40 characters', async () => {
+  test('accepts at most 40 characters', async () => {
     const { user } = await renderApp();
 
     await typeAndWaitForDebounce(user, 'Route number', 'x'.repeat(41));
@@ -24,7 +24,7 @@ describe('search', () => {
     expect(screen.getByLabelText('Route number')).toHaveDisplayValue('x'.repeat(40));
   });
 
-  test('tells routes of one number apart by operator and region', async () => {
+  test('distinguishes routes of one number by operator and region', async () => {
     const { user } = await renderApp();
 
     await typeAndWaitForDebounce(user, 'Route number', '1');
@@ -54,18 +54,27 @@ describe('search', () => {
     expect(screen.getByRole('heading', { name: 'La Salle Road' })).toBeOnTheScreen();
   });
 
-  test('offers a name search when no number matches, and lists a line above its stops', async () => {
+  test('offers a name search when no number matches', async () => {
     const { user } = await renderApp();
     await typeAndWaitForDebounce(user, 'Route number', 'star ferry');
 
     await pressButton(user, 'Search by name');
+
+    expect(screen.getByLabelText('Stop, station or line name')).toHaveDisplayValue('star ferry');
+  });
+
+  test('lists a line above the stops that share its name', async () => {
+    const { user } = await renderApp();
+    await user.press(screen.getByRole('radio', { name: 'Stop name' }));
+
+    await typeAndWaitForDebounce(user, 'Stop, station or line name', 'star ferry');
 
     expect(getButtonLabels(/Star Ferry/)[0]).toMatch(/^Tsim Sha Tsui and Central, Star Ferry/);
   });
 });
 
 describe('company chips', () => {
-  test('are remembered in the settings', async () => {
+  test('are stored in the settings', async () => {
     const { user } = await renderApp();
 
     await pressButton(user, 'Citybus');
@@ -91,7 +100,7 @@ describe('company chips', () => {
     expect(getButtonLabels(/^1A, /)).toHaveLength(1);
   });
 
-  test('ignore a remembered company that has left the timetable', async () => {
+  test('ignore a stored company that has left the timetable', async () => {
     updateSettings({ companyFilter: ['NWFB'] });
     await renderApp();
 
