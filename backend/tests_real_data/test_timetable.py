@@ -212,6 +212,12 @@ def test_gives_circular_kmb_10_one_direction(feed):
     assert {pattern["direction"] for pattern in feed.list_patterns(route)} == {1}
 
 
+def test_gives_the_morning_and_evening_trips_of_4x_opposite_directions(feed):
+    patterns = feed.list_patterns(feed.find_route("8257"))
+    main_patterns = [pattern for pattern in patterns if pattern["kind"] == "main"]
+    assert [pattern["destination_en"] for pattern in main_patterns] == ["Central", "Wah Fu"]
+
+
 def test_runs_no_minibus_all_night_for_a_mistyped_window(feed):
     patterns = feed.list_patterns(feed.find_route("2004091"))
     departures = [feed.list_departure_seconds(p["pattern_index"], MONDAY) for p in patterns]

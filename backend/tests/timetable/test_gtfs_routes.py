@@ -41,6 +41,18 @@ def test_makes_an_opposite_one_way_variant_the_second_direction(tmp_path):
     assert (evening.direction, evening.kind) == (2, "main")
 
 
+def test_reverses_an_opposite_variant_that_shares_a_one_way_loop(tmp_path):
+    morning = SourceRoute("1", [1, 2, 3, 4, 5, 6], number="87D")
+    network = import_gtfs(tmp_path, morning, build_variant("2", [106, 105, 3, 4, 102, 101]))
+    assert find_pattern(network, "2-1").direction == 2
+
+
+def test_keeps_the_direction_of_a_short_variant_on_a_section_that_turns_back(tmp_path):
+    hairpin = SourceRoute("1", [1, 5, 9, 108, 107, 106], number="87D")
+    network = import_gtfs(tmp_path, hairpin, build_variant("2", [108, 107, 106]))
+    assert find_pattern(network, "2-1").direction == 1
+
+
 @pytest.mark.parametrize(
     ("stops", "name", "expected"),
     [

@@ -12,6 +12,10 @@ from dimgo.geometry import FloatArray, project_to_metres
 from dimgo.timetable.gtfs.source_routes import SourceRoute
 from dimgo.timetable.network import Pattern, Stop
 
+# The share of a variant's hops that its overlap must reach to decide the direction. Opposite
+# patterns use opposite kerbs, so the few stops that they share are on one-way loops, in one order.
+MIN_OVERLAP_SHARE = 0.5
+
 
 def assign_directions(variants: Sequence[SourceRoute], stops: Mapping[str, Stop]) -> None:
     """Set `direction` on the patterns of `variants`, of which the first is the main one."""
@@ -33,9 +37,9 @@ def _is_reversed(variant: SourceRoute, main: SourceRoute, stops: Mapping[str, St
         for index, pattern in enumerate(variant.patterns)
         for main_index, main_pattern in enumerate(main.patterns)
     )
-    if overlap != 0 and not variant.is_circular:
+    hop_count = sum(len(pattern.stop_ids) - 1 for pattern in variant.patterns)
+    if abs(overlap) >= MIN_OVERLAP_SHARE * hop_count and not variant.is_circular:
         return overlap < 0
-    # The two sides of a road have different stops, so opposite patterns may share none.
     headings = [_compute_heading(route.patterns[0], stops) for route in (variant, main)]
     return bool(np.dot(*headings) < 0)
 
