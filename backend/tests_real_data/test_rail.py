@@ -13,7 +13,6 @@ from dimgo.sources.files import locate_source_files
 from dimgo.timetable.network import MONDAY_TO_FRIDAY, SATURDAY, SUNDAY
 from dimgo.timetable.osm_shapes import trace_osm_shapes
 from dimgo.timetable.rail import build_rail_network
-from dimgo.timetable.rail.links import LINKED_STATION_METRES
 from tests.timetable.rail.schedule_queries import (
     get_route,
     list_departures,
@@ -115,12 +114,10 @@ def test_central_to_tsim_sha_tsui_costs_10_60(network):
 
 
 def test_has_a_through_fare_between_any_two_stops_of_a_fare_network(network):
-    # MTR's table has no fare between two linked stations, which are a walk apart.
-    linked_pairs = {pair for stop_ids in LINKED_STATION_METRES for pair in permutations(stop_ids)}
     for fare_network in ("mtr", "lightRail"):
         routes = [route for route in network.routes if route.fare_network == fare_network]
         stop_ids = {s for route in routes for pattern in route.patterns for s in pattern.stop_ids}
-        assert set(permutations(stop_ids, 2)) - linked_pairs <= network.through_fare_cents.keys()
+        assert set(permutations(stop_ids, 2)) <= network.through_fare_cents.keys()
 
 
 def test_prices_every_airport_express_journey_that_is_allowed(network):

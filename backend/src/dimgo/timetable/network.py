@@ -110,5 +110,6 @@ class Network:
     agencies: list[Agency]
     stops: dict[str, Stop]
     routes: list[Route]
-    # Adult fare in cents by (entry stop id, exit stop id), within one fare network.
+    # Adult fare in cents by (entry stop id, exit stop id), within one fare network. It is 0
+    # between two linked stations.
     through_fare_cents: dict[tuple[str, str], int] = field(default_factory=dict)

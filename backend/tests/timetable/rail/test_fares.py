@@ -28,7 +28,13 @@ def test_has_a_through_fare_between_lines(tmp_path):
 
     network = build_network(tmp_path, mtr=paths, fares={MTR_FARES: [("CEN", "HUH", 12.2)]})
 
-    assert network.through_fare_cents == {("MTR-CEN", "MTR-HUH"): 1220}
+    assert network.through_fare_cents["MTR-CEN", "MTR-HUH"] == 1220
+
+
+def test_marks_linked_stations_with_a_through_fare_of_zero(tmp_path):
+    network = build_network(tmp_path, mtr={"TWL UT": "CEN TST", "TML DT": "ETS HUH"})
+
+    assert network.through_fare_cents == {("MTR-TST", "MTR-ETS"): 0, ("MTR-ETS", "MTR-TST"): 0}
 
 
 def test_prices_airport_express_from_its_own_table_outside_any_fare_network(tmp_path):

@@ -1,4 +1,4 @@
-import { getPatternFareHkd, getThroughFareHkd } from '../timetable/fares';
+import { areStationsLinked, getPatternFareHkd, getThroughFareHkd } from '../timetable/fares';
 import {
   getRidePattern,
   getRideRoute,
@@ -10,12 +10,6 @@ import type { Ride } from './searchState';
 import type { RideLeg } from './types';
 
 export type RideFare = Pick<RideLeg, 'fareHkd' | 'isFareIncluded'>;
-
-/** The pairs of stations between which a walk keeps one MTR fare. */
-const LINKED_STOP_IDS = [
-  ['MTR-CEN', 'MTR-HOK'],
-  ['MTR-TST', 'MTR-ETS'],
-];
 
 /** The fare of each ride. The first of consecutive rides in one fare network carries them all. */
 export function getRideFares(context: PlanContext, rides: Ride[]): RideFare[] {
@@ -51,9 +45,7 @@ export function sumFaresHkd(fares: RideFare[]): number | null {
 function isWithinFareNetwork(context: PlanContext, previous: Ride, next: Ride): boolean {
   const { fareNetwork } = getRideRoute(context, previous);
   if (fareNetwork === null || fareNetwork !== getRideRoute(context, next).fareNetwork) return false;
-  const fromId = getStopAt(context, previous.alightPosition).id;
-  const toId = getStopAt(context, next.boardPosition).id;
-  return (
-    fromId === toId || LINKED_STOP_IDS.some((ids) => ids.includes(fromId) && ids.includes(toId))
-  );
+  const fromStop = getStopAt(context, previous.alightPosition);
+  const toStop = getStopAt(context, next.boardPosition);
+  return fromStop.id === toStop.id || areStationsLinked(context.timetable, fromStop, toStop);
 }

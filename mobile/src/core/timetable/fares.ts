@@ -42,6 +42,15 @@ export function getThroughFareHkd(
   return arrays.throughFareKeys[index] === key ? convertToHkd(arrays.throughFares[index]) : null;
 }
 
+/**
+ * Whether a walk between two stations of one fare network keeps one fare. Their through fare is
+ * then 0, or absent in a feed from release 1.0.0.
+ */
+export function areStationsLinked(timetable: Timetable, fromStop: Stop, toStop: Stop): boolean {
+  const fareHkd = getThroughFareHkd(timetable, fromStop, toStop);
+  return fareHkd === 0 || fareHkd === null;
+}
+
 function convertToHkd(fareUnits: number): number | null {
   return fareUnits === UNKNOWN_FARE ? null : fareUnits / FARE_UNITS_PER_HKD;
 }

@@ -18,21 +18,20 @@ describe('fares', () => {
       ],
     });
 
-  function planTwoTrains(alightId: string, boardId: string) {
+  /** Alights at B and boards at `boardId`. `walkFareHkd` is the through fare between the two. */
+  function planTwoTrains(boardId: string, walkFareHkd?: number) {
     const mtr = { mode: 'rail', fareNetwork: 'mtr' } as const;
     const spec: TimetableSpec = {
-      stops: createStops({ A: 0, [alightId]: 3000, [boardId]: 3200, C: 6000 }, { mode: 'rail' }),
-      routes: [
-        createRoute('1', ['A', alightId], {}, mtr),
-        createRoute('2', [boardId, 'C'], {}, mtr),
-      ],
-      transfers: alightId === boardId ? [] : [[alightId, boardId, 240]],
+      stops: createStops({ A: 0, B: 3000, [boardId]: 3200, C: 6000 }, { mode: 'rail' }),
+      routes: [createRoute('1', ['A', 'B'], {}, mtr), createRoute('2', [boardId, 'C'], {}, mtr)],
+      transfers: boardId === 'B' ? [] : [['B', boardId, 240]],
       throughFares: [
-        ['A', alightId, 5],
+        ['A', 'B', 5],
         [boardId, 'C', 7],
         ['A', 'C', 10.6],
       ],
     };
+    if (walkFareHkd !== undefined) spec.throughFares?.push(['B', boardId, walkFareHkd]);
     return planOnNetwork(spec);
   }
 
@@ -48,7 +47,7 @@ describe('fares', () => {
   });
 
   test('charges one through fare for two MTR lines', async () => {
-    const [first] = await planTwoTrains('B', 'B');
+    const [first] = await planTwoTrains('B');
     expect(getRideLegs(first)).toMatchObject([
       { fareHkd: 10.6, isFareIncluded: false },
       { fareHkd: 0, isFareIncluded: true },
@@ -56,12 +55,17 @@ describe('fares', () => {
   });
 
   test('keeps the through fare between linked stations', async () => {
-    const [first] = await planTwoTrains('MTR-TST', 'MTR-ETS');
+    const [first] = await planTwoTrains('D', 0);
+    expect(first.fareHkd).toBe(10.6);
+  });
+
+  test('keeps the through fare between linked stations in a feed that omits their 0', async () => {
+    const [first] = await planTwoTrains('D');
     expect(first.fareHkd).toBe(10.6);
   });
 
   test('charges two fares after a walk between other stations', async () => {
-    const [first] = await planTwoTrains('MTR-MOK', 'MTR-MKK');
+    const [first] = await planTwoTrains('D', 4.9);
     expect(first.fareHkd).toBe(12);
   });
 

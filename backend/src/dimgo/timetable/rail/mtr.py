@@ -8,6 +8,7 @@ from dimgo.timetable.network import Agency, Network, Route, Stop
 from dimgo.timetable.rail.facts import SERVICE_FACTS_PATH, RailFacts
 from dimgo.timetable.rail.fares import read_fare_table, select_through_fares
 from dimgo.timetable.rail.gazetteer import STATION_TYPE, RailGazetteer
+from dimgo.timetable.rail.links import build_link_fares
 from dimgo.timetable.rail.mtr_patterns import Line, build_line_patterns, make_stop_id
 from dimgo.timetable.rail.route_names import build_long_name
 from dimgo.timetable.rail.run_times import compute_positions
@@ -41,7 +42,8 @@ def build_mtr_network(directory: Path, facts: RailFacts, gazetteer: RailGazettee
             fares=airport_fares if is_airport_express else fares,
         )
         routes.append(_build_route(list_path, code, line, facts))
-    return Network([AGENCY], stops, routes, select_through_fares(fares, stop_ids_by_number))
+    through_fares = select_through_fares(fares, stop_ids_by_number) | build_link_fares(stops)
+    return Network([AGENCY], stops, routes, through_fares)
 
 
 def _build_stop(station: Station, facts: RailFacts, gazetteer: RailGazetteer) -> Stop:
