@@ -14,30 +14,33 @@ from dimgo.timetable.models import PublishedRoute, PublishedStop
 class StopQuery:
     stop_id: str
 
+    def __str__(self) -> str:
+        return f"stopId {self.stop_id!r}"
+
 
 @dataclass(frozen=True)
 class RouteQuery:
     route_id: str
     direction: int
 
+    def __str__(self) -> str:
+        return f"routeId {self.route_id!r}"
+
 
 BoardQuery = StopQuery | RouteQuery
 
 
-class UnknownIdError(LookupError):
-    """The timetable has no stop or route with the requested id."""
-
-
-def select_links(engine: Engine, query: BoardQuery) -> Sequence[StopLink]:
+def select_links(engine: Engine, query: BoardQuery) -> Sequence[StopLink] | None:
+    """Return None when the timetable has no stop or route with the id of `query`."""
     with Session(engine) as session:
         if isinstance(query, StopQuery):
             if session.get(PublishedStop, query.stop_id) is None:
-                raise UnknownIdError(f"stopId {query.stop_id!r} is not in the timetable")
+                return None
             statement = select(StopLink).where(StopLink.stop_id == query.stop_id)
         else:
             route = session.get(PublishedRoute, query.route_id)
             if route is None:
-                raise UnknownIdError(f"routeId {query.route_id!r} is not in the timetable")
+                return None
             statement = select(StopLink).where(
                 StopLink.route_id == route.route_id, StopLink.direction == query.direction
             )

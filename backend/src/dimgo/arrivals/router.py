@@ -7,9 +7,9 @@ from fastapi import APIRouter, Depends, FastAPI, HTTPException, Query, Request, 
 from pydantic import Field
 
 from dimgo.arrivals.adapters.registry import create_link_readers
-from dimgo.arrivals.links import BoardQuery, RouteQuery, StopQuery, UnknownIdError
+from dimgo.arrivals.links import BoardQuery, RouteQuery, StopQuery
 from dimgo.arrivals.schemas import ArrivalPrediction, ServiceAlert
-from dimgo.arrivals.service import ArrivalsService, BoardJson
+from dimgo.arrivals.service import ArrivalsService, BoardJson, UnknownIdError
 from dimgo.schemas import ErrorResponse
 
 MAX_STOP_COUNT = 10
@@ -63,7 +63,10 @@ router = APIRouter(
 
 @router.get("/arrivals", response_model=list[ArrivalPrediction])
 async def get_arrivals(request: Request, board: BoardDependency) -> Response:
-    """The operators' predictions at up to 10 stops, or along one route direction, soonest first."""
+    """The operators' predictions at up to 10 stops, or along one route direction, soonest first.
+
+    An unknown `stopId` is skipped. The reply is a 404 only when every requested id is unknown.
+    """
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
         return Response(board.gzip_predictions, media_type="application/json", headers=headers)

@@ -16,17 +16,21 @@ from dimgo.arrivals.links import BoardQuery, RouteQuery, select_links
 from dimgo.arrivals.models import StopLink
 from dimgo.arrivals.schemas import ArrivalPrediction, ServiceAlert
 
-# The app gives up after 8 s. Longer than one request's timeout, because an adapter can need two.
+# The app's timeout is 8 s. Longer than one request's timeout, because an adapter can need two.
 DEADLINE_SECONDS = 3.5
-# These two spare a busy stop the merge, the serialisation and the compression on every request.
+# These two caches avoid a merge, a serialisation and a compression per request.
 BOARD_CACHE_SECONDS = 4
 JSON_CACHE_SECONDS = 1
-# How long a new import can go unnoticed.
+# The maximum delay before a new import takes effect.
 LINK_CACHE_SECONDS = 120
 CACHE_SIZE = 2048
 
 _PREDICTIONS = TypeAdapter(list[ArrivalPrediction])
 _ALERTS = TypeAdapter(list[ServiceAlert])
+
+
+class UnknownIdError(LookupError):
+    """The timetable has none of the requested ids."""
 
 
 class BoardJson(NamedTuple):
@@ -44,11 +48,18 @@ class ArrivalsService:
         self._get_json = alru_cache(CACHE_SIZE, ttl=JSON_CACHE_SECONDS)(self._render_json)
 
     async def get_board_json(self, queries: Sequence[BoardQuery]) -> BoardJson:
-        """Return the merged boards of `queries`, soonest first. Raises `UnknownIdError`."""
+        """Return the merged boards of `queries`, soonest first.
+
+        An unknown id is skipped, because an app's timetable can be older than the server's.
+        Raises `UnknownIdError` when every id is unknown.
+        """
         return await self._get_json(*queries)
 
     async def _render_json(self, *queries: BoardQuery) -> BoardJson:
-        boards = await asyncio.gather(*map(self._get_board, queries))
+        results = await asyncio.gather(*map(self._get_board, queries))
+        boards = [board for board in results if board is not None]
+        if not boards:
+            raise UnknownIdError("; ".join(f"{query} is not in the timetable" for query in queries))
         predictions = [prediction for board in boards for prediction in board.predictions]
         predictions.sort(key=lambda prediction: prediction.eta_at)
         alerts = [alert for board in boards for alert in board.alerts]
@@ -59,14 +70,16 @@ class ArrivalsService:
             alerts=_ALERTS.dump_json(alerts, by_alias=True),
         )
 
-    async def _load_board(self, query: BoardQuery) -> Board:
+    async def _load_board(self, query: BoardQuery) -> Board | None:
+        links = await self._get_links(query)
+        if links is None:
+            return None
         is_route = isinstance(query, RouteQuery)
         readers = self._readers.for_route if is_route else self._readers.for_stop
-        links = await self._get_links(query)
         readings = (_read_link(readers.get(link.operator), link) for link in links)
         return build_board(await asyncio.gather(*readings))
 
-    async def _load_links(self, query: BoardQuery) -> Sequence[StopLink]:
+    async def _load_links(self, query: BoardQuery) -> Sequence[StopLink] | None:
         return await asyncio.to_thread(select_links, self._engine, query)
 
 
