@@ -3,18 +3,13 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 
 import httpx
-from fastapi import APIRouter, Depends, FastAPI, HTTPException, Query, Request, Response, status
-from pydantic import Field
+from fastapi import APIRouter, FastAPI, HTTPException, Query, Request, Response, status
 
 from dimgo.arrivals.adapters.registry import create_link_readers
 from dimgo.arrivals.links import BoardQuery, RouteQuery, StopQuery
-from dimgo.arrivals.schemas import ArrivalPrediction, ServiceAlert
+from dimgo.arrivals.schemas import ArrivalPrediction, BoardParameters, ServiceAlert
 from dimgo.arrivals.service import ArrivalsService, BoardJson, UnknownIdError
 from dimgo.schemas import ErrorResponse
-
-MAX_STOP_COUNT = 10
-
-Id = Annotated[str, Field(max_length=64, pattern=r"^[^\x00]+$")]
 
 
 @asynccontextmanager
@@ -30,12 +25,8 @@ async def manage_service(app: FastAPI) -> AsyncIterator[None]:
         yield
 
 
-async def get_board(
-    request: Request,
-    stop_ids: Annotated[list[Id] | None, Query(alias="stopId", max_length=MAX_STOP_COUNT)] = None,
-    route_id: Annotated[Id | None, Query(alias="routeId")] = None,
-    direction: Annotated[int | None, Query(ge=1, le=2)] = None,
-) -> BoardJson:
+async def get_board(request: Request, parameters: BoardParameters) -> BoardJson:
+    stop_ids, route_id, direction = parameters.stop_ids, parameters.route_id, parameters.direction
     queries: list[BoardQuery]
     if stop_ids and route_id is None and direction is None:
         queries = [StopQuery(stop_id) for stop_id in dict.fromkeys(stop_ids)]
@@ -52,8 +43,6 @@ async def get_board(
         raise HTTPException(status.HTTP_404_NOT_FOUND, str(error)) from error
 
 
-BoardDependency = Annotated[BoardJson, Depends(get_board)]
-
 router = APIRouter(
     tags=["arrivals"],
     lifespan=manage_service,
@@ -62,11 +51,14 @@ router = APIRouter(
 
 
 @router.get("/arrivals", response_model=list[ArrivalPrediction])
-async def get_arrivals(request: Request, board: BoardDependency) -> Response:
+async def get_arrivals(
+    request: Request, parameters: Annotated[BoardParameters, Query()]
+) -> Response:
     """The operators' predictions at up to 10 stops, or along one route direction, soonest first.
 
     An unknown `stopId` is skipped. The reply is a 404 only when every requested id is unknown.
     """
+    board = await get_board(request, parameters)
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
         return Response(board.gzip_predictions, media_type="application/json", headers=headers)
@@ -74,6 +66,7 @@ async def get_arrivals(request: Request, board: BoardDependency) -> Response:
 
 
 @router.get("/alerts", response_model=list[ServiceAlert])
-async def get_alerts(board: BoardDependency) -> Response:
+async def get_alerts(request: Request, parameters: Annotated[BoardParameters, Query()]) -> Response:
     """Suspensions and notices, from the same operator replies as `/arrivals`."""
+    board = await get_board(request, parameters)
     return Response(board.alerts, media_type="application/json")

@@ -1,13 +1,16 @@
-"""Response bodies of `/arrivals` and `/alerts`."""
+"""Query parameters and response bodies of `/arrivals` and `/alerts`."""
 
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, BaseModel, Field
 
 from dimgo.schemas import ApiSchema
 
+MAX_STOP_COUNT = 10
+
 AlertKind = Literal["suspension", "serviceEnded", "notRunningToday", "delay", "notice"]
 
+Id = Annotated[str, Field(max_length=64, pattern=r"^[^\x00]+$")]
 Direction = Annotated[int, Field(ge=1, le=2)]
 Seq = Annotated[
     int,
@@ -19,6 +22,14 @@ Seq = Annotated[
 FetchedAt = Annotated[
     AwareDatetime, Field(description="When the operator produced the data, not when it was cached.")
 ]
+
+
+class BoardParameters(BaseModel):
+    """FastAPI extracts a model's parameters once per request, and separate parameters twice."""
+
+    stop_ids: list[Id] | None = Field(None, alias="stopId", max_length=MAX_STOP_COUNT)
+    route_id: Id | None = Field(None, alias="routeId")
+    direction: Direction | None = None
 
 
 class ArrivalPrediction(ApiSchema):
