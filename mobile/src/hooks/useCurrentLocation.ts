@@ -3,7 +3,11 @@ import { useEffect } from 'react';
 import type { Coordinate } from '@/core/geo';
 import { usePermission } from '@/query/permissions';
 import { useServices } from '@/services/ServicesContext';
-import { usePositionStore } from '@/stores/positionStore';
+import {
+  reportPositionUnavailable,
+  startPositionWatch,
+  usePositionStore,
+} from '@/stores/positionStore';
 
 import { useIsScreenVisible } from './useIsScreenVisible';
 
@@ -14,10 +18,6 @@ type CurrentLocation =
   | { status: 'located'; position: Coordinate }
   | { status: 'undetermined' | 'locating' | 'denied' | 'unavailable'; position: null };
 
-function reportUnavailable(): void {
-  usePositionStore.setState({ position: null, isUnavailable: true });
-}
-
 /**
  * Follows the rider while the screen is visible.
  * With `shouldRequestPermission`, it also asks for the permission if the rider has not yet decided.
@@ -25,7 +25,8 @@ function reportUnavailable(): void {
 export function useCurrentLocation({ shouldRequestPermission = false } = {}): CurrentLocation {
   const { location } = useServices();
   const { state: permission, request } = usePermission('location');
-  const { position, isUnavailable } = usePositionStore();
+  const position = usePositionStore((state) => state.position);
+  const isUnavailable = usePositionStore((state) => state.isUnavailable);
   const isWatching = useIsScreenVisible() && permission === 'granted';
   const isWaiting = isWatching && position === null;
 
@@ -37,16 +38,13 @@ export function useCurrentLocation({ shouldRequestPermission = false } = {}): Cu
 
   useEffect(() => {
     if (isWatching) {
-      return location.watchPosition(
-        (newPosition) => usePositionStore.setState({ position: newPosition, isUnavailable: false }),
-        reportUnavailable,
-      );
+      return startPositionWatch(location);
     }
   }, [isWatching, location]);
 
   useEffect(() => {
     if (isWaiting) {
-      const timeout = setTimeout(reportUnavailable, LOCATION_TIMEOUT_MS);
+      const timeout = setTimeout(reportPositionUnavailable, LOCATION_TIMEOUT_MS);
       return () => clearTimeout(timeout);
     }
   }, [isWaiting]);
