@@ -63,6 +63,12 @@ def test_keeps_the_direction_of_a_short_variant_on_a_section_that_turns_back(tmp
         ),
         ([3, 4, 5], ("MARKET - NORTH END", "街市 - 北端"), ("From Market", "街市開出")),
         ([1, 2, 3], ("SOUTH END - MARKET", "南端 - 街市"), ("To Market", "往街市")),
+        ([3, 4, 5], ("MARKET - NORTH PIER", "街市 - 北碼頭"), ("From Market", "街市開出")),
+        (
+            [1, 2, 3],
+            ("SOUTH END - MARKET (SPECIAL SERVICE TO MARKET)", "南端 - 街市(街市特別班次)"),
+            ("To Market", "往街市"),
+        ),
         ([1, 2, 4, 5], MAIN.name, ("Omits Street 3", "不經第3街")),
         (
             [1, 2, 9, 4, 5],
@@ -121,6 +127,11 @@ def test_gives_a_circular_route_one_direction_that_ends_at_its_first_stop(tmp_pa
 def test_treats_a_route_named_circular_as_circular_when_its_last_stop_differs(tmp_path):
     [route] = import_gtfs(tmp_path, SourceRoute("1", [1, 2, 101], name=CIRCULAR_NAME)).routes
     assert route.is_circular
+
+
+def test_translates_a_terminal_by_its_stop_where_the_source_does_not(tmp_path):
+    [route] = import_gtfs(tmp_path, SourceRoute("1", name=("PIER - 第3街", "碼頭 - 第3街"))).routes
+    assert route.long_name.en == "Pier – Street 3"
 
 
 def test_swaps_the_terminals_of_the_return_direction(tmp_path):

@@ -1,8 +1,8 @@
 import pytest
 
 from dimgo.text import BilingualText
-from dimgo.timetable.names.cleaning import clean_chinese, clean_english
-from dimgo.timetable.names.route_names import parse_route_name, shorten_terminals
+from dimgo.timetable.names.cleaning import clean_chinese, clean_english, clean_name
+from dimgo.timetable.names.route_names import parse_route_name, remove_facility, shorten_terminals
 from dimgo.timetable.names.stop_names import parse_stop_names
 
 
@@ -15,7 +15,9 @@ from dimgo.timetable.names.stop_names import parse_stop_names
         ("BANK OF THE RIVER, THE PEAK", "Bank of the River, The Peak"),
         ("TO KWA WAN OPPOSITE TO ON TAT ESTATE", "To Kwa Wan opposite to On Tat Estate"),
         ("NO.12A 1ST STREET(EAST BOUND)", "No. 12A 1st Street (Eastbound)"),
-        ("BUS LAY-BY ON YUEN WO RAOD", "Bus Lay-by on Yuen Wo Road"),
+        ("BUS LAY-BY ON YUEN WO ROAD", "Bus Lay-by on Yuen Wo Road"),
+        ("AT THE BUS STOP OPPOSITE TO KWAI FONG", "At the Bus Stop opposite to Kwai Fong"),
+        ("OSCAR BY THE SEA", "Oscar by the Sea"),
         ("ROAD NEAR NEXT DIGITAL", "Road near Next Digital"),
         ("<b>A&amp;E</b>\0 ENTRANCE", "A&E Entrance"),
         ("KAT O/AP CHAU, G/F, BLOCK 1 - 7", "Kat O / Ap Chau, G/F, Block 1-7"),
@@ -24,8 +26,23 @@ from dimgo.timetable.names.stop_names import parse_stop_names
         ("WestK Quay (i.e. outside M+)", "WestK Quay (i.e. outside M+)"),
     ],
 )
-def test_writes_english_as_people_do(source, expected):
+def test_converts_english_to_title_case_with_regular_spacing(source, expected):
     assert clean_english(source) == expected
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("YUEN WO RAOD, OPPSITE MEI FOO STAION", "Yuen Wo Road, opposite Mei Foo Station"),
+        ("SHUI CHUEN O B/T", "Shui Chuen O Bus Terminus"),
+        ("LUNG CHEUNG GOVT. SEC.SCHOOL", "Lung Cheung Government Secondary School"),
+        ("ST. PAUL'S (LEE LOK ST.)", "St. Paul's (Lee Lok Street)"),
+        ("H.K.U.S.T.(NORTH), H.A.N.D.S", "HKUST (North), H.A.N.D.S"),
+        ("CHONG SAN RD NEAR L/P BE 2989", "Chong San Road near Lamp Post BE2989"),
+    ],
+)
+def test_corrects_and_expands_the_words_of_a_timetable_name(source, expected):
+    assert clean_name(BilingualText(source, "")).en == expected
 
 
 @pytest.mark.parametrize(
@@ -36,9 +53,11 @@ def test_writes_english_as_people_do(source, expected):
         ("中港城第６座", "中港城第6座"),
         ("承豐道, 近Miami Quay I", "承豐道，近Miami Quay I"),
         ("柏𣾷", "柏𣾷"),
+        ("譽.港灣 - A2出口", "譽‧港灣－A2出口"),
+        ("彩褔, 近港鐡站", "彩福，近港鐵站"),
     ],
 )
-def test_writes_chinese_with_its_own_punctuation(source, expected):
+def test_gives_chinese_standard_characters_and_punctuation(source, expected):
     assert clean_chinese(source) == expected
 
 
@@ -102,6 +121,52 @@ def test_rewrites_a_remark_without_its_generic_parts():
         "Morning peak hours, omits City Hall",
         "早上繁忙時段，不經大會堂",
     )
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        (("ONLY OMIT MA ON SHAN", "不經馬鞍山班次"), ("Omits Ma On Shan", "不經馬鞍山")),
+        (("NOT VIA WAH MING", "不經華明"), ("Omits Wah Ming", "不經華明")),
+        (("SPECIAL SERVICE VIA TIN WAN", "特別班次途經田灣"), ("Via Tin Wan", "經田灣")),
+        (("EVENING SPECIAL TRIPS ROUTE", "黃昏特別服務"), ("Evening departures", "黃昏班次")),
+        (("SCHOOL DAYS DEPARTURE", "上課日班次"), ("School day departures", "上課日班次")),
+        (
+            ("PEAK HOURS 0700 - 0900", "繁忙時段0700 - 0900"),
+            ("Peak hours 07:00–09:00", "繁忙時段07:00–09:00"),
+        ),
+        (
+            ("VIA TAI PO IN FANLING BOUND", "往粉嶺方向經大埔"),
+            ("Via Tai Po towards Fanling", "往粉嶺方向經大埔"),
+        ),
+    ],
+)
+def test_gives_the_remarks_of_all_operators_one_wording(source, expected):
+    long_name = BilingualText(f"A - B ({source[0]})", f"甲 - 乙({source[1]})")
+    assert parse_route_name(long_name).remark == expected
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        (
+            ("Lam Tin (Ping Tin Public Transport Interchange)", "藍田（平田公共運輸交匯處）"),
+            ("Lam Tin (Ping Tin)", "藍田（平田）"),
+        ),
+        (
+            ("Fanling Public Light Bus (Scheduled) Service Terminus", "粉嶺小巴（專線）服務總站"),
+            ("Fanling", "粉嶺"),
+        ),
+        (("Sheung Tak Public Terminus", "尚德公共交通總站"), ("Sheung Tak", "尚德")),
+    ],
+)
+def test_removes_the_facility_from_a_terminal(source, expected):
+    assert remove_facility(BilingualText(*source)) == expected
+
+
+def test_keeps_a_facility_that_is_the_whole_qualifier():
+    name = BilingualText("The Peak (Public Transport Terminus)", "山頂（公共交通總站）")
+    assert remove_facility(name) == name
 
 
 def test_shortens_terminals_to_their_destination_signs():

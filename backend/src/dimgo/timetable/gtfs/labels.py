@@ -5,7 +5,7 @@ from collections.abc import Iterator, Mapping
 
 from dimgo.text import BilingualText
 from dimgo.timetable.names.remarks import NO_REMARK
-from dimgo.timetable.names.route_names import remove_facility
+from dimgo.timetable.names.stop_names import shorten_stop_name
 from dimgo.timetable.network import Pattern, Stop
 
 _SPECIAL_DEPARTURE = BilingualText("Special departure", "特別班次")
@@ -17,9 +17,6 @@ _FIRST_DEPARTURE = BilingualText("First at {}", "首班{}")
 
 _ORIGIN_REMARK = re.compile(r"\b(?:from|boarding at|terminus at)\b", re.IGNORECASE)
 _DESTINATION_REMARK = re.compile(r"\b(?:terminates|extend)\b", re.IGNORECASE)
-# The text after these only locates the stop more exactly.
-_ENGLISH_DETAIL = re.compile(r",| \(| (?:near|outside|opposite) ")
-_CHINESE_DETAIL = re.compile(r"[，（]|(?<=[街道路])近")
 
 
 def make_label(
@@ -31,19 +28,29 @@ def make_label(
 ) -> BilingualText:
     """Return the shortest label for `variant` that differs from `used_labels` in both languages."""
     variant_names, main_names = _list_stop_names(variant, stops), _list_stop_names(main, stops)
+    terminal_names = (variant.origin.en, variant.destination.en)
+    if remark.en.removeprefix("To ") in terminal_names:
+        remark = NO_REMARK
     phrases = []
     if variant_names[0] != main_names[0] and not _ORIGIN_REMARK.search(remark.en):
         origin = variant.origin if variant.origin != main.origin else variant_names[0]
         phrases.append(_fill_template(_FROM, origin))
-    if variant.destination != main.destination and not _DESTINATION_REMARK.search(remark.en):
+    if _has_other_destination(variant, main) and not _DESTINATION_REMARK.search(remark.en):
         phrases.append(_fill_template(_TO, variant.destination))
     if remark != NO_REMARK:
-        phrases.append(remark)
+        phrases.insert(0 if remark.en.startswith("From ") else len(phrases), remark)
     for detail in _list_details(variant, variant_names, main_names):
         if phrases and not _is_used(_join_phrases(phrases), used_labels):
             break
         phrases.append(detail)
     return _join_phrases(phrases)
+
+
+def _has_other_destination(variant: Pattern, main: Pattern) -> bool:
+    """The source can name one terminus in two ways. A circle's destination is not its last stop."""
+    is_circular = variant.stop_ids[0] == variant.stop_ids[-1]
+    has_other_end = is_circular or variant.stop_ids[-1] != main.stop_ids[-1]
+    return has_other_end and variant.destination != main.destination
 
 
 def _list_details(
@@ -66,11 +73,7 @@ def _list_details(
 
 
 def _list_stop_names(pattern: Pattern, stops: Mapping[str, Stop]) -> list[BilingualText]:
-    names = (stops[stop_id].name for stop_id in pattern.stop_ids)
-    return [
-        remove_facility(BilingualText(_ENGLISH_DETAIL.split(en)[0], _CHINESE_DETAIL.split(zh)[0]))
-        for en, zh in names
-    ]
+    return [shorten_stop_name(stops[stop_id].name) for stop_id in pattern.stop_ids]
 
 
 def _fill_template(template: BilingualText, value: BilingualText) -> BilingualText:

@@ -8,6 +8,7 @@ from dimgo.timetable.gtfs.labels import make_label
 from dimgo.timetable.gtfs.source_routes import SourceRoute
 from dimgo.timetable.names.line_names import find_line_name
 from dimgo.timetable.names.route_names import remove_facility, shorten_terminals
+from dimgo.timetable.names.stop_names import shorten_stop_name
 from dimgo.timetable.network import Pattern, Route, Stop
 
 
@@ -15,6 +16,10 @@ def build_route(variants: Sequence[SourceRoute], stops: Mapping[str, Stop]) -> R
     """Build the route whose main variant is the first of `variants`."""
     main = variants[0]
     for variant in variants:
+        variant.name = variant.name._replace(
+            origin=_translate_terminal(variant.name.origin, variant, stops),
+            destination=_translate_terminal(variant.name.destination, variant, stops),
+        )
         _assign_terminals(variant)
     assign_directions(variants, stops)
     origin, destination = remove_facility(main.name.origin), remove_facility(main.name.destination)
@@ -39,6 +44,16 @@ def build_route(variants: Sequence[SourceRoute], stops: Mapping[str, Stop]) -> R
         variant_ids=[variant.id for variant in variants[1:]],
         aliases=list(line_name.aliases) if line_name else [],
     )
+
+
+def _translate_terminal(
+    name: BilingualText, variant: SourceRoute, stops: Mapping[str, Stop]
+) -> BilingualText:
+    """Replace a `name` whose English is in Chinese by that of the stop that it refers to."""
+    if name.en[:1].isascii():
+        return name
+    stop_names = (shorten_stop_name(stops[id].name) for id in variant.patterns[0].stop_ids)
+    return next((stop_name for stop_name in stop_names if stop_name.zh.startswith(name.zh)), name)
 
 
 def _assign_terminals(variant: SourceRoute) -> None:

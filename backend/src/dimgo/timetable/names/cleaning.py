@@ -7,6 +7,7 @@ import unicodedata
 from dimgo.text import BilingualText
 from dimgo.timetable.names.vocabulary import (
     CHINESE_CORRECTIONS,
+    ENGLISH_ABBREVIATIONS,
     ENGLISH_CORRECTIONS,
     LOWER_CASE_WORD,
     WORD_SPELLINGS,
@@ -14,6 +15,11 @@ from dimgo.timetable.names.vocabulary import (
 
 _WORD = re.compile(r"[A-Za-z0-9]+(?:'[A-Za-z]+)?")
 _MARKUP_OR_CONTROL = re.compile(r"</?[A-Za-z]+\s*/?>|[\x00-\x1f\u200b]")
+_ABBREVIATION = re.compile(rf"\b({'|'.join(ENGLISH_ABBREVIATIONS)})\b\.?")
+_DOTTED_ACRONYM = re.compile(r"\b(?:[A-Z]\.)+[A-Z]\b\.?")
+# "ST" before a name is Saint.
+_FINAL_STREET = re.compile(r"(?<=\w )ST\.?(?=\s*(?:[,)]|$))")
+_LAMP_POST_PREFIX = re.compile(r"(LAMP POST [A-Z]{2}) (?=\d)")
 _ORDINAL = re.compile(r"\d+(ST|ND|RD|TH)")
 _NON_ASCII = r"[^\x00-\x7f]"
 _CHINESE_PUNCTUATION = str.maketrans({"(": "（", ")": "）", ",": "，", "∕": "/", ";": "；"})
@@ -35,10 +41,18 @@ _ENGLISH_REWRITES = [
     # A landmark that the source did not translate.
     (r", NEAR [\u3400-\u9fff]+(?=,|$)", ""),
 ]
+_CHINESE_REWRITES = [
+    (r"\s*([-/])\s*", r"\1"),
+    (rf"(?<={_NON_ASCII}) | (?={_NON_ASCII})", ""),
+    (rf"(?<={_NON_ASCII})-|-(?={_NON_ASCII})", "－"),
+    (rf"(?<={_NON_ASCII})\.(?={_NON_ASCII})", "‧"),
+    ("，+", "，"),
+]
 
 
 def clean_name(name: BilingualText) -> BilingualText:
-    return BilingualText(clean_english(name.en), clean_chinese(name.zh))
+    """Clean a name of the timetable, which also has its own abbreviations and misspellings."""
+    return BilingualText(clean_english(_correct_spelling(name.en)), clean_chinese(name.zh))
 
 
 def normalise_text(text: str) -> str:
@@ -57,12 +71,23 @@ def clean_english(text: str) -> str:
 
 def clean_chinese(text: str) -> str:
     text = _balance_parentheses(normalise_text(text)).translate(_CHINESE_PUNCTUATION)
-    text = re.sub(rf"(?<={_NON_ASCII}) | (?={_NON_ASCII})", "", text)
-    text = re.sub(r"\s*/\s*", "/", text)
-    text = re.sub(rf"(?<={_NON_ASCII})-|-(?={_NON_ASCII})", "－", text)
-    for source_spelling, spelling in CHINESE_CORRECTIONS.items():
-        text = text.replace(source_spelling, spelling)
-    return re.sub("，+", "，", text).strip(" ，－/")
+    for pattern, replacement in _CHINESE_REWRITES:
+        text = re.sub(pattern, replacement, text)
+    return text.translate(CHINESE_CORRECTIONS).strip(" ，－/")
+
+
+def _correct_spelling(text: str) -> str:
+    """Correct and expand the upper-case words of `text`."""
+    text = _WORD.sub(lambda match: ENGLISH_CORRECTIONS.get(match[0], match[0]), text)
+    text = _ABBREVIATION.sub(lambda match: f"{ENGLISH_ABBREVIATIONS[match[1]]} ", text)
+    text = _DOTTED_ACRONYM.sub(lambda match: _remove_periods(match[0]), text)
+    return _LAMP_POST_PREFIX.sub(r"\1", _FINAL_STREET.sub("STREET", " ".join(text.split())))
+
+
+def _remove_periods(acronym: str) -> str:
+    """An unknown acronym keeps its periods, since title case would turn it into a word."""
+    letters = acronym.replace(".", "")
+    return f"{letters} " if letters in WORD_SPELLINGS else acronym
 
 
 def _balance_parentheses(text: str) -> str:
@@ -86,7 +111,6 @@ def _convert_to_title_case(text: str) -> str:
 
 
 def _convert_word(word: str) -> str:
-    word = ENGLISH_CORRECTIONS.get(word, word)
     if word in WORD_SPELLINGS:
         return WORD_SPELLINGS[word]
     if _ORDINAL.fullmatch(word):

@@ -9,27 +9,29 @@ from dimgo.timetable.names.remarks import clean_remark
 
 # A parenthesis is a remark when it has one of these words; otherwise it locates the terminal.
 _ENGLISH_REMARK = re.compile(
-    r"(?:\((?=[^()]*(?:\b(?:VIA|OMITS?|DEPART\w*|SERVICES?|SPECIAL|CIRCULAR|ROUTE|TRIPS?|SCHEDULE"
-    r"|TERMINATED?|SEASONS?|HOURS?|ONLY|APPROACH|BOARDING|EXTEND|(?:MORNING|AM|PM) PEAK)\b|\$|经))"
-    r"| (?=VIA ))",
+    r"(?:\((?=[^()]*(?:\b(?:VIA|OMITS?|DEPART\w*|SERVICES?|SPECIAL|CIRC?ULAR|ROUTE|TRIPS?|SCHEDULE"
+    r"|TERMINATED?|SEASONS?|HOURS?|ONLY|APPROACH|BOARDING|EXTEND|(?:MORNING|AM|PM) PEAK)\b"
+    r"|\$|经|循环))| (?=VIA ))",
     re.IGNORECASE,
 )
 _CHINESE_REMARK = re.compile(
-    r"\((?=[^()]*(?:經|班|不停|不入|循環|服務|路線|終點|收費|車費|泊岸|延伸|繁忙|開出))|(?<=\))(?=經)"
+    r"\((?=[^()]*(?:經|班|不停|不入|循環|服務|路線|終點|收費|車費|泊岸|延伸|繁忙|開出))|(?<=\))\s*(?=經)"
 )
 _TERMINAL_SEPARATOR = re.compile(r" - (?![^(]*\))")
 # The stops of an interchange are named "CHOI HUNG BBI - PIK HOI HOUSE".
 _INTERCHANGE_SUFFIXES = ("BBI", "轉車站")
 
+# A facility ends the name, or the name inside its parentheses: "Lam Tin (Ping Tin Bus Terminus)".
 _ENGLISH_FACILITY = re.compile(
-    r"\s+(?:(?:Public )?(?:Transport(?:ation)?|Light Bus|Bus|Minibus|GMB|PLB)"
-    r" (?:Interchange|Terminus)|Public Interchange|Terminus|PTI)$",
+    r"(?<!\(Public) (?:Public )?(?:Transport(?:ation)?|Light Bus|Bus|Minibus|GMB|PLB|Public)"
+    r"(?: \(Scheduled\) Service)? (?:Interchange|Terminus|Lay-bys)(?=\)?$)| (?:Terminus|PTI)$",
     re.IGNORECASE,
 )
 _CHINESE_FACILITY = re.compile(
-    r"(?:公共)?(?:(?:運輸|交通)(?:交[匯滙]處|總站|總匯)|(?:專線|綠色)?(?:小型巴士|小巴|巴士)?總站)$"
+    r"(?<![（公共])(?:公共)?(?:(?:運輸|交通)(?:交[匯滙]處|總站|總匯|停車灣)|巴士總站)(?=）?$)"
+    r"|(?:公共)?(?:專線|綠色)?(?:小型巴士|小巴|巴士)?(?:（專線）服務)?總站$"
 )
-_CHINESE_STATION_PREFIX = re.compile(r"^港鐵(?=.+站)|(?<=.)港鐵(?=站)")
+_CHINESE_PREFIX = re.compile(r"^往|^港鐵(?=.+站)|(?<=.)港鐵(?=站)")
 _QUALIFIER = re.compile(r"\s*[(（].*[)）]|(?:, near |，近).*")
 
 
@@ -71,7 +73,7 @@ def remove_facility(name: BilingualText) -> BilingualText:
     """Return `name` without words such as "Bus Terminus", or "MTR" before "Station"."""
     return BilingualText(
         _ENGLISH_FACILITY.sub("", name.en).replace("MTR Station", "Station"),
-        _CHINESE_FACILITY.sub("", _CHINESE_STATION_PREFIX.sub("", name.zh)) or name.zh,
+        _CHINESE_FACILITY.sub("", _CHINESE_PREFIX.sub("", name.zh)) or name.zh,
     )
 
 

@@ -6,9 +6,15 @@ from typing import NamedTuple
 
 from dimgo.text import BilingualText
 from dimgo.timetable.names.cleaning import clean_name
+from dimgo.timetable.names.route_names import remove_facility
 
 _AGENCY_PREFIX = re.compile(r"^\s*\[([^\]]*)\]")
 _LINE_BREAK = re.compile(r"/?</?BR\s*/?>", re.IGNORECASE)
+# The parts of a stop's name that only locate it more exactly.
+_ENGLISH_DETAIL = re.compile(
+    r"^(?:Near|Outside|Opposite(?: to)?) |(?:,| \(| (?:near|outside|opposite) | \w+bound\b).*"
+)
+_CHINESE_DETAIL = re.compile(r"^近|(?:[，（]|(?<=[街道路])(?:近|[東南西北]行)).*|(?:外|對面)$")
 
 # KMB's names are the shortest: the other operators append the street.
 _PREFERRED_AGENCY_IDS = ("KMB", "LWB", "KMB+CTB", "LWB+CTB", "CTB", "NLB")
@@ -35,6 +41,13 @@ def parse_stop_names(source_name: BilingualText) -> StopNames:
     )
     aliases = [line for part in english_parts + chinese_parts for line in _split_lines(part)]
     return StopNames(candidates.most_common(1)[0][0], list(dict.fromkeys(aliases)))
+
+
+def shorten_stop_name(name: BilingualText) -> BilingualText:
+    """Return "Pak Wo Road" for "Pak Wo Road, near King Shing Court"."""
+    return remove_facility(
+        BilingualText(_ENGLISH_DETAIL.sub("", name.en), _CHINESE_DETAIL.sub("", name.zh))
+    )
 
 
 def _remove_repeated_street(name: BilingualText) -> BilingualText:
