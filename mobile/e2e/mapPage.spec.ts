@@ -43,14 +43,14 @@ async function openMapPage(page: Page, scene: MapScene) {
     };
   }
 
-  async function send(message: MessageToPage) {
+  async function sendMessage(message: MessageToPage) {
     const dispatch = (data: string) => window.dispatchEvent(new MessageEvent('message', { data }));
     await page.evaluate(dispatch, JSON.stringify(message));
   }
 
   /** The colour of the captured image at a fraction of its width, halfway down. */
   async function captureColorAt(widthFraction: number): Promise<string> {
-    await send({ type: 'capture', attribution: '© OpenStreetMap contributors' });
+    await sendMessage({ type: 'capture', attribution: '© OpenStreetMap contributors' });
     const { dataUrl } = await waitForMessage('image');
     const channels = await page.evaluate(
       async ([src, fraction]) => {
@@ -66,8 +66,8 @@ async function openMapPage(page: Page, scene: MapScene) {
   }
 
   await waitForMessage('ready');
-  await send({ type: 'scene', scene });
-  return { messages, requestedUrls, send, waitForMessage, captureColorAt };
+  await sendMessage({ type: 'scene', scene });
+  return { requestedUrls, sendMessage, waitForMessage, captureColorAt };
 }
 
 test('draws without a network request', async ({ page }) => {
@@ -84,16 +84,14 @@ test('asks the app for the archive, and still draws its markers when that fails'
   const map = await openMapPage(page, createScene(CLOCK_TOWER, { hasArchive: true }));
 
   const { requestId, offset } = await map.waitForMessage('readRange');
-  await map.send({ type: 'range', requestId, base64: null });
+  await map.sendMessage({ type: 'range', requestId, base64: null });
   await map.waitForMessage('idle');
 
   expect(offset).toBe(0);
   expect(await map.captureColorAt(0.5)).toBe(PIN_COLOR);
 });
 
-test('reports a tap within a thumb of a marker, in the area between the insets', async ({
-  page,
-}) => {
+test('reports a tap within 22 px of a marker, in the area between the insets', async ({ page }) => {
   const scene = createScene(CLOCK_TOWER, { insets: { top: 44, bottom: 400 } });
   const { waitForMessage } = await openMapPage(page, scene);
   await waitForMessage('idle');

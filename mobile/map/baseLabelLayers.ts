@@ -1,4 +1,4 @@
-/** The names on the street map, in the rider's language. A later layer wins a collision. */
+/** The names on the street map, in the rider's language. In a collision, the later layer has priority. */
 import type { ExpressionSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 
 import type { MapScene } from '../src/components/map/messages';

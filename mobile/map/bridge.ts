@@ -1,4 +1,4 @@
-/** A bundled page's end of the `WebPageHost` bridge. Messages are JSON. */
+/** A bundled page's side of the `WebPageHost` bridge. Messages are JSON. */
 
 declare global {
   interface Window {

@@ -14,11 +14,15 @@ export function fitCamera(map: MapLibreMap, scene: MapScene, isAnimated: boolean
   const heightPx = map.getContainer().clientHeight;
   const sheetPx = Math.max(Math.min(scene.insets.bottom, heightPx - MIN_FIT_HEIGHT_PX), 0);
   const topPx = scene.insets.top + MARGIN_PX.top;
-  // On a small screen the margins and the top inset give way, since only the sheet is opaque.
-  const sparePx = Math.max(heightPx - sheetPx - MIN_FIT_HEIGHT_PX, 0);
-  const scale = Math.min(sparePx / (topPx + MARGIN_PX.bottom), 1);
+  // On a small screen the margins and the top inset shrink, since only the sheet is opaque.
+  const availablePx = Math.max(heightPx - sheetPx - MIN_FIT_HEIGHT_PX, 0);
+  const marginScale = Math.min(availablePx / (topPx + MARGIN_PX.bottom), 1);
   map.fitBounds(scene.focusBounds ?? URBAN_AREA_BOUNDS, {
-    padding: { ...MARGIN_PX, top: topPx * scale, bottom: sheetPx + MARGIN_PX.bottom * scale },
+    padding: {
+      ...MARGIN_PX,
+      top: topPx * marginScale,
+      bottom: sheetPx + MARGIN_PX.bottom * marginScale,
+    },
     maxZoom: MAX_STREET_ZOOM,
     linear: true,
     duration: isAnimated && !scene.isMotionReduced ? 450 : 0,

@@ -4,7 +4,7 @@ import type { Map as MapLibreMap, Point } from 'maplibre-gl';
 const TAP_RADIUS_PX = 22;
 const MARKER_LAYER_IDS = ['stops', 'dots', 'clusters', 'pins', 'marker-labels'];
 
-/** The id of the marker nearest to a tap, among those whose shape or label is within reach. */
+/** The id of the marker nearest to a tap, among those whose shape or label is in the touch target. */
 export function findTappedMarkerId(map: MapLibreMap, tap: Point): string | undefined {
   const features = map.queryRenderedFeatures(
     [
@@ -20,6 +20,6 @@ export function findTappedMarkerId(map: MapLibreMap, tap: Point): string | undef
     const [lon, lat] = geometry.coordinates;
     return { markerId: String(properties.markerId), distancePx: map.project([lon, lat]).dist(tap) };
   });
-  // The sort is stable and the features come top first, so a pin wins over the stop beneath it.
+  // The sort is stable and the features come top first, so a pin precedes the stop beneath it.
   return candidates.sort((first, second) => first.distancePx - second.distancePx)[0]?.markerId;
 }

@@ -124,6 +124,15 @@ export function buildMarkerLayers(colors: MapColors): LayerSpecification[] {
         'text-halo-width': 1.6,
       },
     },
+    // Labels avoid only symbols, so an invisible one keeps them off each dot.
+    {
+      id: 'dot-collision-boxes',
+      type: 'symbol',
+      source,
+      filter: matchKinds('dot'),
+      layout: { 'icon-image': getIconId('dot', colors.casing), 'icon-allow-overlap': true },
+      paint: { 'icon-opacity': 0 },
+    },
     {
       id: 'cluster-counts',
       type: 'symbol',

@@ -9,7 +9,7 @@ import type {
 } from '../src/components/places/streetView/messages';
 import { listenToHost, sendToHost } from './bridge';
 
-const send = sendToHost<MessageFromPanoramaPage>;
+const sendMessage = sendToHost<MessageFromPanoramaPage>;
 
 /** Horizontal fields of view that suit an upright phone, in degrees. */
 const FIELD_OF_VIEW = { hfov: 60, minHfov: 25, maxHfov: 90 };
@@ -58,8 +58,8 @@ function showStreetView({ url, isPanorama, initialYaw }: MessageToPanoramaPage):
 
 listenToHost<MessageToPanoramaPage>((message) =>
   showStreetView(message).then(
-    () => send({ type: 'loaded' }),
-    () => send({ type: 'failed' }),
+    () => sendMessage({ type: 'loaded' }),
+    () => sendMessage({ type: 'failed' }),
   ),
 );
-send({ type: 'ready' });
+sendMessage({ type: 'ready' });

@@ -18,7 +18,7 @@ export interface Backdrop {
   network: Polyline[];
 }
 
-/** The outline is kilometres off, so the ocean fades out before it would flood a coastal city. */
+/** The outline's error is kilometres, so the ocean fades out at zooms where it would cover streets. */
 function getOceanColor({ colors, hasArchive }: MapScene): ExpressionSpecification {
   // With the archive it stays longer, to continue the sea around the whole of Hong Kong.
   const lastZoom = hasArchive ? 11 : 8;

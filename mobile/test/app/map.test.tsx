@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { MessageFromPage } from '@/components/map/messages';
 import type { MapArchive } from '@/services/mapArchive';
@@ -21,6 +22,17 @@ test('the map credits OpenStreetMap', async () => {
   await openMap();
 
   expect(screen.getByText('© OpenStreetMap contributors')).toBeVisible();
+});
+
+test.each([0, 1, 2])('the credit is above the sheet at snap index %i', async (snapIndex) => {
+  await openMap();
+  const sheet = screen.UNSAFE_getByType(BottomSheet);
+
+  fireEvent(sheet, 'change', snapIndex);
+
+  expect(screen.getByText('© OpenStreetMap contributors')).toHaveStyle({
+    bottom: sheet.props.snapPoints[snapIndex],
+  });
 });
 
 test('the map follows the theme and the language', async () => {

@@ -1,16 +1,18 @@
 import BottomSheet, {
-  BottomSheetHandle,
+  useBottomSheet,
   type BottomSheetBackgroundProps,
-  type BottomSheetHandleProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
-/** The sheet over a map. The library's own parts would be read out in English in any language. */
+const SNAP_POINT_COUNT = 3;
+
+/** A sheet of three heights over a map. The library's own parts have English-only labels. */
 export function MapBottomSheet({ backgroundStyle, ...sheetProps }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   return (
@@ -24,7 +26,6 @@ export function MapBottomSheet({ backgroundStyle, ...sheetProps }: BottomSheetPr
       backgroundComponent={SheetBackground}
       backgroundStyle={[styles.background, backgroundStyle]}
       handleComponent={SheetHandle}
-      handleIndicatorStyle={styles.handle}
       {...sheetProps}
     />
   );
@@ -34,11 +35,20 @@ function SheetBackground({ pointerEvents, style }: BottomSheetBackgroundProps): 
   return <View style={[style, { pointerEvents }]} />;
 }
 
-function SheetHandle(props: BottomSheetHandleProps): ReactNode {
+/** The content scrolls only at full height, which a screen reader cannot reach by dragging. */
+function SheetHandle(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { animatedIndex, snapToIndex } = useBottomSheet();
   return (
-    <View aria-hidden>
-      <BottomSheetHandle {...props} />
-    </View>
+    <Pressable
+      role="button"
+      aria-label={t('map.resizeSheet')}
+      onPress={() => snapToIndex((Math.round(animatedIndex.get()) + 1) % SNAP_POINT_COUNT)}
+      style={styles.handle}
+    >
+      <View style={styles.indicator} />
+    </Pressable>
   );
 }
 
@@ -48,5 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
   },
-  handle: { width: 38, backgroundColor: colors.outline },
+  handle: { alignItems: 'center', padding: 10 },
+  indicator: { width: 38, height: 4, borderRadius: 2, backgroundColor: colors.outline },
 }));

@@ -11,9 +11,12 @@ import { MapBottomSheet } from './MapBottomSheet';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 const COLLAPSED_SHEET_HEIGHT = 110;
+/** Leaves room for the map's attribution between the floating buttons and the expanded sheet. */
+const ATTRIBUTION_HEIGHT = 18;
+const INITIAL_SNAP_INDEX = 1;
 
 interface MapSheetLayoutProps extends PropsWithChildren {
-  map: Omit<MapViewProps, 'insets' | 'style'>;
+  map: Omit<MapViewProps, 'insets' | 'attributionInset' | 'style'>;
   /** Floating `RoundButton`s at the top right. */
   actions?: ReactNode;
   /** The share of the screen that the sheet covers when it opens. */
@@ -30,8 +33,10 @@ export function MapSheetLayout({
   const styles = useStyles();
   const headerBottom = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
   const sheetHeight = Math.round(screenHeight * sheetFraction);
+  const expandedHeight = screenHeight - headerBottom - ATTRIBUTION_HEIGHT;
+  const snapHeights = [COLLAPSED_SHEET_HEIGHT, sheetHeight, expandedHeight];
 
   return (
     <View
@@ -42,15 +47,17 @@ export function MapSheetLayout({
       <ScreenStatusBar />
       <MapView
         {...map}
-        insets={{ top: headerBottom, bottom: isCollapsed ? COLLAPSED_SHEET_HEIGHT : sheetHeight }}
+        // The strip above the expanded sheet is too small to fit the camera in.
+        insets={{ top: headerBottom, bottom: Math.min(snapHeights[snapIndex], sheetHeight) }}
+        attributionInset={snapHeights[snapIndex]}
         style={StyleSheet.absoluteFill}
       />
       <FloatingHeader>{actions}</FloatingHeader>
       <MapBottomSheet
-        index={1}
-        snapPoints={[COLLAPSED_SHEET_HEIGHT, sheetHeight, screenHeight - headerBottom]}
+        index={INITIAL_SNAP_INDEX}
+        snapPoints={snapHeights}
         keyboardBehavior="extend"
-        onChange={(snapIndex) => setIsCollapsed(snapIndex === 0)}
+        onChange={setSnapIndex}
       >
         {children}
       </MapBottomSheet>

@@ -14,7 +14,7 @@ import { useMapPage } from './useMapPage';
 import { useMapScene } from './useMapScene';
 
 export function MapView({ ref, ...props }: MapViewProps): ReactNode {
-  const { accessibilityLabel, isInteractive = true, style } = props;
+  const { accessibilityLabel, attributionInset, isInteractive = true, style } = props;
   const { t } = useTranslation();
   const { WebPageHost } = useServices();
   const styles = useStyles();
@@ -35,12 +35,18 @@ export function MapView({ ref, ...props }: MapViewProps): ReactNode {
         onMessage={handleMessage}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.visibleArea, styles.inert, scene.insets]}>
-        {status === 'unsupported' && <Notice icon="map" message={t('map.unsupported')} />}
-        <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.attribution}>
-          {t('map.attribution')}
-        </AppText>
-      </View>
+      {status === 'unsupported' && (
+        <View style={[styles.visibleArea, scene.insets]}>
+          <Notice icon="map" message={t('map.unsupported')} />
+        </View>
+      )}
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.attribution, { bottom: attributionInset ?? scene.insets.bottom }]}
+      >
+        {t('map.attribution')}
+      </AppText>
     </View>
   );
 }
@@ -56,13 +62,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   attribution: {
     position: 'absolute',
-    right: 0,
-    bottom: 5,
+    right: metrics.margin,
+    marginBottom: 5,
     paddingHorizontal: 5,
     borderRadius: 6,
     backgroundColor: colors.map.attribution,
     color: colors.map.label,
     fontSize: 10,
     fontWeight: '400',
+    pointerEvents: 'none',
   },
 }));

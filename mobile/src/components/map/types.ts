@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
 
 import type { Coordinate, Polyline } from '@/core/geo';
 
@@ -32,8 +32,10 @@ export interface MapViewProps {
   markers?: MapMarker[];
   circle?: { centre: Coordinate; radiusM: number };
   userPosition?: Coordinate | null;
-  /** Heights covered by controls and sheets. The camera and the attribution stay clear of them. */
+  /** Heights covered by controls and sheets. The camera fits `focus` between them. */
   insets?: { top: number; bottom: number };
+  /** The height that a sheet covers now, if that differs from `insets.bottom`. */
+  attributionInset?: DimensionValue;
   /** False for a preview that must not take gestures from its scroll view. */
   isInteractive?: boolean;
   onMarkerPress?: (markerId: string) => void;

@@ -19,7 +19,7 @@ interface MapPage {
   captureImage: () => Promise<string>;
 }
 
-/** The app's end of the conversation in `messages.ts`. */
+/** The app's side of the protocol in `messages.ts`. */
 export function useMapPage(
   scene: MapScene,
   { onMarkerPress, onCameraChange }: MapViewProps,
@@ -32,7 +32,7 @@ export function useMapPage(
   const [isUnsupported, setIsUnsupported] = useState(false);
   const [drawnSceneText, setDrawnSceneText] = useState('');
 
-  // Comparing the text spares callers from memoising their lines and markers.
+  // The scene is compared as text, so callers need not memoise `lines` and `markers`.
   const sceneText = JSON.stringify({ type: 'scene', scene } satisfies MessageToPage);
   useEffect(() => pageRef.current?.postMessage(sceneText), [sceneText]);
 
