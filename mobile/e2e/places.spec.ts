@@ -54,7 +54,7 @@ test('a chain is found under each of its spellings', async ({ page }) => {
   await openApp(page, '/places');
 
   for (const [keyword, chainName] of Object.entries(chainsByKeyword)) {
-    await page.getByLabel('Shop, chain or landmark', { exact: true }).fill(keyword);
+    await page.getByLabel('Shop or landmark', { exact: true }).fill(keyword);
     await expect(getPlaceRows(page).first()).toContainText(chainName);
   }
 });
@@ -103,6 +103,15 @@ test('a map replaces photos that fail to load', async ({ page }) => {
   await openApp(page, CLOCK_TOWER_URL);
 
   await expect(page.getByTitle('Map of Clock Tower')).toBeVisible();
+});
+
+test('the handle of the sheet expands it without a drag', async ({ page }) => {
+  await openApp(page, '/directions?mode=walk&to=22.3010,114.1701');
+  const handle = getButton(page, 'Resize the panel');
+
+  await handle.click();
+
+  await expect.poll(async () => (await handle.boundingBox())?.y).toBeLessThan(150);
 });
 
 test('a walk across the harbour offers the journey planner', async ({ page }) => {

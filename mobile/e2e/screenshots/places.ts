@@ -79,6 +79,9 @@ test('places search', async ({ page, t }) => {
   await page.getByRole('textbox', { name: t('places.search') }).fill('qqqq');
   await page.getByText(t('places.results.emptyMessage')).waitFor();
   await captureScreen(page, 'places-empty');
+  await page.getByRole('textbox', { name: t('places.search') }).fill('Big Buddha');
+  await page.getByText(t('places.results.furtherAway')).waitFor();
+  await captureScreen(page, 'places-distant');
 });
 
 test('places map', async ({ page, t }) => {

@@ -19,7 +19,7 @@ export interface ChosenCentre {
   setChoice: (choice: LocationChoice) => void;
 }
 
-/** The point that the rider chose. `fallback` stands in for a current location that is withheld. */
+/** The point that the rider chose. `fallback` replaces a denied or unavailable current location. */
 export function useChosenCentre(
   initialChoice: LocationChoice,
   fallback: SearchCentre | null,

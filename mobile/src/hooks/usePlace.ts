@@ -12,7 +12,7 @@ export interface PlaceState {
   savedAtMs: number;
   /** Why `place` is missing or may be out of date. */
   failure: RequestFailure | null;
-  reload: () => Promise<unknown>;
+  reloadPlace: () => Promise<unknown>;
 }
 
 /** `placeIdParam` comes from a link, and may be malformed. */
@@ -22,7 +22,7 @@ export function usePlace(placeIdParam: unknown): PlaceState {
   const isOnline = useIsOnline();
   const cached = useCachedPlaces().find(({ place }) => place.id === (query.data?.id ?? placeId));
   const failure = isOnline ? getQueryFailure(query) : 'unreachable';
-  // After a failure only the cache may answer, because only it knows the 24-hour limit.
+  // After a failure only the cache is used, because the query has no 24-hour limit.
   const reply = failure ? undefined : query.data;
   const isUnknown = placeId === undefined || query.data === null;
 
@@ -30,6 +30,6 @@ export function usePlace(placeIdParam: unknown): PlaceState {
     place: isUnknown ? null : (reply ?? cached?.place),
     savedAtMs: cached?.savedAtMs ?? query.dataUpdatedAt,
     failure,
-    reload: query.refetch,
+    reloadPlace: query.refetch,
   };
 }

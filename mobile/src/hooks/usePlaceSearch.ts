@@ -7,14 +7,14 @@ import { usePlacePages } from '@/query/places';
 export interface PlaceSearch {
   /** The pages loaded so far, nearest first. */
   places: PlaceResult[];
-  /** Null until the server has answered this very filter. */
+  /** Null until the server has answered the current filter. */
   totalCount: number | null;
   failure: RequestFailure | null;
   hasNextPage: boolean;
   loadNextPage: () => void;
   /** Repeats the request that failed. */
-  retry: () => void;
-  refresh: () => Promise<unknown>;
+  retryRequest: () => void;
+  reloadResults: () => Promise<void>;
 }
 
 export function usePlaceSearch(filter: PlaceFilter | null): PlaceSearch {
@@ -26,6 +26,13 @@ export function usePlaceSearch(filter: PlaceFilter | null): PlaceSearch {
     'id',
   ).filter(({ distanceM }) => filter && distanceM <= filter.radiusM);
 
+  async function reloadResults(): Promise<void> {
+    // Without `filter` the query has no function, and refetching would put it in the error state.
+    if (filter) {
+      await query.refetch();
+    }
+  }
+
   return {
     places,
     totalCount: query.isPlaceholderData ? null : (pages.at(-1)?.totalCount ?? null),
@@ -36,7 +43,7 @@ export function usePlaceSearch(filter: PlaceFilter | null): PlaceSearch {
         void query.fetchNextPage();
       }
     },
-    retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
-    refresh: query.refetch,
+    retryRequest: () => void (query.isFetchNextPageError ? query.fetchNextPage() : reloadResults()),
+    reloadResults,
   };
 }

@@ -26,9 +26,10 @@ import { MIN_RADIUS_M } from '@/stores/settingsStore';
 export const PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
 const STALE_TIME_MS = 5 * MS_PER_MINUTE;
+const MAX_SIMILAR_CENTRE_DISTANCE_M = 500;
 
 /** Every query whose reply holds a rating starts with this key. */
-export const PLACES_QUERY_KEY = ['places'];
+export const PLACES_QUERY_KEY = ['places'] as const;
 export const PLACE_DETAIL_QUERY_KEY = [...PLACES_QUERY_KEY, 'detail'];
 
 /** Whether the results of `previous` can stay on screen while those of `filter` load. */
@@ -38,7 +39,7 @@ function isSimilarFilter(filter: PlaceFilter | null, previous?: PlaceFilter | nu
     previous &&
     filter.category === previous.category &&
     filter.keyword === previous.keyword &&
-    getDistanceM(filter, previous) < MIN_RADIUS_M,
+    getDistanceM(filter, previous) < MAX_SIMILAR_CENTRE_DISTANCE_M,
   );
 }
 
@@ -47,7 +48,7 @@ export function usePlacePages(
 ): UseInfiniteQueryResult<InfiniteData<PlacePage>> {
   const { places } = useServices();
   return useInfiniteQuery({
-    queryKey: ['places', 'search', filter] as const,
+    queryKey: [...PLACES_QUERY_KEY, 'search', filter] as const,
     queryFn: filter
       ? ({ pageParam, signal }) =>
           places.searchPlaces({ ...filter, offset: pageParam, limit: PAGE_SIZE }, signal)
@@ -93,7 +94,7 @@ export function useClusterPlaces(
   });
 }
 
-/** Keeps the offline cache in step with each reply. The data is null for an unknown `placeId`. */
+/** Writes each reply to the offline cache. The data is null for an unknown `placeId`. */
 export function usePlaceQuery(placeId: string | undefined): UseQueryResult<PlaceDetail | null> {
   const { places } = useServices();
 
@@ -113,20 +114,12 @@ export function usePlaceQuery(placeId: string | undefined): UseQueryResult<Place
   });
 }
 
-/** The data is null when there is no path. The old route stays while a moved origin is routed. */
+/** The data is null when there is no path. */
 export function useStreetRoute(query: StreetRouteQuery | null): UseQueryResult<StreetRoute | null> {
   const { places } = useServices();
   return useQuery({
-    queryKey: ['streetRoute', query] as const,
+    queryKey: ['streetRoute', query],
     queryFn: query ? ({ signal }) => places.getStreetRoute(query, signal) : skipToken,
-    placeholderData: (route, previousQuery) => {
-      const previous = previousQuery?.queryKey[1];
-      const isSimilar =
-        query &&
-        previous?.mode === query.mode &&
-        getDistanceM(previous.from, query.from) < MIN_RADIUS_M;
-      return isSimilar ? route : undefined;
-    },
     staleTime: Infinity,
   });
 }

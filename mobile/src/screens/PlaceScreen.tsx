@@ -7,6 +7,7 @@ import { BandLayout } from '@/components/layout/BandLayout';
 import { PlaceDetailSkeleton } from '@/components/places/detail/PlaceDetailSkeleton';
 import { PlaceDetailView } from '@/components/places/detail/PlaceDetailView';
 import { FailureNotice, FailureState } from '@/components/places/FailureNotice';
+import { getDistanceM } from '@/core/geo';
 import { usePlace } from '@/hooks/usePlace';
 import { parseCentreParams } from '@/navigation/centreParams';
 import { useLinkParams } from '@/navigation/useLinkParams';
@@ -14,11 +15,14 @@ import { formatDateAndTime } from '@/translations/formatDate';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
+/** A search centre closer than this is the place itself, so no route can start from it. */
+const MIN_ORIGIN_DISTANCE_M = 10;
+
 export function PlaceScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLinkParams();
-  const { place, savedAtMs, failure, reload } = usePlace(params.placeId);
-  const retry = (): void => void reload();
+  const { place, savedAtMs, failure, reloadPlace } = usePlace(params.placeId);
+  const retryRequest = (): void => void reloadPlace();
 
   if (place === null) {
     return <NotFoundScreen />;
@@ -27,7 +31,7 @@ export function PlaceScreen(): ReactNode {
     return (
       <BandLayout title={t('common.tabs.places')} hasBackButton>
         <ScrollView>
-          <FailureState failure={failure} onRetry={retry} />
+          <FailureState failure={failure} onRetry={retryRequest} />
         </ScrollView>
       </BandLayout>
     );
@@ -36,6 +40,7 @@ export function PlaceScreen(): ReactNode {
     return <PlaceDetailSkeleton />;
   }
 
+  const near = parseCentreParams('near', params);
   const notice =
     failure === 'unreachable' ? (
       <Notice
@@ -44,14 +49,14 @@ export function PlaceScreen(): ReactNode {
         message={t('places.failure.savedCopy', { time: formatDateAndTime(t, savedAtMs) })}
       />
     ) : (
-      failure && <FailureNotice failure={failure} onRetry={retry} />
+      failure && <FailureNotice failure={failure} onRetry={retryRequest} />
     );
   return (
     <PlaceDetailView
       place={place}
-      near={parseCentreParams('near', params)}
+      near={near && getDistanceM(near, place) >= MIN_ORIGIN_DISTANCE_M ? near : null}
       notice={notice}
-      reload={reload}
+      onRefresh={reloadPlace}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { PlaceDetail } from '@/core/places/types';
 import { SEARCH_DEBOUNCE_MS } from '@/hooks/useDebouncedValue';
 
 import { createFakePlace } from '../../dev/FakePlacesSource';
-import { TEST_POSITION } from '../fakes/createFakeServices';
+import { TEST_POSITION, type FakeServices } from '../fakes/createFakeServices';
 import { advanceTime, renderApp } from './renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -49,6 +49,10 @@ export async function renderPlaces(places = SAMPLE_PLACES, options: RenderOption
 export function renderPlace(fields: Partial<PlaceDetail> = {}, options: RenderOptions = {}) {
   const place = createPlaceAt(400, 'Corner Café', { id: 'cafe', ...fields });
   return renderPlaces([place], { url: '/place/cafe', ...options });
+}
+
+export function denyLocation({ location }: FakeServices) {
+  location.permission = 'denied';
 }
 
 export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });

@@ -5,18 +5,18 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useColors } from '@/theme/theme';
 
 interface PlaceRefreshControlProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
-  reload: () => Promise<unknown>;
+  onRefresh: () => Promise<unknown>;
 }
 
 /** Spins only for a reload that the rider pulled for. Android passes the list in as `children`. */
-export function PlaceRefreshControl({ reload, ...props }: PlaceRefreshControlProps): ReactNode {
+export function PlaceRefreshControl({ onRefresh, ...props }: PlaceRefreshControlProps): ReactNode {
   const colors = useColors();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function refresh(): void {
+  function startRefresh(): void {
     setIsRefreshing(true);
-    void reload().finally(() => setIsRefreshing(false));
+    void onRefresh().finally(() => setIsRefreshing(false));
   }
 
   return (
@@ -24,7 +24,7 @@ export function PlaceRefreshControl({ reload, ...props }: PlaceRefreshControlPro
       {...props}
       // Offline, the reload waits until the connection returns.
       refreshing={isRefreshing && isOnline}
-      onRefresh={refresh}
+      onRefresh={startRefresh}
       tintColor={colors.brand}
       colors={[colors.brand]}
       progressBackgroundColor={colors.card}

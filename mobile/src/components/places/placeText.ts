@@ -1,4 +1,4 @@
-/** How a place's rating, hours and dates read. */
+/** Formats a place's names, rating, hours and dates. */
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@/core/language';

@@ -1,6 +1,8 @@
 /** Weekly opening hours. A week minute counts from Monday 00:00 in the place's own time zone. */
 import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
 
+import { MS_PER_MINUTE } from '../time';
 import type { OpeningInterval, Place } from './types';
 
 export const MINUTES_PER_DAY = 1440;
@@ -81,7 +83,7 @@ export function getOpeningStatus(
     .sort((first, second) => first.minutesUntilChange - second.minutesUntilChange)[0];
 }
 
-/** Cuts an interval of a day or longer at each midnight. A late night stays with its evening. */
+/** Splits an interval of 24 hours or more at each midnight. A shorter one stays whole. */
 function splitLongInterval({ startMinute, endMinute }: OpeningInterval): OpeningInterval[] {
   const midnightMinute = (Math.floor(startMinute / MINUTES_PER_DAY) + 1) * MINUTES_PER_DAY;
   if (endMinute - startMinute < MINUTES_PER_DAY || endMinute === midnightMinute) {
@@ -95,9 +97,10 @@ function splitLongInterval({ startMinute, endMinute }: OpeningInterval): Opening
 
 /** For Monday to Sunday, the intervals that start on that day, earliest first. */
 export function groupIntervalsByWeekday(intervals: OpeningInterval[]): OpeningInterval[][] {
-  const dayIntervals = joinAcrossWeekEnd(intervals)
-    .flatMap(splitLongInterval)
-    .sort((a, b) => (a.startMinute % MINUTES_PER_DAY) - (b.startMinute % MINUTES_PER_DAY));
+  const dayIntervals = sortBy(
+    joinAcrossWeekEnd(intervals).flatMap(splitLongInterval),
+    ({ startMinute }) => startMinute % MINUTES_PER_DAY,
+  );
   return WEEKDAY_NAMES.map((_, weekdayIndex) =>
     dayIntervals.filter(({ startMinute }) => getWeekdayOfMinute(startMinute) === weekdayIndex),
   );
@@ -105,5 +108,5 @@ export function groupIntervalsByWeekday(intervals: OpeningInterval[]): OpeningIn
 
 /** For example `07:30`. */
 export function formatWeekMinute(weekMinute: number): string {
-  return new Date(weekMinute * 60_000).toISOString().slice(11, 16);
+  return new Date(weekMinute * MS_PER_MINUTE).toISOString().slice(11, 16);
 }

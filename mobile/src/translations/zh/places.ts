@@ -2,14 +2,14 @@ import type { places as en } from '../en/places';
 import type { Translation } from '../types';
 
 export const places: Translation<typeof en> = {
-  search: '商店、連鎖店或地標',
-  nearYou: '你的附近',
+  search: '商店或地標',
+  nearYou: '在你附近',
   centre: {
-    title: '搜尋範圍中心',
+    title: '搜尋位置',
     hint: '更改搜尋位置',
     choose: '選擇位置',
     missingTitle: '想在哪裏找？',
-    missingMessage: '定位已關閉。請選擇車站、地標或城市。',
+    missingMessage: '未能取得你的位置。請選擇車站、地標或城市。',
   },
   categories: {
     restaurant: { one: '餐廳', many: '餐廳' },
@@ -24,7 +24,7 @@ export const places: Translation<typeof en> = {
     hospital: { one: '醫院或診所', many: '醫院診所' },
     school: { one: '學校', many: '學校' },
     post_office: { one: '郵政局', many: '郵政局' },
-    bike_point: { one: '單車點', many: '單車點' },
+    bike_point: { one: '單車泊位或租賃', many: '單車租泊' },
   },
   results: {
     radius: '搜尋範圍',
@@ -37,9 +37,10 @@ export const places: Translation<typeof en> = {
     end: '已顯示 {{radius}}內所有地點',
     widen: '搜尋 {{radius}}內',
     mapLabel: '{{radius}}內地點的地圖',
+    furtherAway: '較遠的地點',
     atMarker: '這個位置的地點',
     emptyTitle: '{{radius}}內找不到地點',
-    emptyMessage: '試試擴大範圍，或改用其他類別或名稱。',
+    emptyMessage: '請擴大範圍，或改用其他類別或名稱。',
     abroadTitle: '那裏暫時未有地點',
     abroadMessage: '香港以外，點去只收錄最著名的地標。',
   },
@@ -60,6 +61,7 @@ export const places: Translation<typeof en> = {
   hours: {
     open: '營業中',
     closed: '休息中',
+    closedAllDay: '休息',
     closingSoon: '即將關門',
     alwaysOpen: '24 小時營業',
     closes: '{{time}} 關門',
@@ -72,13 +74,13 @@ export const places: Translation<typeof en> = {
     away: '距離 {{distance}}',
     awayFrom: '距離{{name}} {{distance}}',
     mapLabel: '{{name}}的地圖',
-    photo: '{{name}}的相片，第 {{position}} 張，共 {{total}} 張',
+    photo: '{{name}}的相片，第 {{position}} 張，共 {{photoCount}} 張',
     photoCredit: '相片：{{credit}}',
     defaultPhotoCredit: '維基共享資源',
     transit: '乘車前往',
     website: '網站：{{host}}',
     call: '致電 {{phone}}',
-    nearestStops: '最近車站',
+    nearestStops: '附近車站',
     shareFailed: '未能開啟分享選單。',
   },
   directions: {
@@ -90,7 +92,7 @@ export const places: Translation<typeof en> = {
     changeOrigin: '起點：{{name}}。更改',
     chooseOrigin: '選擇起點',
     startFrom: '由{{name}}出發',
-    noOrigin: { title: '由哪裏出發？', message: '定位已關閉。' },
+    noOrigin: { title: '由哪裏出發？', message: '未能取得你的位置。' },
     noPath: {
       walk: '沒有步行路線',
       cycle: '沒有單車路線',

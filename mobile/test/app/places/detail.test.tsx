@@ -3,8 +3,10 @@ import { openURL } from 'expo-linking';
 
 import { MS_PER_DAY } from '@/core/time';
 import { loadRiderData } from '@/stores/riderData';
+import { lightColors } from '@/theme/colors';
 
 import {
+  createPlaceAt,
   getButton,
   renderPlace,
   renderPlaces,
@@ -67,7 +69,7 @@ describe('content', () => {
     expect(screen.queryByRole('link')).toBeNull();
   });
 
-  test('the hours unfold from the current state to the whole week', async () => {
+  test('the hours expand from the current state to the whole week', async () => {
     const { user } = await renderPlace({ openingIntervals: WEDNESDAY_MORNING });
 
     await user.press(getButton('Opening hours, Closing soon, closes 10:00'));
@@ -80,6 +82,22 @@ describe('content', () => {
     await renderPlace({ hours: ['sunrise-sunset'] });
 
     expect(screen.getByText('sunrise-sunset')).toBeOnTheScreen();
+  });
+
+  test('the address is also shown in Chinese', async () => {
+    await renderPlace({ addressEn: '1 Nathan Road', addressZh: '彌敦道1號' });
+
+    expect(screen.getByText('1 Nathan Road')).toBeOnTheScreen();
+    expect(screen.getByText('彌敦道1號')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [400, 'Walk'],
+    [6000, 'Go by transit'],
+  ])('at %i m, the primary action is "%s"', async (distanceM, expectedAction) => {
+    await renderPlaces([createPlaceAt(distanceM, 'Café', { id: 'cafe' })], { url: '/place/cafe' });
+
+    expect(getButton(expectedAction)).toHaveStyle({ backgroundColor: lightColors.brand });
   });
 
   test('a nearest stop opens Stop Detail', async () => {
@@ -148,7 +166,7 @@ describe('the cache', () => {
     expect(await screen.findByText('1 Nathan Road')).toBeOnTheScreen();
   });
 
-  test('the saved mark goes when the connection returns', async () => {
+  test('the saved-copy notice is removed when the connection returns', async () => {
     await renderPlace();
     await setConnected(false);
     expect(screen.getByText(/Showing the copy saved/)).toBeOnTheScreen();

@@ -1,12 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { TEST_POSITION, type FakeServices } from '../../fakes/createFakeServices';
-import { getButton, renderPlace, renderPlaces, SAMPLE_PLACES } from '../../support/placeActions';
+import {
+  denyLocation,
+  getButton,
+  renderPlace,
+  renderPlaces,
+  SAMPLE_PLACES,
+  waitForSearch,
+} from '../../support/placeActions';
 
 const CENTRAL_URL = '/directions?mode=walk&to=22.282,114.1582&toName=Central';
 const NEAR_HOTEL = 'near=22.3,114.17&nearName=Hotel';
 
-const denyLocation = ({ location }: FakeServices) => void (location.permission = 'denied');
 const removePath = ({ places }: FakeServices) => void (places.hasPath = false);
 
 test('Cycle gives the cycling time', async () => {
@@ -71,6 +77,46 @@ test('offline, the route needs a connection and the journey planner is offered',
 
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   expect(getButton('Go by transit')).toBeOnTheScreen();
+});
+
+test('the line stays on the map when the request from a new position fails', async () => {
+  const { services } = await renderPlaces([], { url: CENTRAL_URL });
+  services.places.failure = 'unreachable';
+
+  await act(async () => services.location.moveTo({ ...TEST_POSITION, lat: 22.2955 }));
+  await waitForSearch();
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  expect(services.webPages.scene?.lines).toHaveLength(1);
+});
+
+test('the walking line is removed when the request for the cycling route fails', async () => {
+  const { user, services } = await renderPlaces([], { url: CENTRAL_URL });
+  services.places.failure = 'unreachable';
+
+  await user.press(screen.getByRole('radio', { name: 'Cycle' }));
+  await waitForSearch();
+
+  expect(services.webPages.scene?.lines).toEqual([]);
+});
+
+test('a walk of more than 30 minutes also offers the journey planner', async () => {
+  await renderPlaces([], { url: '/directions?mode=walk&to=22.3375,114.1722' });
+
+  expect(screen.getByLabelText(/^56 min/)).toBeOnTheScreen();
+  expect(getButton('Go by transit')).toBeOnTheScreen();
+});
+
+test('with location denied, a search centre at the place itself is not the origin', async () => {
+  const point = { lat: 22.3, lon: 114.17 };
+  const { user } = await renderPlace(point, {
+    url: `/place/cafe?${NEAR_HOTEL}`,
+    prepare: denyLocation,
+  });
+
+  await user.press(getButton('Walk'));
+
+  expect(await screen.findByText('Where do you start?')).toBeOnTheScreen();
 });
 
 test('a link with an unknown mode is not found', async () => {

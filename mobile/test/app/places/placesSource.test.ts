@@ -21,6 +21,15 @@ function createSource(placeReply: unknown = PLACE) {
 
 beforeEach(() => useInstallationStore.reset());
 
+test('a route request names each endpoint as "lat,lon"', async () => {
+  const { server, source } = createSource();
+  server.handle('GET /route', () => ({ status: 404, body: {} }));
+
+  await source.getStreetRoute(ROUTE_QUERY);
+
+  expect(server.requests[0].params).toEqual({ mode: 'walk', from: '1,2', to: '3,4' });
+});
+
 describe('replies', () => {
   test.each(['javascript:alert(1)', 'file:///notes.txt', 'intent://open', 'cafe.test'])(
     'the website %s is dropped',
@@ -55,7 +64,6 @@ describe('replies', () => {
     server.handle('GET /route', () => ({ status: 404, body: {} }));
 
     expect(await source.getStreetRoute(ROUTE_QUERY)).toBeNull();
-    expect(server.requests[0].params).toEqual({ mode: 'walk', from: '1,2', to: '3,4' });
   });
 
   test('any other refusal from /route is an error', async () => {
@@ -99,15 +107,21 @@ describe('the installation key', () => {
     expect([...new Set(getSentKeys())]).toEqual([expect.any(String)]);
   });
 
-  test('survives "clear data", which empties the place cache', async () => {
+  test('survives "clear data"', async () => {
     const { source, getSentKeys } = createSource();
     await source.deleteReview('cafe');
-    cachePlace(PLACE);
 
     clearRiderData();
     await source.deleteReview('cafe');
 
     expect([...new Set(getSentKeys())]).toEqual([expect.any(String)]);
-    expect(usePlaceCacheStore.getState().entries).toEqual([]);
   });
+});
+
+test('"clear data" empties the place cache', () => {
+  cachePlace(PLACE);
+
+  clearRiderData();
+
+  expect(usePlaceCacheStore.getState().entries).toEqual([]);
 });

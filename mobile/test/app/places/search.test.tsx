@@ -4,6 +4,7 @@ import range from 'lodash/range';
 import { FlatList, RefreshControl } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
+import type { Coordinate } from '@/core/geo';
 import { PAGE_SIZE } from '@/query/places';
 import { addRecentLocation } from '@/stores/locationsStore';
 
@@ -11,6 +12,7 @@ import { createFakePlace } from '../../../dev/FakePlacesSource';
 import { TEST_POSITION, type FakeServices } from '../../fakes/createFakeServices';
 import {
   createPlaceAt,
+  denyLocation,
   getButton,
   getResultNames,
   renderPlaces,
@@ -30,7 +32,14 @@ const LOUVRE = createFakePlace({
 });
 const MANY_PLACES = range(1, PAGE_SIZE + 6).map((index) => createPlaceAt(index, `Café ${index}`));
 
-const denyLocation = ({ location }: FakeServices) => void (location.permission = 'denied');
+const getSearchField = () => screen.getByLabelText('Shop or landmark');
+
+function stubGeocode({ server }: FakeServices, nameEn: string, point: Coordinate) {
+  const context = { contextEn: 'France', contextZh: '法國' };
+  server.handle('GET /geocode', () => ({
+    body: [{ ...point, ...context, nameEn, nameZh: nameEn, kind: 'city' }],
+  }));
+}
 
 async function scrollToEnd() {
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
@@ -50,7 +59,7 @@ describe('filters', () => {
     const { user } = await renderPlaces();
     await user.press(getButton('Cafés'));
 
-    await user.type(screen.getByLabelText('Shop, chain or landmark'), ' harbour ');
+    await user.type(getSearchField(), ' harbour ');
     await waitForSearch();
 
     expect(getResultNames()).toEqual(['Harbour Bank']);
@@ -61,7 +70,7 @@ describe('filters', () => {
     async (keyword) => {
       const { user, services } = await renderPlaces();
 
-      await user.type(screen.getByLabelText('Shop, chain or landmark'), keyword);
+      await user.type(getSearchField(), keyword);
       await waitForSearch();
 
       expect(services.places.searches.map((search) => search.keyword)).toEqual([
@@ -160,7 +169,7 @@ describe('the centre', () => {
     expect(services.places.searches).toHaveLength(1);
   });
 
-  test('the search follows a rider who moves on', async () => {
+  test('the search follows a rider who moves 6 km', async () => {
     const { services } = await renderPlaces();
 
     await act(async () => services.location.moveTo({ ...TEST_POSITION, lat: 22.3514 }));
@@ -170,11 +179,8 @@ describe('the centre', () => {
   });
 
   test('with location denied, a world city found by search becomes the centre', async () => {
-    const paris = { ...PARIS, nameEn: 'Paris', nameZh: '巴黎', kind: 'city' };
     const { user, services } = await renderPlaces([LOUVRE], { prepare: denyLocation });
-    services.server.handle('GET /geocode', () => ({
-      body: [{ ...paris, contextEn: 'France', contextZh: '法國' }],
-    }));
+    stubGeocode(services, 'Paris', PARIS);
 
     await user.press(getButton('Choose a location'));
     await user.type(screen.getByLabelText('Search for a place'), 'Paris');
@@ -206,6 +212,35 @@ describe('the centre', () => {
   });
 });
 
+describe('matches outside the circle', () => {
+  async function searchLouvre(point: Coordinate, prepare?: typeof denyLocation) {
+    const app = await renderPlaces([...SAMPLE_PLACES, LOUVRE], { prepare });
+    stubGeocode(app.services, 'Louvre', point);
+    await app.user.paste(getSearchField(), 'louvre');
+    await waitForSearch();
+    await waitForSearch();
+    return app;
+  }
+
+  test.each([
+    ['granted', undefined],
+    ['denied', denyLocation],
+  ])('with location %s, a distant match becomes the centre', async (_permission, prepare) => {
+    const { user } = await searchLouvre(PARIS, prepare);
+
+    await user.press(getButton(/^Louvre,.*France/));
+    await waitForSearch();
+
+    expect(getResultNames()).toEqual(['Louvre']);
+  });
+
+  test('a match inside the circle is not listed as distant', async () => {
+    await searchLouvre(TEST_POSITION);
+
+    expect(screen.queryByText('Further away')).toBeNull();
+  });
+});
+
 describe('failures', () => {
   test.each(['slow', 'unreachable', 503] as const)(
     'the failure %s shows "Needs connection"',
@@ -228,6 +263,16 @@ describe('failures', () => {
     await user.press(getButton('Try again'));
 
     expect(await screen.findByText('4 places')).toBeOnTheScreen();
+  });
+
+  test('a retry without a centre leaves no failure after the connection returns', async () => {
+    const { user } = await renderPlaces(SAMPLE_PLACES, { isOnline: false, prepare: denyLocation });
+    await user.press(getButton('Try again'));
+
+    await setConnected(true);
+    await waitForSearch();
+
+    expect(screen.getByText('Where shall we look?')).toBeOnTheScreen();
   });
 
   test('the results load when the connection returns', async () => {

@@ -85,17 +85,17 @@ describe('getOpeningStatus', () => {
 });
 
 describe('groupIntervalsByWeekday', () => {
-  test('lists both sittings of a day', () => {
+  test('lists both intervals of a day', () => {
     expect(formatWeek(['Tu 11:00-Tu 15:00', 'Tu 18:00-Tu 22:00'])[1]).toBe(
       '11:00-15:00,18:00-22:00',
     );
   });
 
-  test('keeps a late night with its evening, also across the end of the week', () => {
+  test('lists an interval across Sunday midnight under Sunday', () => {
     expect(formatWeek(SUNDAY_NIGHT_HOURS)).toEqual(['', '', '', '', '', '', '18:00-02:00']);
   });
 
-  test('cuts an interval of several days at each midnight', () => {
+  test('splits an interval of several days at each midnight', () => {
     expect(formatWeek(['Fr 10:00-Su 02:00']).slice(4)).toEqual([
       '10:00-00:00',
       '00:00-00:00',

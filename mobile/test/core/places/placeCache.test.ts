@@ -37,14 +37,14 @@ test('adding a place drops the expired entries', () => {
   expect(getIds(addCacheEntry(fillCache(['old']), place, MS_PER_DAY))).toEqual(['new']);
 });
 
-test('the oldest entry leaves when the count exceeds the limit', () => {
+test('the oldest entry is evicted when the count exceeds the limit', () => {
   const ids = getIds(fillCache(range(MAX_CACHED_PLACE_COUNT + 1)));
 
   expect(ids).toHaveLength(MAX_CACHED_PLACE_COUNT);
   expect(ids).not.toContain('0');
 });
 
-test('the oldest entry leaves when the size exceeds the limit', () => {
+test('the oldest entry is evicted when the size exceeds the limit', () => {
   // The name is stored in both languages, so that three entries do not fit.
   const name = 'x'.repeat(MAX_CACHE_CHARACTER_COUNT / 5);
 

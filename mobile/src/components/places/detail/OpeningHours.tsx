@@ -20,7 +20,7 @@ import { joinPhrases } from '@/translations/joinText';
 import { formatOpeningStatus } from '../placeText';
 import { FactRow } from './FactRow';
 
-/** Whether the place is open now, unfolding to its week. Empty when the hours are unknown. */
+/** Whether the place is open now, expandable to its weekly hours. Empty when the hours are unknown. */
 export function OpeningHours({ place }: { place: PlaceDetail }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -84,7 +84,7 @@ function Week({ intervals, nowMinute }: WeekProps): ReactNode {
       {groupIntervalsByWeekday(intervals).map((dayIntervals, weekdayIndex) => {
         const isToday = nowMinute !== null && getWeekdayOfMinute(nowMinute) === weekdayIndex;
         const day = formatWeekday(t, weekdayIndex);
-        const hours = dayIntervals.map(formatInterval).join('\n') || t('places.hours.closed');
+        const hours = dayIntervals.map(formatInterval).join('\n') || t('places.hours.closedAllDay');
         return (
           <View key={day} accessible aria-label={joinPhrases(day, hours)} style={styles.day}>
             <AppText style={isToday && styles.emphasis}>{day}</AppText>

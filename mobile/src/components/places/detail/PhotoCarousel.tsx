@@ -14,10 +14,10 @@ import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { joinDetails } from '@/translations/joinText';
 
-/** A drag must go this far sideways to turn the page; a vertical one scrolls the screen. */
+/** A drag must go this far sideways to change the photo; a vertical one scrolls the screen. */
 const SWIPE_THRESHOLD: [number, number] = [-10, 10];
-/** How long a flick's velocity carries on before the nearest photo is chosen. */
-const FLICK_DURATION_SECONDS = 0.2;
+/** How far ahead a swipe's velocity is projected to choose the nearest photo. */
+const MOMENTUM_DURATION_SECONDS = 0.2;
 
 interface PhotoCarouselProps {
   photos: Photo[];
@@ -36,7 +36,7 @@ export function PhotoCarousel({
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const [photoIndex, setPhotoIndex] = useState(0);
-  const total = photos.length;
+  const photoCount = photos.length;
 
   return (
     <View style={[styles.container, { height }]}>
@@ -46,8 +46,8 @@ export function PhotoCarousel({
         loop={false}
         // The default mode turns back after a slow drag, however far it went.
         snapMode="nearest"
-        snapMomentum={FLICK_DURATION_SECONDS}
-        scrollEnabled={total > 1}
+        snapMomentum={MOMENTUM_DURATION_SECONDS}
+        scrollEnabled={photoCount > 1}
         renderWindowSize={3}
         itemSize={width}
         style={{ width, height }}
@@ -59,7 +59,7 @@ export function PhotoCarousel({
             accessibilityLabel={t('places.detail.photo', {
               name: placeName,
               position: index + 1,
-              total,
+              photoCount,
             })}
             source={{ uri: item.url }}
             transition={150}
@@ -72,7 +72,7 @@ export function PhotoCarousel({
       <StatusBarShade />
       <View style={styles.captions}>
         <PhotoCredit photo={photos[photoIndex]} />
-        {total > 1 && <Caption text={`${photoIndex + 1} / ${total}`} />}
+        {photoCount > 1 && <Caption text={`${photoIndex + 1} / ${photoCount}`} />}
       </View>
     </View>
   );

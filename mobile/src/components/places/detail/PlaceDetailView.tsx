@@ -36,10 +36,15 @@ interface PlaceDetailViewProps {
   near: SearchCentre | null;
   /** Says that `place` is a saved copy. */
   notice: ReactNode;
-  reload: () => Promise<unknown>;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function PlaceDetailView({ place, near, notice, reload }: PlaceDetailViewProps): ReactNode {
+export function PlaceDetailView({
+  place,
+  near,
+  notice,
+  onRefresh,
+}: PlaceDetailViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
@@ -62,7 +67,7 @@ export function PlaceDetailView({ place, near, notice, reload }: PlaceDetailView
 
   function reloadWithPhotos(): Promise<unknown> {
     setFailedUrls([]);
-    return reload();
+    return onRefresh();
   }
 
   return (
@@ -76,7 +81,7 @@ export function PlaceDetailView({ place, near, notice, reload }: PlaceDetailView
           setIsCoverHidden(contentOffset.y > coverHeight - metrics.sheetRadius - headerHeight)
         }
         refreshControl={
-          <PlaceRefreshControl reload={reloadWithPhotos} progressViewOffset={insets.top} />
+          <PlaceRefreshControl onRefresh={reloadWithPhotos} progressViewOffset={insets.top} />
         }
       >
         {photos.length > 0 ? (
@@ -94,7 +99,7 @@ export function PlaceDetailView({ place, near, notice, reload }: PlaceDetailView
         <View style={styles.sheet}>
           <PlaceHeading place={place} near={near} userPosition={position} />
           {notice && <View style={styles.notice}>{notice}</View>}
-          <PlaceActions place={place} near={near} isLocated={position !== null} />
+          <PlaceActions place={place} near={near} userPosition={position} />
           <PlaceFacts place={place} />
           <Reviews place={place} />
           <NearestStops lat={place.lat} lon={place.lon} />

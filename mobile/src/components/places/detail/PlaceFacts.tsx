@@ -15,9 +15,12 @@ import { OpeningHours } from './OpeningHours';
 /** Address, hours, website and phone. Each appears only when it is known. */
 export function PlaceFacts({ place }: { place: PlaceDetail }): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const styles = useStyles();
   const language = useLanguage();
   const address = getPlaceAddress(place)?.[language];
+  // For showing a taxi driver or a passer-by.
+  const chineseAddress = place.addressZh !== address && place.addressZh;
   const { website, phone } = place;
   const host = website && new URL(website).hostname.replace(/^www\./, '');
 
@@ -29,6 +32,11 @@ export function PlaceFacts({ place }: { place: PlaceDetail }): ReactNode {
       {address && (
         <FactRow icon="location-outline">
           <AppText selectable>{address}</AppText>
+          {chineseAddress && (
+            <AppText selectable color={colors.secondaryText}>
+              {chineseAddress}
+            </AppText>
+          )}
         </FactRow>
       )}
       <OpeningHours place={place} />

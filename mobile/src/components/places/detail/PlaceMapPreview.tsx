@@ -19,7 +19,7 @@ interface PlaceMapPreviewProps {
   height: number;
 }
 
-/** Heads the screen of a place that has no photo. */
+/** The cover of a place that has no photo. */
 export function PlaceMapPreview({ place, userPosition, height }: PlaceMapPreviewProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();

@@ -12,11 +12,11 @@ import { TRAVEL_MODES, type TravelMode } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
 import { useChosenCentre } from '@/hooks/useChosenCentre';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useStreetRoute } from '@/query/places';
 import { useColors } from '@/theme/theme';
 
 import { RouteEndpoints } from './RouteEndpoints';
 import { RouteOutcome } from './RouteOutcome';
+import { useDirections } from './useDirections';
 
 /** Fits the modes, the time and both endpoints at the default text size. */
 const SHEET_HEIGHT = 300;
@@ -26,7 +26,7 @@ const MAX_PIN_LABEL_LENGTH = 40;
 interface DirectionsViewProps {
   initialMode: TravelMode;
   to: SearchCentre;
-  /** The origin when the current location is withheld. */
+  /** The origin when the current location is denied or unavailable. */
   near: SearchCentre | null;
 }
 
@@ -39,8 +39,8 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const origin = useChosenCentre('current', near);
   const { centre: from, namedCentre } = origin;
-  const query = useStreetRoute(from && { mode, from, to });
-  const polyline = query.data?.polyline ?? [];
+  const directions = useDirections(mode, origin, to);
+  const polyline = directions.route?.polyline ?? [];
   const destinationName = to.label[language];
   const markers: MapMarker[] = [
     {
@@ -64,7 +64,9 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
       map={{
         accessibilityLabel: t('places.directions.mapLabel', { name: destinationName }),
         focus: [from ?? to, to, ...polyline.map(([lat, lon]) => ({ lat, lon }))],
-        lines: query.data ? [{ polyline, color: colors.brand, isDotted: mode === 'walk' }] : [],
+        lines: directions.route
+          ? [{ polyline, color: colors.brand, isDotted: mode === 'walk' }]
+          : [],
         markers,
         userPosition: origin.userPosition,
       }}
@@ -78,7 +80,7 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
           value={mode}
           onChange={setMode}
         />
-        <RouteOutcome {...{ mode, origin, to, near, query }} onChooseOrigin={openPicker} />
+        <RouteOutcome {...{ mode, origin, to, near, directions }} onChooseOrigin={openPicker} />
         {(from || origin.isLocating) && (
           <RouteEndpoints
             originName={namedCentre?.label[language] ?? t('common.currentLocation')}

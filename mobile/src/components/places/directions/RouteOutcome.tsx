@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,19 +13,22 @@ import type { ChosenCentre } from '@/hooks/useChosenCentre';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useTabNavigation } from '@/navigation/useTabNavigation';
-import { getQueryFailure } from '@/query/failure';
 import { useColors } from '@/theme/theme';
 import { formatDistance, formatDuration } from '@/translations/format';
 import { joinPhrases } from '@/translations/joinText';
 
 import { FailureNotice } from '../FailureNotice';
+import type { Directions } from './useDirections';
+
+/** A longer route also offers the journey planner. */
+const MAX_SHORT_ROUTE_MINUTES = 30;
 
 interface RouteOutcomeProps {
   mode: TravelMode;
   origin: ChosenCentre;
   to: SearchCentre;
   near: SearchCentre | null;
-  query: UseQueryResult<StreetRoute | null>;
+  directions: Directions;
   onChooseOrigin: () => void;
 }
 
@@ -36,14 +38,13 @@ export function RouteOutcome({
   origin,
   to,
   near,
-  query,
+  directions: { route, failure, reloadRoute },
   onChooseOrigin,
 }: RouteOutcomeProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { openPlan } = useTabNavigation();
   const { centre: from, namedCentre } = origin;
-  const failure = getQueryFailure(query);
   const canPlan = from !== null && isInHongKong(from) && isInHongKong(to);
   const planButton = canPlan && (
     <PillButton
@@ -53,9 +54,6 @@ export function RouteOutcome({
     />
   );
 
-  if (query.data) {
-    return <RouteTime route={query.data} hasArrivalTime={isInHongKong(to)} />;
-  }
   if (!from && !origin.isLocating) {
     return (
       <Explanation
@@ -69,12 +67,20 @@ export function RouteOutcome({
   if (failure) {
     return (
       <>
-        <FailureNotice failure={failure} onRetry={() => void query.refetch()} />
+        <FailureNotice failure={failure} onRetry={reloadRoute} />
         {planButton}
       </>
     );
   }
-  if (query.data === null) {
+  if (route) {
+    return (
+      <>
+        <RouteTime route={route} hasArrivalTime={isInHongKong(to)} />
+        {route.durationMin > MAX_SHORT_ROUTE_MINUTES && planButton}
+      </>
+    );
+  }
+  if (route === null) {
     return (
       <Explanation
         title={t(`places.directions.noPath.${mode}`)}
@@ -122,11 +128,11 @@ function RouteTime({
 
 function RouteTimeSkeleton(): ReactNode {
   const { t } = useTranslation();
-  const color = { backgroundColor: useColors().field };
+  const fill = { backgroundColor: useColors().field };
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.time}>
-      <View style={[styles.skeletonFigure, color]} />
-      <View style={[styles.skeletonLine, color]} />
+      <View style={[styles.skeletonFigure, fill]} />
+      <View style={[styles.skeletonLine, fill]} />
     </View>
   );
 }

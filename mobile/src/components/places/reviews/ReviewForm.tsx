@@ -6,8 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { Notice } from '@/components/common/Notice';
 import { PillButton } from '@/components/common/PillButton';
-import { getPlaceName, MAX_COMMENT_LENGTH, type PlaceDetail } from '@/core/places/types';
-import { useLanguage } from '@/hooks/useLanguage';
+import { MAX_COMMENT_LENGTH, type PlaceDetail } from '@/core/places/types';
 import { classifyFailure } from '@/query/failure';
 import { useSaveReview } from '@/query/reviews';
 import { showToast } from '@/stores/toastStore';
@@ -31,12 +30,11 @@ export function ReviewForm({ place, initialRating, onClose }: ReviewFormProps): 
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
   const styles = useStyles();
-  const language = useLanguage();
   const savedComment = place.ownReview?.comment ?? '';
   const [rating, setRating] = useState(initialRating);
   const [comment, setComment] = useState(savedComment);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const save = useSaveReview(place);
+  const submission = useSaveReview(place);
 
   function requestClose(): void {
     if (comment.trim() === savedComment) {
@@ -61,7 +59,7 @@ export function ReviewForm({ place, initialRating, onClose }: ReviewFormProps): 
     );
   }
   return (
-    <ModalSheet title={getPlaceName(place)[language]} onClose={requestClose}>
+    <ModalSheet title={t('places.reviews.yours')} onClose={requestClose}>
       <View>
         <StarInput rating={rating} onChange={setRating} />
         <AppText variant="label" style={styles.ratingName}>
@@ -83,26 +81,29 @@ export function ReviewForm({ place, initialRating, onClose }: ReviewFormProps): 
           keyboardAppearance={isDarkTheme ? 'dark' : 'light'}
           maxLength={MAX_COMMENT_LENGTH}
           maxFontSizeMultiplier={2}
-          readOnly={save.isPending}
+          readOnly={submission.isPending}
           value={comment}
           onChangeText={setComment}
           style={styles.input}
         />
         <AppText variant="secondary">{t('places.reviews.form.privacy')}</AppText>
       </View>
-      {save.isError && (
+      {submission.isError && (
         <Notice
           severity="error"
           message={t('places.reviews.form.notPosted', {
-            reason: t(`places.failure.${classifyFailure(save.error)}`),
+            reason: t(`places.failure.${classifyFailure(submission.error)}`),
           })}
         />
       )}
       <PillButton
         label={t('places.reviews.form.submit')}
-        isLoading={save.isPending}
+        isLoading={submission.isPending}
         onPress={() =>
-          save.mutate({ rating, comment: comment.trim() || null }, { onSuccess: finishSaving })
+          submission.mutate(
+            { rating, comment: comment.trim() || null },
+            { onSuccess: finishSaving },
+          )
         }
       />
     </ModalSheet>

@@ -9,10 +9,11 @@ import type { PlaceDetail } from '@/core/places/types';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 
+import { DeleteReviewSheet } from './DeleteReviewSheet';
 import { RatingSummary } from './RatingSummary';
+import { ReportReviewSheet } from './ReportReviewSheet';
 import { ReviewCard } from './ReviewCard';
 import { ReviewForm } from './ReviewForm';
-import { DeleteReviewSheet, ReportReviewSheet } from './ReviewSheets';
 import { StarInput } from './Stars';
 
 const INITIAL_COMMENT_COUNT = 5;

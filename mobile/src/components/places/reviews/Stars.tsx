@@ -37,7 +37,7 @@ export function StarInput({ rating, onChange }: StarInputProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View role="radiogroup" style={styles.input}>
+    <View role="radiogroup" aria-label={t('places.reviews.rate')} style={styles.input}>
       {STAR_RATINGS.map((position) => (
         <Touchable
           key={position}

@@ -40,7 +40,7 @@ function useCategoryChoices({ category, onChange }: CategoryPickerProps): Catego
   }));
 }
 
-/** The grid's compact form, for when the results need the room. */
+/** The grid's compact form, which leaves more height for the results. */
 export function CategoryChips(props: CategoryPickerProps): ReactNode {
   return <FilterChips chips={useCategoryChoices(props)} shouldRevealSelection />;
 }

@@ -1,24 +1,31 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { PlaceCategory } from '@/core/places/types';
+import type { SearchCentre } from '@/core/searchCentre';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useDistantMatches } from '@/hooks/useDistantMatches';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { addRecentLocation } from '@/stores/locationsStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { PlaceRefreshControl } from '../PlaceRefreshControl';
 import { CategoryChips, CategoryGrid } from './CategoryPicker';
+import { DistantMatches } from './DistantMatches';
+import { MissingCentre } from './MissingCentre';
+import { OfflineResults } from './OfflineResults';
 import { PlaceList } from './PlaceList';
 import { PlacesMap } from './PlacesMap';
 import { ResultControls, type ResultLayout } from './ResultControls';
 import { ResultsFooter } from './ResultsFooter';
-import { MissingCentre, OfflineResults } from './UnavailableResults';
 
 interface PlaceResultsProps {
   chosenCentre: ChosenCentre;
   inputText: string;
+  onClearInput: () => void;
   onChooseCentre: () => void;
 }
 
@@ -26,8 +33,10 @@ interface PlaceResultsProps {
 export function PlaceResults({
   chosenCentre,
   inputText,
+  onClearInput,
   onChooseCentre,
 }: PlaceResultsProps): ReactNode {
+  const { t } = useTranslation();
   const { centre, namedCentre, isLocating } = chosenCentre;
   const isOnline = useIsOnline();
   const [category, setCategory] = useState<PlaceCategory>();
@@ -42,16 +51,41 @@ export function PlaceResults({
     ...(keyword ? { keyword } : { category }),
   };
   const search = usePlaceSearch(filter);
+  const isListComplete = !filter || (search.totalCount !== null && !search.hasNextPage);
+  const distantMatches = useDistantMatches(isListComplete ? keyword : '', filter);
+  const hasDistantMatches = distantMatches.length > 0;
+
+  /** With no filter left, the match itself is the first result. */
+  function selectDistantMatch(matchCentre: SearchCentre): void {
+    Keyboard.dismiss();
+    addRecentLocation(matchCentre);
+    chosenCentre.setChoice(matchCentre);
+    setCategory(undefined);
+    onClearInput();
+  }
+
+  const matchList = hasDistantMatches && (
+    <DistantMatches
+      title={t(filter ? 'places.results.furtherAway' : 'places.centre.title')}
+      matches={distantMatches}
+      onSelect={selectDistantMatch}
+    />
+  );
 
   if (!isOnline || (search.failure === 'unreachable' && search.places.length === 0)) {
-    return <OfflineResults chosenCentre={chosenCentre} onRetry={search.retry} />;
+    return <OfflineResults chosenCentre={chosenCentre} onRetry={search.retryRequest} />;
   }
   if (!centre && !isLocating) {
-    return <MissingCentre onChooseCentre={onChooseCentre} />;
+    return <MissingCentre matchList={matchList} onChooseCentre={onChooseCentre} />;
   }
 
   const chips = !keyword && <CategoryChips category={category} onChange={setCategory} />;
-  const footer = <ResultsFooter filter={filter} search={search} onChooseCentre={onChooseCentre} />;
+  const footer = (
+    <>
+      <ResultsFooter {...{ filter, search, hasDistantMatches, onChooseCentre }} />
+      {matchList}
+    </>
+  );
   const controls = (
     <ResultControls
       totalCount={radiusM === searchedRadiusM ? search.totalCount : null}
@@ -64,7 +98,7 @@ export function PlaceResults({
   if (layout === 'map' && filter) {
     return <PlacesMap {...{ filter, search, chosenCentre, chips, controls, footer }} />;
   }
-  const isBrowsing = !keyword && !category && search.totalCount !== 0;
+  const shouldShowGrid = !keyword && !category && search.totalCount !== 0;
   return (
     <PlaceList
       // A new keyword starts at the top of the list.
@@ -73,12 +107,12 @@ export function PlaceResults({
       near={namedCentre}
       header={
         <View style={[styles.header, keyword !== '' && styles.headerWithoutChips]}>
-          {isBrowsing ? <CategoryGrid category={category} onChange={setCategory} /> : chips}
+          {shouldShowGrid ? <CategoryGrid category={category} onChange={setCategory} /> : chips}
           {controls}
         </View>
       }
       footer={footer}
-      refreshControl={<PlaceRefreshControl reload={search.refresh} />}
+      refreshControl={<PlaceRefreshControl onRefresh={search.reloadResults} />}
       onEndReached={search.loadNextPage}
     />
   );

@@ -1,12 +1,13 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { MapBottomSheet } from '@/components/layout/MapBottomSheet';
 import { MapView } from '@/components/map/MapView';
 import type { PlaceFilter } from '@/core/places/types';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
 import { metrics } from '@/theme/metrics';
@@ -19,7 +20,7 @@ import { PlaceList } from './PlaceList';
 import { useClusterMap } from './useClusterMap';
 
 /** Shows the controls, or the heading and one row of a selection. */
-const SHORT_SHEET_HEIGHT = 132;
+const SHORT_SHEET_HEIGHT = 156;
 /** Also shows the first results, on a screen with room for both them and the circle. */
 const TALL_SHEET_HEIGHT = 210;
 /** With the map's own margin, keeps the circle below the chips. */
@@ -50,7 +51,12 @@ export function PlacesMap({
   const styles = useStyles();
   const map = useClusterMap(filter, namedCentre !== null);
   const sheetHeight = useIsShortScreen() ? SHORT_SHEET_HEIGHT : TALL_SHEET_HEIGHT;
-  const isEmpty = search.totalCount === 0;
+  const snapHeights = [sheetHeight, '70%', '100%'] satisfies DimensionValue[];
+  const needsTallSheet = search.totalCount === 0 || (map.selection?.count ?? 0) > 1;
+  const requestedSnapIndex = needsTallSheet ? 1 : 0;
+  const [snapIndex, setSnapIndex] = useState(requestedSnapIndex);
+
+  useHardwareBack(map.selection && map.clearSelection);
 
   return (
     <View style={styles.container}>
@@ -61,17 +67,19 @@ export function PlacesMap({
           radius: formatDistance(t, filter.radiusM),
         })}
         insets={{ top: TOP_INSET, bottom: sheetHeight }}
+        attributionInset={snapHeights[snapIndex]}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.overlay}>
         {chips}
         {map.failure && (
-          <FailureNotice failure={map.failure} onRetry={map.retry} style={styles.notice} />
+          <FailureNotice failure={map.failure} onRetry={map.reloadClusters} style={styles.notice} />
         )}
       </View>
       <MapBottomSheet
-        index={isEmpty || (map.selection && map.selection.count > 1) ? 1 : 0}
-        snapPoints={[sheetHeight, '70%', '100%']}
+        index={requestedSnapIndex}
+        snapPoints={snapHeights}
+        onChange={setSnapIndex}
         activeOffsetY={DRAG_THRESHOLD}
         failOffsetX={DRAG_THRESHOLD}
         backgroundStyle={styles.sheet}

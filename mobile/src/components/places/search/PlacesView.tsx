@@ -56,6 +56,7 @@ export function PlacesView({ initialCentre, hasBackButton }: PlacesViewProps): R
       <PlaceResults
         chosenCentre={chosenCentre}
         inputText={inputText}
+        onClearInput={() => setInputText('')}
         onChooseCentre={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -17,16 +17,23 @@ import { FailureNotice } from '../FailureNotice';
 interface ResultsFooterProps {
   filter: PlaceFilter | null;
   search: PlaceSearch;
+  /** Whether rows for the keyword's matches outside the circle follow. */
+  hasDistantMatches: boolean;
   onChooseCentre: () => void;
 }
 
 /** What follows the rows: the loading, failed and empty states, or the end of the list. */
-export function ResultsFooter({ filter, search, onChooseCentre }: ResultsFooterProps): ReactNode {
+export function ResultsFooter({
+  filter,
+  search,
+  hasDistantMatches,
+  onChooseCentre,
+}: ResultsFooterProps): ReactNode {
   const { t } = useTranslation();
   const { places, totalCount, failure } = search;
 
   if (failure) {
-    return <FailureNotice failure={failure} onRetry={search.retry} style={styles.notice} />;
+    return <FailureNotice failure={failure} onRetry={search.retryRequest} style={styles.notice} />;
   }
   if (!filter || totalCount === null) {
     return places.length === 0 && <SkeletonRows />;
@@ -34,12 +41,12 @@ export function ResultsFooter({ filter, search, onChooseCentre }: ResultsFooterP
 
   const radius = formatDistance(t, filter.radiusM);
   const widerRadiusM = totalCount === 0 ? MAX_RADIUS_M : Math.min(2 * filter.radiusM, MAX_RADIUS_M);
-  const widen = widerRadiusM > filter.radiusM && {
+  const widenAction = widerRadiusM > filter.radiusM && {
     label: t('places.results.widen', { radius: formatDistance(t, widerRadiusM) }),
     onPress: () => updateSettings({ radiusM: widerRadiusM }),
   };
 
-  if (totalCount === 0) {
+  if (totalCount === 0 && !hasDistantMatches) {
     const isAbroad = !isInHongKong(filter);
     return (
       <EmptyState
@@ -48,7 +55,7 @@ export function ResultsFooter({ filter, search, onChooseCentre }: ResultsFooterP
           isAbroad ? t('places.results.abroadTitle') : t('places.results.emptyTitle', { radius })
         }
         message={t(isAbroad ? 'places.results.abroadMessage' : 'places.results.emptyMessage')}
-        action={widen || { label: t('places.centre.choose'), onPress: onChooseCentre }}
+        action={widenAction || { label: t('places.centre.choose'), onPress: onChooseCentre }}
       />
     );
   }
@@ -63,8 +70,10 @@ export function ResultsFooter({ filter, search, onChooseCentre }: ResultsFooterP
   }
   return (
     <View style={styles.end}>
-      <AppText variant="secondary">{t('places.results.end', { radius })}</AppText>
-      {widen && <PillButton variant="tonal" icon="expand" {...widen} />}
+      <AppText variant="secondary">
+        {t(totalCount === 0 ? 'places.results.emptyTitle' : 'places.results.end', { radius })}
+      </AppText>
+      {widenAction && <PillButton variant="tonal" icon="expand" {...widenAction} />}
     </View>
   );
 }

@@ -27,11 +27,11 @@ interface ClusterMap {
   selection: PlaceCluster | null;
   clearSelection: () => void;
   failure: RequestFailure | null;
-  retry: () => void;
+  reloadClusters: () => void;
 }
 
-/** What the rider has tapped. It lapses when `filterKey` changes. */
-interface Taps {
+/** The result of the rider's taps, valid only for the filter of `filterKey`. */
+interface TapState {
   filterKey: string;
   zoomTarget?: PlaceCluster & { cellSizeM: number };
   selection?: PlaceCluster;
@@ -48,9 +48,9 @@ export function useClusterMap(filter: PlaceFilter, hasCentreMarker: boolean): Cl
   const { width, height } = useWindowDimensions();
   const [camera, setCamera] = useState<Camera | null>(null);
   const filterKey = JSON.stringify(filter);
-  const [latestTaps, setTaps] = useState<Taps>({ filterKey });
-  const taps = latestTaps.filterKey === filterKey ? latestTaps : { filterKey };
-  const { zoomTarget, selection } = taps;
+  const [latestTapState, setTapState] = useState<TapState>({ filterKey });
+  const tapState = latestTapState.filterKey === filterKey ? latestTapState : { filterKey };
+  const { zoomTarget, selection } = tapState;
   const grid = camera
     ? createCameraGrid(camera, Math.max(width, height))
     : createCircleGrid(filter.radiusM);
@@ -79,9 +79,9 @@ export function useClusterMap(filter: PlaceFilter, hasCentreMarker: boolean): Cl
       (camera?.zoom ?? 0) >= MAX_SPLIT_ZOOM ||
       (zoomTarget && getMarkerId(zoomTarget) === getMarkerId(cluster));
     if (cluster.place || isZoomedIn) {
-      setTaps({ ...taps, selection: cluster });
+      setTapState({ ...tapState, selection: cluster });
     } else {
-      setTaps({ filterKey, zoomTarget: { ...cluster, cellSizeM } });
+      setTapState({ filterKey, zoomTarget: { ...cluster, cellSizeM } });
     }
   }
 
@@ -119,8 +119,8 @@ export function useClusterMap(filter: PlaceFilter, hasCentreMarker: boolean): Cl
       onCameraChange: setCamera,
     },
     selection: selection ?? null,
-    clearSelection: () => setTaps({ filterKey, zoomTarget }),
+    clearSelection: () => setTapState({ filterKey, zoomTarget }),
     failure: getQueryFailure(query),
-    retry: () => void query.refetch(),
+    reloadClusters: () => void query.refetch(),
   };
 }

@@ -14,22 +14,22 @@ import { FailureState } from '../FailureNotice';
 import { StreetViewer } from './StreetViewer';
 
 /** The viewer, or the reason why there is nothing to view. */
-export function StreetViewContent({ place, failure, reload }: PlaceState): ReactNode {
+export function StreetViewContent({ place, failure, reloadPlace }: PlaceState): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const handleLoadError = useCallback(() => setHasLoadFailed(true), []);
 
-  function retry(): void {
+  function retryLoading(): void {
     setHasLoadFailed(false);
-    void reload();
+    void reloadPlace();
   }
 
   if (!isOnline || hasLoadFailed || (failure && !place)) {
     return (
       <ScrollView>
-        <FailureState failure={failure ?? 'unreachable'} onRetry={retry} />
+        <FailureState failure={failure ?? 'unreachable'} onRetry={retryLoading} />
       </ScrollView>
     );
   }

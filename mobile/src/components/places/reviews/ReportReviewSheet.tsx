@@ -2,49 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { ConfirmDeletionSheet } from '@/components/common/ConfirmDeletionSheet';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { PillButton } from '@/components/common/PillButton';
 import { REPORT_REASONS, type PlaceDetail } from '@/core/places/types';
 import { classifyFailure } from '@/query/failure';
-import { useDeleteReview, useReportReview } from '@/query/reviews';
+import { useReportReview } from '@/query/reviews';
 import { showToast } from '@/stores/toastStore';
 
 import { FailureNotice } from '../FailureNotice';
 
-interface SheetProps {
+interface ReportReviewSheetProps {
   place: PlaceDetail;
+  reviewId: string;
   onClose: () => void;
 }
 
-export function DeleteReviewSheet({ place, onClose }: SheetProps): ReactNode {
-  const { t } = useTranslation();
-  const deletion = useDeleteReview(place);
-
-  function finishDeleting(): void {
-    showToast({ message: t('places.reviews.deletion.done') });
-    onClose();
-  }
-
-  return (
-    <ConfirmDeletionSheet
-      title={t('places.reviews.deletion.title')}
-      message={t('places.reviews.deletion.message')}
-      confirmLabel={t('places.reviews.deletion.confirm')}
-      isDeleting={deletion.isPending}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: finishDeleting })}
-      onClose={onClose}
-    >
-      {deletion.isError && <FailureNotice failure={classifyFailure(deletion.error)} />}
-    </ConfirmDeletionSheet>
-  );
-}
-
-export function ReportReviewSheet({
-  place,
-  reviewId,
-  onClose,
-}: SheetProps & { reviewId: string }): ReactNode {
+export function ReportReviewSheet({ place, reviewId, onClose }: ReportReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const report = useReportReview(place, reviewId);
 

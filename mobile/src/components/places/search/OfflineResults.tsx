@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { RowsCard } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
-import { PillButton } from '@/components/common/PillButton';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { getDistanceM } from '@/core/geo';
 import { useCachedPlaces } from '@/hooks/useCachedPlaces';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
-import { openSystemSettings } from '@/navigation/openExternal';
 import { metrics } from '@/theme/metrics';
 
 import { FailureNotice, FailureState } from '../FailureNotice';
@@ -27,7 +24,7 @@ export function OfflineResults({ chosenCentre, onRetry }: OfflineResultsProps): 
   const entries = useCachedPlaces();
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {entries.length === 0 ? (
         <FailureState failure="unreachable" onRetry={onRetry} />
       ) : (
@@ -50,28 +47,6 @@ export function OfflineResults({ chosenCentre, onRetry }: OfflineResultsProps): 
   );
 }
 
-/** Location is withheld, and the rider has never searched for a centre. */
-export function MissingCentre({ onChooseCentre }: { onChooseCentre: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="location"
-        title={t('places.centre.missingTitle')}
-        message={t('places.centre.missingMessage')}
-        action={{ label: t('places.centre.choose'), onPress: onChooseCentre }}
-      />
-      <PillButton
-        variant="text"
-        label={t('common.openSettings')}
-        onPress={openSystemSettings}
-        style={styles.secondaryAction}
-      />
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { padding: metrics.margin },
-  secondaryAction: { alignSelf: 'center', marginTop: -22 },
 });

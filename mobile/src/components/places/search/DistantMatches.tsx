@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { RowsCard } from '@/components/common/Card';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { SuggestionRow } from '@/components/locations/SuggestionRow';
+import type { LocationSuggestion } from '@/core/locations/suggestLocations';
+import type { SearchCentre } from '@/core/searchCentre';
+
+interface DistantMatchesProps {
+  title: string;
+  matches: LocationSuggestion[];
+  onSelect: (centre: SearchCentre) => void;
+}
+
+/** Locations that match the keyword, each offered as a new search centre. */
+export function DistantMatches({ title, matches, onSelect }: DistantMatchesProps): ReactNode {
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <RowsCard>
+        {matches.map((match, index) => (
+          <SuggestionRow key={index} suggestion={match} onPress={() => onSelect(match.centre)} />
+        ))}
+      </RowsCard>
+    </>
+  );
+}
