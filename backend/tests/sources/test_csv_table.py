@@ -52,6 +52,7 @@ def test_reads_an_absent_optional_column_as_null(tmp_path):
         ("id,name,fare\n1.5,A,2\n", "row 2: id must be an integer, got '1.5'"),
         ("id,name,fare\n1,A,nan\n", "row 2: fare must be a number, got 'nan'"),
         ("id,name,fare\n1,A,2\n2,B", "row 3: fare must be a number, got an empty cell"),
+        ("id,name,fare\n1,,2\n", "row 2: name must be non-empty text, got an empty cell"),
         ("id,name,fare\n1,A,2,3\n", "malformed CSV"),
         (CLEAN_TEXT.encode("big5"), "encoding must be UTF-8"),
     ],

@@ -38,6 +38,28 @@ def test_rejects_a_trip_whose_stops_differ_from_the_others(tmp_path):
     assert report.count_rejected_rows("trips.txt") == 1
 
 
+def test_rejects_a_trip_that_repeats_a_stop_sequence(tmp_path):
+    def repeat_second_row(tables):
+        tables["stop_times"].append(tables["stop_times"][1])
+
+    report = ImportReport()
+    import_gtfs(tmp_path, *MANY_ROUTES, report=report, edit_tables=repeat_second_row)
+    assert report.count_rejected_rows("trips.txt") == 1
+
+
+@pytest.mark.parametrize(
+    ("table", "column_index", "value"),
+    [("frequencies", 1, "０６:00:00"), ("fare_attributes", 0, "1001-1-１-2")],
+)
+def test_rejects_a_row_with_full_width_digits(tmp_path, table, column_index, value):
+    def edit_first_row(tables):
+        tables[table][0][column_index] = value
+
+    report = ImportReport()
+    import_gtfs(tmp_path, ROUTE, *MANY_ROUTES, report=report, edit_tables=edit_first_row)
+    assert report.count_rejected_rows(f"{table}.txt") == 1
+
+
 def test_reads_stop_times_in_any_order(tmp_path):
     network = import_gtfs(tmp_path, ROUTE, edit_tables=lambda t: t["stop_times"].reverse())
     assert network.routes[0].patterns[0].stop_ids == ["1", "2", "3"]

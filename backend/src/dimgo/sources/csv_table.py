@@ -106,7 +106,7 @@ def _convert_column(
     is_invalid = values.is_null() & cells.is_not_null() if is_optional else values.is_null()
     if is_invalid.any():
         row = table.filter(is_invalid).row(0, named=True)
-        expected = {str: "text", int: "an integer", float: "a number"}[column_type]
+        expected = {str: "non-empty text", int: "an integer", float: "a number"}[column_type]
         actual = "an empty cell" if row[name] is None else repr(row[name])
         raise SourceError(
             source, f"row {row[_ROW_NUMBER]}: {name} must be {expected}, got {actual}"

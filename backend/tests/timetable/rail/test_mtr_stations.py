@@ -21,6 +21,15 @@ def test_displays_the_common_spelling_and_keeps_the_listed_one_as_an_alias(tmp_p
     assert {"茘景", "荔景站", "Lai King Station"} <= set(stop.aliases)
 
 
+def test_normalises_the_spaces_in_a_listed_name(tmp_path):
+    names = {"CEN": ("Hong\u00a0Kong\tWest", "港\u3000西\0")}
+    records = [("RSN", "MTR Hong Kong West Station"), STATION_RECORDS[1]]
+
+    network = build_network(tmp_path, mtr=SHORT_LINE, names=names, records=records)
+
+    assert network.stops["MTR-CEN"].name == ("Hong Kong West", "港 西")
+
+
 def test_lists_lettered_exits_in_natural_order(tmp_path):
     exits = [
         ("MTA", "Mass Transit Railway CEN Station-A10 Access"),

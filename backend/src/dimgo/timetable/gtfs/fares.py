@@ -10,7 +10,7 @@ from dimgo.timetable.report import ImportReport
 
 FARES = "fare_attributes.txt"
 
-_FARE_ID = r"^(?<route_id>[^-]+)-(?<bound>[12])-(?<from_seq>\d{1,4})-(?<to_seq>\d{1,4})$"
+_FARE_ID = r"^(?<route_id>[^-]+)-(?<bound>[12])-(?<from_seq>[0-9]{1,4})-(?<to_seq>[0-9]{1,4})$"
 _MAX_PRICE_HKD = 1000
 
 

@@ -14,11 +14,12 @@ STOP_TIMES = "stop_times.txt"
 
 # The value of pickup_type and drop_off_type that forbids boarding and alighting.
 _NOT_AVAILABLE = 1
+_CLOCK_TIME = r"^([0-9]{1,2}):([0-5][0-9])(?::([0-5][0-9]))?$"
 
 
 def parse_seconds(column: str) -> pl.Expr:
     """Convert `H:MM:SS` or `H:MM`, which may exceed 24 hours, to seconds; other text to null."""
-    parts = pl.col(column).str.extract_groups(r"^(\d{1,2}):([0-5]\d)(?::([0-5]\d))?$").struct
+    parts = pl.col(column).str.extract_groups(_CLOCK_TIME).struct
     hours, minutes, seconds = (parts.field(name).cast(pl.Int64) for name in "123")
     return (hours * 3600 + minutes * 60 + seconds.fill_null(0)).alias(column)
 
@@ -37,13 +38,15 @@ def read_trips(path: Path, route_ids: list[str], report: ImportReport) -> pl.Dat
         day_mask=pl.col("service_id").replace_strict(day_masks, default=None),
         start_seconds=pl.col("seconds").list.first(),
     )
-    stop_ids, end_seconds = pl.col("stop_ids"), pl.col("seconds").list.last()
+    seqs, stop_ids = pl.col("seqs"), pl.col("stop_ids")
+    end_seconds = pl.col("seconds").list.last()
     requirements = {
         "trip_id is repeated": pl.col("trip_id").is_first_distinct(),
         "trip_id is not <route>-<bound>-<service>-<time>": pl.col("bound").is_not_null(),
         "route_id is not in routes.txt": pl.col("route_id").is_in(route_ids),
         "service_id is not in calendar.txt": pl.col("day_mask").is_not_null(),
         "stop_times.txt has fewer than two stops": stop_ids.list.len() >= 2,
+        "stop_times.txt repeats a stop_sequence": seqs.list.n_unique() == seqs.list.len(),
         "stop_times.txt lacks a valid first or last time": end_seconds >= pl.col("start_seconds"),
     }
     trips = reject_rows(trips, requirements, path, TRIPS, "trip_id", report)

@@ -10,6 +10,7 @@ import polars as pl
 from dimgo.sources.csv_table import read_csv_table
 from dimgo.sources.errors import SourceError
 from dimgo.text import BilingualText
+from dimgo.timetable.names.cleaning import normalise_text
 
 
 class Station(NamedTuple):
@@ -62,6 +63,6 @@ def list_stations(paths: LinePaths) -> list[Station]:
 
 def _build_station(code: str, number: int, name_en: str, listed_name_zh: str) -> Station:
     # MTR writes Lai King and Lai Chi Kok with a variant of 荔 that nobody else uses.
-    name_zh = listed_name_zh.replace("茘", "荔")
+    name_zh = normalise_text(listed_name_zh).replace("茘", "荔")
     aliases = () if name_zh == listed_name_zh else (listed_name_zh,)
-    return Station(code, number, BilingualText(name_en, name_zh), aliases)
+    return Station(code, number, BilingualText(normalise_text(name_en), name_zh), aliases)
