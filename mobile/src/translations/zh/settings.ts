@@ -19,7 +19,7 @@ export const settings: Translation<typeof en> = {
     updated: '已更新時間表。',
     oldTimetableKept: '{{failure}}現有的時間表仍可使用。',
     failure: {
-      connection: '未能連接點去，請檢查網絡後再試。',
+      connection: '未能連線，請檢查網絡後再試。',
       storage: '儲存空間不足，請騰出空間後再試。',
       corrupt: '下載的檔案已損壞，請再試一次。',
       newerFormat: '最新的時間表需要較新版本的點去，請更新應用程式。',
