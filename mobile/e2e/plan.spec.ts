@@ -30,7 +30,7 @@ test('shares an itinerary as text with a picture', async ({ page }) => {
   await page.getByRole('button', { name: 'Share', exact: true }).click();
 
   const shareSheet = page.getByRole('dialog', { name: 'Share sheet' });
-  await expect(shareSheet).toContainText('Current location → Office');
+  await expect(shareSheet).toContainText('Near Tsim Sha Tsui → Office');
   await expect(shareSheet.getByRole('img', { name: 'Shared image' })).toBeVisible();
 });
 

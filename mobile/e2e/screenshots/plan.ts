@@ -92,6 +92,15 @@ test('no route', async ({ page, t }) => {
   await captureScreen(page, 'plan-no-route');
 });
 
+test('nothing until morning', async ({ page, t }) => {
+  await openApp(
+    page,
+    '/plan?to=22.2305,114.251&toName=Shek%20O&toNameZh=石澳&departAt=2027-01-13T17:30:00Z',
+  );
+  await page.getByText(t('plan.noResult.title')).waitFor();
+  await captureScreen(page, 'plan-morning');
+});
+
 test('at night without a connection', async ({ page, context, t }) => {
   await openApp(page, '/plan?departAt=2027-01-13T17:30:00Z');
   await context.setOffline(true);

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useMemo } from 'react';
 
 import { isInHongKong } from '@/core/geo';
@@ -6,7 +7,11 @@ import {
   suggestLocations,
   type LocationSuggestion,
 } from '@/core/locations/suggestLocations';
+import { makeSearchKey } from '@/core/search/searchKey';
+import type { SearchCentre } from '@/core/searchCentre';
+import type { Timetable } from '@/core/timetable/types';
 import { useGeocode } from '@/query/geocode';
+import { useLocationsStore } from '@/stores/locationsStore';
 
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
@@ -19,14 +24,29 @@ export interface LocationSearch {
   searchText: string;
   suggestions: LocationSuggestion[];
   isWaitingForServer: boolean;
-  /** The server is out of reach, so the suggestions come from the timetable alone. */
+  /** The server is unreachable, so the suggestions come from the device alone. */
   isOffline: boolean;
+}
+
+/** These can be addresses that only the server knows, so offline nothing else finds them. */
+function suggestEarlierChoices(
+  timetable: Timetable,
+  centres: SearchCentre[],
+  searchText: string,
+): LocationSuggestion[] {
+  const key = makeSearchKey(timetable, searchText);
+  return centres
+    .filter(
+      ({ label }) => key !== '' && makeSearchKey(timetable, label.en + label.zh).includes(key),
+    )
+    .map((centre) => ({ centre, kind: 'earlierChoice' }));
 }
 
 /** The timetable's stops and landmarks at once, joined by the server's results when they arrive. */
 export function useLocationSuggestions(inputText: string, scope: SearchScope): LocationSearch {
   const timetable = useTimetable();
   const isOnline = useIsOnline();
+  const { home, work, recents } = useLocationsStore();
   const searchText = inputText.trim();
   const debouncedText = useDebouncedValue(searchText);
   const geocode = useGeocode(debouncedText);
@@ -36,14 +56,12 @@ export function useLocationSuggestions(inputText: string, scope: SearchScope): L
   const suggestions = useMemo(() => {
     const local = suggestLocations(timetable, searchText);
     const remote = serverSuggestions ?? [];
+    const earlier = suggestEarlierChoices(timetable, compact([home, work, ...recents]), searchText);
+    const remoteInHongKong = remote.filter(({ centre }) => isInHongKong(centre));
     return scope === 'world'
-      ? mergeSuggestions(remote, local)
-      : mergeSuggestions(
-          local,
-          remote.filter(({ centre }) => isInHongKong(centre)),
-          remote,
-        );
-  }, [scope, searchText, serverSuggestions, timetable]);
+      ? mergeSuggestions(remote, local, earlier)
+      : mergeSuggestions(local, remoteInHongKong, earlier, remote);
+  }, [home, recents, scope, searchText, serverSuggestions, timetable, work]);
 
   return {
     searchText,

@@ -4,11 +4,13 @@ import type { Journey, JourneyTime } from '@/core/journey';
 import type { LocationChoice, SearchCentre } from '@/core/searchCentre';
 import type { JourneyDraft } from '@/navigation/journeyParams';
 import { getNowMs } from '@/services/clock';
-import { createCurrentLocationCentre } from '@/translations/locationNames';
+import { createNamedPoint } from '@/translations/locationNames';
 
 import { useCurrentLocation } from './useCurrentLocation';
+import { useTimetable } from './useTimetable';
 
-export type EndpointName = 'from' | 'to';
+export const ENDPOINT_NAMES = ['from', 'to'] as const;
+export type EndpointName = (typeof ENDPOINT_NAMES)[number];
 
 interface PlanInputs extends Record<EndpointName, LocationChoice | null> {
   time: JourneyTime;
@@ -17,35 +19,40 @@ interface PlanInputs extends Record<EndpointName, LocationChoice | null> {
 export interface PlanForm extends PlanInputs {
   /** Null until both endpoints are known. */
   journey: Journey | null;
-  canUseLocation: boolean;
+  /** Why the current location cannot be an endpoint. */
+  locationFailure: 'denied' | 'unavailable' | null;
   /** Applies `changes`, and plans again from the present time and position. */
   submit: (changes?: Partial<PlanInputs>) => void;
 }
 
 export function usePlanForm(draft: JourneyDraft): PlanForm {
+  const timetable = useTimetable();
   const [inputs, setInputs] = useState<PlanInputs>({ ...draft, from: draft.from ?? 'current' });
   const location = useCurrentLocation({
     shouldRequestPermission:
       inputs.to === 'current' || (inputs.from === 'current' && inputs.to !== null),
   });
-  // Results stay put while the clock runs and the rider moves, until the next submission.
+  // The plan uses the time and position of the last submission, so that results do not change.
   const [snapshot, setSnapshot] = useState({ nowMs: getNowMs(), position: location.position });
   if (!snapshot.position && location.position) {
     setSnapshot({ ...snapshot, position: location.position });
   }
 
-  // A signal that is lost later, as in a station, does not take the results away.
-  const hasNoSignal = location.status === 'unavailable' && !snapshot.position;
-  const canUseLocation = location.status !== 'denied' && !hasNoSignal;
+  // Losing the position after the snapshot, as in a station, keeps the results.
+  const locationFailure =
+    location.status === 'denied' || (location.status === 'unavailable' && !snapshot.position)
+      ? location.status
+      : null;
   const [from, to] = [inputs.from, inputs.to].map((choice) =>
-    choice === 'current' && !canUseLocation ? null : choice,
+    choice === 'current' && locationFailure ? null : choice,
   );
 
   function resolveChoice(choice: LocationChoice | null): SearchCentre | null {
     if (choice !== 'current') {
       return choice;
     }
-    return snapshot.position && createCurrentLocationCentre(snapshot.position);
+    // "Current location" would mean nothing to the recipient of a shared itinerary.
+    return snapshot.position && createNamedPoint(timetable, snapshot.position);
   }
 
   function createJourney(): Journey | null {
@@ -64,5 +71,5 @@ export function usePlanForm(draft: JourneyDraft): PlanForm {
     setSnapshot({ nowMs: getNowMs(), position: location.position });
   }
 
-  return { from, to, time: inputs.time, journey: createJourney(), canUseLocation, submit };
+  return { from, to, time: inputs.time, journey: createJourney(), locationFailure, submit };
 }

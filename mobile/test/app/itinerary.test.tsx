@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Prediction } from '@/core/arrivals/types';
 
 import { CAPTURED_VIEW_URI } from '../fakes/createFakeServices';
-import { openFirstItinerary, PLAN_URL, pressShare } from '../support/planActions';
+import { MINIBUS_PLAN_URL, openFirstItinerary, PLAN_URL, pressShare } from '../support/planActions';
 import { advanceTime, renderApp, TEST_TIME } from '../support/renderApp';
 
 const NOW_MS = Date.parse(TEST_TIME);
@@ -40,6 +40,27 @@ describe('steps', () => {
     await openFirstItinerary();
 
     expect(screen.getByText(/Exit \w+ · \d+ m to Office/)).toBeOnTheScreen();
+  });
+
+  test('a step reads as one sentence', async () => {
+    await openFirstItinerary();
+
+    expect(
+      screen.getByLabelText(/^09:\d\d, Get off at Prince Edward, Walk \d+ min/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a long wait at a transfer is stated', async () => {
+    const cheungChauToMuiWoUrl = '/plan?from=22.2086,114.0283&to=22.2651,114.0023';
+    await openFirstItinerary({ url: cheungChauToMuiWoUrl });
+
+    expect(screen.getByText(/^Wait \d+ min$/)).toBeOnTheScreen();
+  });
+
+  test('names the day of a journey that is not today', async () => {
+    await openFirstItinerary({ url: `${PLAN_URL}&departAt=2027-01-14T02:00:00Z` });
+
+    expect(screen.getByRole('heading', { name: /tomorrow 10:\d\d to 10:\d\d/ })).toBeOnTheScreen();
   });
 
   test('warns when a ride is the last of the day', async () => {
@@ -135,6 +156,24 @@ describe('sharing', () => {
     await pressShare(user, 'Share the picture only');
 
     expect(services.share.shareImage).toHaveBeenCalledWith(CAPTURED_VIEW_URI);
+  });
+
+  test('names the current location after the nearest stop', async () => {
+    const { user, services } = await openFirstItinerary({
+      url: '/plan?to=22.3245,114.166&toName=Office',
+    });
+
+    await pressShare(user);
+
+    expect(services.share.share.mock.lastCall?.[0].title).toBe('Near Tsim Sha Tsui → Office');
+  });
+
+  test('names a minibus as one', async () => {
+    const { user, services } = await openFirstItinerary({ url: MINIBUS_PLAN_URL });
+
+    await pressShare(user);
+
+    expect(services.share.share.mock.lastCall?.[0].message).toContain('Minibus 8 to Ho Man Tin');
   });
 
   test('keeps markup in a label as plain text', async () => {

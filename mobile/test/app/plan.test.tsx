@@ -1,15 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
+import sum from 'lodash/sum';
 import { Modal } from 'react-native';
 
 import { LOCATION_TIMEOUT_MS } from '@/hooks/useCurrentLocation';
-import { setSavedLocation, useLocationsStore } from '@/stores/locationsStore';
+import { addRecentLocation, setSavedLocation, useLocationsStore } from '@/stores/locationsStore';
 import { usePositionStore } from '@/stores/positionStore';
 
 import type { FakeServices } from '../fakes/createFakeServices';
-import { chooseEndpoint, findItineraryCards, PLAN_URL } from '../support/planActions';
+import {
+  chooseEndpoint,
+  findItineraryCards,
+  MINIBUS_PLAN_URL,
+  PLAN_URL,
+} from '../support/planActions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const HOME = { label: { en: 'Flat in Mong Kok', zh: '旺角住所' }, lat: 22.319, lon: 114.169 };
+const NO_ROUTE_MESSAGE = 'No transit route found; try a later time.';
 
 function serveGeocodeResult(nameEn: string, lat: number, lon: number) {
   const result = { nameEn, nameZh: nameEn, contextEn: null, contextZh: null, kind: 'city' };
@@ -30,6 +37,21 @@ describe('endpoints', () => {
     expect(screen.getByText('Where are you starting from?')).toBeOnTheScreen();
   });
 
+  test('says that location is off when it is denied', async () => {
+    await renderApp({ url: '/plan', prepare: ({ location }) => (location.permission = 'denied') });
+
+    expect(screen.getByText('Location is off for DimGo.')).toBeOnTheScreen();
+  });
+
+  test('says that it is waiting for a position', async () => {
+    await renderApp({
+      url: '/plan?to=22.3245,114.166',
+      prepare: ({ location }) => (location.watchPosition = () => () => {}),
+    });
+
+    expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+  });
+
   test('asks for a starting point when no position arrives', async () => {
     await renderApp({
       url: '/plan?to=22.3245,114.166',
@@ -47,6 +69,31 @@ describe('endpoints', () => {
     await chooseEndpoint(user, 'To', 'Central');
 
     expect(await findItineraryCards()).not.toHaveLength(0);
+  });
+
+  test('offline, suggests an earlier choice that the timetable lacks', async () => {
+    addRecentLocation(HOME);
+    const { user } = await renderApp({ url: '/plan', isOnline: false });
+
+    await user.type(screen.getByLabelText('To'), 'flat in');
+
+    expect(screen.getByRole('button', { name: 'Flat in Mong Kok, Used before' })).toBeOnTheScreen();
+  });
+
+  test('offline, a name without a match is not blamed on its spelling', async () => {
+    const { user } = await renderApp({ url: '/plan', isOnline: false });
+
+    await user.type(screen.getByLabelText('To'), 'Po Hing Fong');
+
+    expect(screen.getByText(/^You’re offline. Try a stop or estate nearby/)).toBeOnTheScreen();
+  });
+
+  test('does not offer the current location for both endpoints', async () => {
+    const { user } = await renderApp({ url: '/plan' });
+
+    await user.type(screen.getByLabelText('To'), '');
+
+    expect(screen.queryByRole('button', { name: 'Current location' })).toBeNull();
   });
 
   test('suggests what the server finds', async () => {
@@ -93,6 +140,18 @@ describe('endpoints', () => {
 
     expect(screen.getByLabelText('To')).toHaveDisplayValue('Near Tsim Sha Tsui');
   });
+
+  test('the map opens on Hong Kong for a rider who is abroad', async () => {
+    const { user } = await renderApp({
+      url: '/plan',
+      prepare: ({ location }) => (location.position = { lat: 48.85, lon: 2.35 }),
+    });
+    await user.type(screen.getByLabelText('To'), '');
+
+    await user.press(screen.getByRole('button', { name: 'Choose on the map' }));
+
+    expect(screen.getByText(/^Near /)).toBeOnTheScreen();
+  });
 });
 
 describe('saved locations', () => {
@@ -124,6 +183,15 @@ describe('saved locations', () => {
     expect(await findItineraryCards()).not.toHaveLength(0);
   });
 
+  test('Home is not repeated under Recent', async () => {
+    setSavedLocation('home', HOME);
+    addRecentLocation(HOME);
+
+    await renderApp({ url: '/plan' });
+
+    expect(screen.getAllByText('Flat in Mong Kok')).toHaveLength(1);
+  });
+
   test('undo restores a removed Home', async () => {
     setSavedLocation('home', HOME);
     const { user } = await renderApp({ url: '/plan' });
@@ -149,10 +217,53 @@ describe('results', () => {
     }
   });
 
+  test('arrive-by defaults to an hour from now', async () => {
+    const { user } = await renderApp({ url: PLAN_URL });
+    await user.press(screen.getByRole('button', { name: 'Depart now' }));
+
+    await user.press(screen.getByRole('radio', { name: 'Arrive by' }));
+
+    expect(screen.getByLabelText('Date and time')).toHaveDisplayValue(/T10:4[12]/);
+  });
+
+  test('a card names a minibus as one', async () => {
+    await renderApp({ url: MINIBUS_PLAN_URL });
+
+    const [card] = await findItineraryCards();
+
+    expect(card).toHaveTextContent(/Minibus 8/);
+  });
+
+  test('the walking total of a card is the sum of its walks', async () => {
+    await renderApp({ url: '/plan?from=22.297,114.174&to=22.2651,114.0023' });
+
+    for (const card of await findItineraryCards()) {
+      const label: string = card.props.accessibilityLabel;
+      const walks = label.matchAll(/(?:Walk|Change platforms,) (\d+) min/g);
+      const totalMinutes = sum(Array.from(walks, (match) => Number(match[1])));
+      expect(label).toContain(`, ${totalMinutes} min walk`);
+    }
+  });
+
+  test('when nothing runs until morning, lists the first itineraries of the morning', async () => {
+    await renderApp({ url: MINIBUS_PLAN_URL, now: '2027-01-13T01:30:00+08:00' });
+
+    const [card] = await findItineraryCards();
+
+    expect(screen.getByText(NO_ROUTE_MESSAGE)).toBeOnTheScreen();
+    expect(card).toHaveAccessibleName(/^0[4-7]:\d\d to/);
+  });
+
   test('a point at sea gives the no-route message', async () => {
     await renderApp({ url: '/plan?to=22.17,114.35' });
 
-    expect(await screen.findByText('No transit route found; try a later time.')).toBeOnTheScreen();
+    expect(await screen.findByText(NO_ROUTE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('says so when no later time has an itinerary either', async () => {
+    await renderApp({ url: '/plan?to=22.17,114.35' });
+
+    expect(await screen.findByText(/^We found none in the following 24 hours/)).toBeOnTheScreen();
   });
 
   test('a point in Paris says that planning covers Hong Kong', async () => {
@@ -178,6 +289,14 @@ describe('results', () => {
     await advanceTime(5000);
 
     expect(screen.getByRole('button', { name: 'Refresh' })).toBeOnTheScreen();
+  });
+
+  test('marks an itinerary whose first ride has left', async () => {
+    await renderApp({ url: `${PLAN_URL}&departAt=2027-01-13T01:00:00Z` });
+
+    const [card] = await findItineraryCards();
+
+    expect(card).toHaveTextContent(/Departed/);
   });
 
   test.each(['to=north', 'to=95,114', 'from=22.3', 'to=22.3,114.1&departAt=soon'])(

@@ -6,7 +6,7 @@ import { listenToRideTracker } from '@/services/getOffReminder';
 import { useReminderStore } from '@/stores/reminderStore';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-import { openFirstItinerary } from '../support/planActions';
+import { findItineraryCards, openFirstItinerary, PLAN_URL } from '../support/planActions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 /** KMB 1 towards the Star Ferry, seen from its first stop. */
@@ -173,11 +173,49 @@ test('positions that arrive without a reminder stop the tracking', async () => {
   expect(services.rideTracker.stop).toHaveBeenCalled();
 });
 
-test('an itinerary step sets a reminder for its own stop, from its boarding time', async () => {
-  const { user } = await openFirstItinerary();
+describe('from an itinerary', () => {
+  async function setItineraryReminder() {
+    const app = await openFirstItinerary();
+    await app.user.press(screen.getByRole('button', { name: 'Remind me to get off' }));
+    await screen.findByRole('status');
+    return app;
+  }
 
-  await user.press(screen.getByRole('button', { name: 'Remind me to get off' }));
+  test('the reminder is for the stop where the ride ends', async () => {
+    await setItineraryReminder();
 
-  expect(await screen.findByRole('status')).toHaveTextContent(/Get off at Prince Edward/);
-  expect(getRide().boardingTimeMs).toBeGreaterThan(Date.now());
+    expect(screen.getByRole('status')).toHaveTextContent(/Get off at Prince Edward/);
+  });
+
+  test('the reminder counts from the boarding time', async () => {
+    await setItineraryReminder();
+
+    expect(getRide().boardingTimeMs).toBeGreaterThan(Date.now());
+  });
+
+  test('the button of the same ride turns it off', async () => {
+    const { user } = await setItineraryReminder();
+
+    await user.press(screen.getByRole('button', { name: 'Turn off reminder' }));
+
+    expect(screen.queryByRole('status')).toBeNull();
+  });
+
+  test('the reminder for a missed departure does not count for the next one', async () => {
+    const { user } = await setItineraryReminder();
+    jest.setSystemTime(getRide().boardingTimeMs! + MS_PER_MINUTE);
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await user.press(await screen.findByRole('button', { name: 'Refresh' }));
+
+    const [card] = await findItineraryCards();
+    await user.press(card);
+
+    expect(await screen.findByRole('button', { name: 'Remind me to get off' })).toBeOnTheScreen();
+  });
+
+  test('a journey on another day offers none', async () => {
+    await openFirstItinerary({ url: `${PLAN_URL}&departAt=2027-01-14T02:00:00Z` });
+
+    expect(screen.queryByRole('button', { name: 'Remind me to get off' })).toBeNull();
+  });
 });

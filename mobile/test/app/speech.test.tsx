@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../fakes/createFakeServices';
-import { renderApp } from '../support/renderApp';
+import { renderApp, setConnected } from '../support/renderApp';
 
 async function pressMicrophone(prepare?: (services: FakeServices) => void) {
   const app = await renderApp({ url: '/plan', prepare });
@@ -29,6 +29,14 @@ test('says so when nothing was recognised', async () => {
   await pressMicrophone(({ speech }) => speech.listen.mockResolvedValue(null));
 
   expect(await screen.findByText("Didn't catch that")).toBeOnTheScreen();
+});
+
+test('offline, a failure suggests typing', async () => {
+  await pressMicrophone(({ speech }) => speech.listen.mockResolvedValue(null));
+
+  await setConnected(false);
+
+  expect(await screen.findByText(/Typing works offline/)).toBeOnTheScreen();
 });
 
 test('listens again in the language that the rider picks', async () => {

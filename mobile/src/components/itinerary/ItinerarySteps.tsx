@@ -2,10 +2,10 @@ import { Fragment, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
+import { formatWalk, formatWalkDetails } from '@/components/plan/legText';
 import { isRideLeg, type Journey } from '@/core/journey';
-import type { Itinerary, RideLeg } from '@/core/planner/types';
+import type { Itinerary } from '@/core/planner/types';
 import { MS_PER_MINUTE } from '@/core/time';
 import { useRideBoards } from '@/hooks/useRideBoards';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -13,12 +13,12 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { openPlacesNear } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 
+import { AlightStep } from './AlightStep';
 import { RideLiveStatus } from './RideLiveStatus';
 import { RideStep } from './RideStep';
 import { TimelineStep } from './TimelineStep';
-import { AlightStep, WalkStep } from './WalkStep';
 
-/** Live data says nothing about a journey that starts later than this. */
+/** A journey that starts later than this has no live data, and no reminder to keep the GPS on. */
 const LIVE_HORIZON_MS = 60 * MS_PER_MINUTE;
 
 interface ItineraryStepsProps {
@@ -31,49 +31,54 @@ export function ItinerarySteps({ journey, itinerary }: ItineraryStepsProps): Rea
   const colors = useColors();
   const language = useLanguage();
   const nowMs = useNowMs();
-  const isCurrent = itinerary.startMs - LIVE_HORIZON_MS < nowMs && nowMs < itinerary.endMs;
-  const liveRides = useMemo(
-    () => (isCurrent ? itinerary.legs.filter(isRideLeg) : []),
-    [isCurrent, itinerary],
-  );
-  const boards = useRideBoards(liveRides);
-  const [firstLeg] = itinerary.legs;
-
-  function renderLiveStatus(leg: RideLeg): ReactNode {
-    const rideIndex = liveRides.indexOf(leg);
-    return (
-      rideIndex >= 0 && (
-        <RideLiveStatus
-          serviceBoard={boards[rideIndex]}
-          nowMs={nowMs}
-          isFirstRide={rideIndex === 0}
-        />
-      )
-    );
-  }
+  const { legs } = itinerary;
+  const [firstLeg] = legs;
+  const rides = useMemo(() => legs.filter(isRideLeg), [legs]);
+  const isWithinHorizon = nowMs > itinerary.startMs - LIVE_HORIZON_MS;
+  const isLive = isWithinHorizon && nowMs < itinerary.endMs;
+  const boards = useRideBoards(isLive ? rides : []);
 
   return (
     <>
-      {firstLeg.mode === 'walk' && <WalkStep leg={firstLeg} journey={journey} />}
-      {itinerary.legs.map((leg, index) => {
-        const nextLeg = itinerary.legs.at(index + 1);
+      {firstLeg.mode === 'walk' && (
+        <TimelineStep
+          timeMs={firstLeg.startMs}
+          color={colors.mode.walk}
+          line="dotted"
+          title={formatWalk(t, firstLeg)}
+          details={[formatWalkDetails(t, firstLeg, journey, language)]}
+        />
+      )}
+      {rides.map((ride, rideIndex) => {
+        const nextLeg = legs.at(legs.indexOf(ride) + 1);
         return (
-          isRideLeg(leg) && (
-            <Fragment key={index}>
-              <RideStep leg={leg} liveStatus={renderLiveStatus(leg)} />
-              {nextLeg && (
-                <AlightStep
-                  ride={leg}
-                  walk={isRideLeg(nextLeg) ? undefined : nextLeg}
-                  journey={journey}
+          <Fragment key={rideIndex}>
+            <RideStep leg={ride} hasReminderButton={isWithinHorizon}>
+              {isLive && (
+                <RideLiveStatus
+                  serviceBoard={boards[rideIndex]}
+                  nowMs={nowMs}
+                  isFirstRide={rideIndex === 0}
                 />
               )}
-            </Fragment>
-          )
+            </RideStep>
+            {nextLeg && (
+              <AlightStep
+                ride={ride}
+                walk={isRideLeg(nextLeg) ? undefined : nextLeg}
+                nextRide={rides.at(rideIndex + 1)}
+                journey={journey}
+              />
+            )}
+          </Fragment>
         );
       })}
-      <TimelineStep timeMs={itinerary.endMs} color={colors.danger} line="none">
-        <AppText variant="row">{journey.to.label[language]}</AppText>
+      <TimelineStep
+        timeMs={itinerary.endMs}
+        color={colors.danger}
+        line="none"
+        title={journey.to.label[language]}
+      >
         <PillButton
           variant="tonal"
           icon="compass-outline"

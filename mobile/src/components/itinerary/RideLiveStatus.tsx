@@ -9,6 +9,7 @@ import { ArrivalTime } from '@/components/transit/ArrivalTime';
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import { useLanguage } from '@/hooks/useLanguage';
 import { createThemedStyles } from '@/theme/theme';
+import { joinPhrases } from '@/translations/joinText';
 
 interface RideLiveStatusProps {
   serviceBoard: ServiceBoard;
@@ -42,7 +43,7 @@ export function RideLiveStatus({
       {isFirstRide && (hasLiveTime || status.kind === 'ended') && (
         <View
           accessible
-          aria-label={`${label}, ${describeBoard(t, upcoming, nowMs)}`}
+          aria-label={joinPhrases(label, describeBoard(t, upcoming, nowMs))}
           style={styles.arrival}
         >
           <AppText variant="secondary">{label}</AppText>

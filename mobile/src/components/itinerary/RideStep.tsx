@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,12 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { Touchable } from '@/components/common/Touchable';
-import { formatLegFare, formatStopCount, getLegRouteNames } from '@/components/plan/legText';
+import {
+  formatLegFare,
+  formatRouteWithVehicle,
+  formatStopCount,
+  getLegRouteNames,
+} from '@/components/plan/legText';
 import { RideChip } from '@/components/plan/RideChip';
 import { GetOffReminderButton } from '@/components/reminder/GetOffReminderButton';
 import { getLegMinutes } from '@/core/journey';
@@ -19,20 +24,19 @@ import { joinDetails } from '@/translations/joinText';
 
 import { TimelineStep } from './TimelineStep';
 
-interface RideStepProps {
+interface RideStepProps extends PropsWithChildren {
   leg: RideLeg;
-  /** The live arrival and the operator's alerts. */
-  liveStatus: ReactNode;
+  hasReminderButton: boolean;
 }
 
-/** A ride, from its boarding stop. It expands to the stops that it passes. */
-export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
+/** A ride from its boarding stop, with its live status as `children`. It expands to its stops. */
+export function RideStep({ leg, hasReminderButton, children }: RideStepProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
   const color = colors.mode[leg.mode];
-  const [routeName, ...alternativeNames] = getLegRouteNames(leg, language);
+  const [routeName, ...alternativeNames] = getLegRouteNames(t, leg, language);
   const towards = t('plan.itinerary.towards', { name: leg.pattern.destination[language] });
   const duration = formatDuration(t, getLegMinutes(leg));
   const summary = joinDetails(formatStopCount(t, leg), duration, formatLegFare(t, leg));
@@ -44,10 +48,14 @@ export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
 
   return (
     <>
-      <TimelineStep timeMs={leg.startMs} color={color} line="solid">
-        <AppText variant="row">{leg.fromStop.name[language]}</AppText>
+      <TimelineStep
+        timeMs={leg.startMs}
+        color={color}
+        line="solid"
+        title={leg.fromStop.name[language]}
+      >
         <Touchable
-          aria-label={`${routeName} ${towards}`}
+          aria-label={`${formatRouteWithVehicle(t, leg.route, language)} ${towards}`}
           accessibilityHint={t('plan.itinerary.showRoute')}
           onPress={showRoute}
           style={styles.route}
@@ -60,7 +68,7 @@ export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
             {t('plan.itinerary.alsoServedBy', { routes: alternativeNames.join(', ') })}
           </AppText>
         )}
-        {liveStatus}
+        {children}
         {leg.isLastDeparture && (
           <Notice severity="warning" icon="moon" message={t('plan.itinerary.lastDeparture')} />
         )}
@@ -82,19 +90,26 @@ export function RideStep({ leg, liveStatus }: RideStepProps): ReactNode {
               {summary}
             </AppText>
           )}
-          <GetOffReminderButton
-            pattern={leg.pattern}
-            fromSeq={leg.fromSeq}
-            toSeq={leg.toSeq}
-            boardingTimeMs={leg.startMs}
-          />
+          {hasReminderButton && (
+            <GetOffReminderButton
+              pattern={leg.pattern}
+              fromSeq={leg.fromSeq}
+              toSeq={leg.toSeq}
+              boardingTimeMs={leg.startMs}
+            />
+          )}
         </View>
       </TimelineStep>
       {isExpanded &&
         passedStopTimes.map(({ stop, timeMs }, index) => (
-          <TimelineStep key={index} timeMs={timeMs} color={color} line="solid" isMinor>
-            <AppText variant="secondary">{stop.name[language]}</AppText>
-          </TimelineStep>
+          <TimelineStep
+            key={index}
+            timeMs={timeMs}
+            color={color}
+            line="solid"
+            title={stop.name[language]}
+            isMinor
+          />
         ))}
     </>
   );

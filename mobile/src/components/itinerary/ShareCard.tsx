@@ -42,11 +42,21 @@ export function ShareCard({ message, mapImageUri, onLoad, ref }: ShareCardProps)
           onLoad={onLoad}
           style={styles.map}
         />
-        <View style={styles.legs}>
-          {message.legLines.map((line, index) => (
-            <AppText key={index} variant="secondary" color={colors.text} allowFontScaling={false}>
-              {line}
-            </AppText>
+        <View style={styles.steps}>
+          {message.steps.map(({ time, description }, index) => (
+            <View key={index} style={styles.step}>
+              <AppText variant="label" allowFontScaling={false} style={styles.time}>
+                {time}
+              </AppText>
+              <AppText
+                variant="secondary"
+                color={colors.text}
+                allowFontScaling={false}
+                style={styles.description}
+              >
+                {description}
+              </AppText>
+            </View>
           ))}
           <AppText variant="label" color={colors.brand} allowFontScaling={false}>
             {t('common.appName')}
@@ -62,5 +72,8 @@ const useStyles = createThemedStyles((colors) => ({
   card: { width: CARD_WIDTH, backgroundColor: colors.card },
   header: { gap: 4, padding: 16, backgroundColor: colors.band },
   map: { width: CARD_WIDTH, height: (CARD_WIDTH * 2) / 3 },
-  legs: { gap: 8, padding: 16 },
+  steps: { gap: 8, padding: 16 },
+  step: { flexDirection: 'row', gap: 10 },
+  time: { fontVariant: ['tabular-nums'] },
+  description: { flex: 1 },
 }));

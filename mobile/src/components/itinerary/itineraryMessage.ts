@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import {
-  formatItinerarySummary,
+  formatRouteWithVehicle,
   formatStopCount,
   formatWalk,
   formatWalkDetails,
-  getLegRouteNames,
+  listItineraryTotals,
 } from '@/components/plan/legText';
 import { isRideLeg, type Journey } from '@/core/journey';
 import type { Language } from '@/core/language';
@@ -20,7 +20,7 @@ export interface ItineraryMessage {
   title: string;
   /** The times and the totals. */
   summaryLines: string[];
-  legLines: string[];
+  steps: { time: string; description: string }[];
   /** All of the above, and the map link. */
   text: string;
 }
@@ -35,9 +35,11 @@ export function createItineraryMessage(
     if (!isRideLeg(leg)) {
       return joinDetails(formatWalk(t, leg), formatWalkDetails(t, leg, journey, language));
     }
-    const routeNames = getLegRouteNames(leg, language).join(' / ');
+    const routeNames = [leg.route, ...leg.alternativeRoutes].map((route) =>
+      formatRouteWithVehicle(t, route, language),
+    );
     return t('plan.share.ride', {
-      route: leg.mode === 'bus' ? `${t('common.modes.bus')} ${routeNames}` : routeNames,
+      route: [...new Set(routeNames)].join(' / '),
       destination: leg.pattern.destination[language],
       from: leg.fromStop.name[language],
       to: leg.toStop.name[language],
@@ -51,10 +53,14 @@ export function createItineraryMessage(
       start: formatDateAndTime(t, itinerary.startMs),
       end: formatClockTime(itinerary.endMs),
     }),
-    `${formatDuration(t, itinerary.durationMin)} · ${formatItinerarySummary(t, itinerary)}`,
+    joinDetails(formatDuration(t, itinerary.durationMin), ...listItineraryTotals(t, itinerary)),
   ];
-  const legLines = itinerary.legs.map((leg) => `${formatClockTime(leg.startMs)} ${formatLeg(leg)}`);
+  const steps = itinerary.legs.map((leg) => ({
+    time: formatClockTime(leg.startMs),
+    description: formatLeg(leg),
+  }));
+  const stepLines = steps.map(({ time, description }) => `${time} ${description}`);
   const linkLine = t('plan.share.map', { url: createDirectionsLink(journey.from, journey.to) });
-  const text = [title, ...summaryLines, '', ...legLines, '', linkLine].join('\n');
-  return { title, summaryLines, legLines, text };
+  const text = [title, ...summaryLines, '', ...stepLines, '', linkLine].join('\n');
+  return { title, summaryLines, steps, text };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
@@ -40,7 +40,6 @@ export function LocationList({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-
       contentContainerStyle={styles.content}
     >
       {search.searchText === '' ? (
@@ -109,7 +108,7 @@ function Suggestions({
   const hasSuggestions = search.suggestions.length > 0;
   return (
     <>
-      {search.isOffline && (
+      {search.isOffline && hasSuggestions && (
         <Notice icon="cloud-offline" message={t('locations.offline')} style={styles.notice} />
       )}
       {hasSuggestions && (
@@ -126,9 +125,11 @@ function Suggestions({
       {!hasSuggestions && search.isWaitingForServer && <SkeletonRows rowCount={3} />}
       {!hasSuggestions && !search.isWaitingForServer && (
         <EmptyState
-          icon="search"
+          icon={search.isOffline ? 'cloud-offline' : 'search'}
           title={t('locations.noMatch.title')}
-          message={t('locations.noMatch.message')}
+          message={t(
+            search.isOffline ? 'locations.noMatch.offlineMessage' : 'locations.noMatch.message',
+          )}
           action={{ label: t('locations.chooseOnMap'), onPress: onOpenMap }}
         />
       )}

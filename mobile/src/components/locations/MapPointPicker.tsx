@@ -11,8 +11,8 @@ import { ScreenStatusBar } from '@/components/layout/ScreenStatusBar';
 import { MapView } from '@/components/map/MapView';
 import { HONG_KONG_CENTRE } from '@/core/geo';
 import type { SearchCentre } from '@/core/searchCentre';
-import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLocalPosition } from '@/hooks/useLocalPosition';
 import { useTimetable } from '@/hooks/useTimetable';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
@@ -33,7 +33,7 @@ export function MapPointPicker({ onSelect, onClose }: MapPointPickerProps): Reac
   const language = useLanguage();
   const timetable = useTimetable();
   const insets = useSafeAreaInsets();
-  const { position } = useCurrentLocation();
+  const position = useLocalPosition();
   const [initialPoint] = useState(position ?? HONG_KONG_CENTRE);
   const [point, setPoint] = useState(initialPoint);
   const centre = createNamedPoint(timetable, point);

@@ -5,10 +5,10 @@ import { RowsCard } from '@/components/common/Card';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import type { SearchCentre } from '@/core/searchCentre';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useLocationsStore } from '@/stores/locationsStore';
 import { useColors } from '@/theme/theme';
 
 import { LocationRow } from './LocationRow';
+import { useRecentLocations } from './useRecentLocations';
 
 export function RecentLocations({
   onSelect,
@@ -18,7 +18,7 @@ export function RecentLocations({
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
-  const recents = useLocationsStore((state) => state.recents);
+  const recents = useRecentLocations();
 
   if (recents.length === 0) {
     return null;

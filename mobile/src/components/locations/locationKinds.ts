@@ -1,7 +1,7 @@
 import type { components } from '@/api/schema';
 import type { IconName } from '@/components/common/Icon';
 
-type LocationKind = components['schemas']['LocationKind'];
+type LocationKind = components['schemas']['LocationKind'] | 'earlierChoice';
 
 export const LOCATION_KIND_ICONS: Record<LocationKind, IconName> = {
   city: 'earth',
@@ -24,6 +24,7 @@ export const LOCATION_KIND_ICONS: Record<LocationKind, IconName> = {
   hotel: 'bed',
   restaurant: 'restaurant',
   shop: 'storefront',
+  earlierChoice: 'time',
 };
 
 /** A newer server or feed may send a kind that this release does not know. */

@@ -13,35 +13,41 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { formatDuration } from '@/translations/format';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { DurationText } from './DurationText';
 import { LegChips } from './LegChips';
-import { formatItinerarySummary, formatLegBriefly } from './legText';
+import { formatLegBriefly, listItineraryTotals } from './legText';
 
 export const ITINERARY_CARD_HEIGHT = 110;
 
 interface ItineraryCardProps {
   itinerary: Itinerary;
+  /** The first ride has left. */
+  hasDeparted: boolean;
   onPress: () => void;
 }
 
-export function ItineraryCard({ itinerary, onPress }: ItineraryCardProps): ReactNode {
+export function ItineraryCard({ itinerary, hasDeparted, onPress }: ItineraryCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const language = useLanguage();
   const start = formatClockTime(itinerary.startMs);
   const end = formatClockTime(itinerary.endMs);
-  const summary = formatItinerarySummary(t, itinerary);
-  const tags = itinerary.tags.map((tag) => t(`plan.tags.${tag}`));
-  const warnings = hasLastDeparture(itinerary) ? [t('plan.lastDeparture')] : [];
-  const label = t('plan.cardLabel', {
-    start,
-    end,
-    duration: formatDuration(t, itinerary.durationMin),
-    legs: itinerary.legs.map((leg) => formatLegBriefly(t, leg, language)).join(', '),
-    summary: [summary, ...tags, ...warnings].join('. '),
-  });
+  const totals = listItineraryTotals(t, itinerary);
+  const tags = hasDeparted
+    ? [t('plan.departed')]
+    : itinerary.tags.map((tag) => t(`plan.tags.${tag}`));
+  const warning = hasLastDeparture(itinerary) && t('plan.lastDeparture');
+  const label = joinPhrases(
+    t('plan.timeRange', { start, end }),
+    formatDuration(t, itinerary.durationMin),
+    ...tags,
+    ...itinerary.legs.map((leg) => formatLegBriefly(t, leg, language)),
+    ...totals,
+    warning,
+  );
 
   return (
     <Card>
@@ -52,7 +58,12 @@ export function ItineraryCard({ itinerary, onPress }: ItineraryCardProps): React
               {start} – {end}
             </AppText>
             {tags.map((tag) => (
-              <AppText key={tag} variant="caption" color={colors.brand} style={styles.tag}>
+              <AppText
+                key={tag}
+                variant="caption"
+                color={hasDeparted ? colors.danger : colors.brand}
+                style={[styles.tag, hasDeparted && styles.departedTag]}
+              >
                 {tag}
               </AppText>
             ))}
@@ -60,10 +71,8 @@ export function ItineraryCard({ itinerary, onPress }: ItineraryCardProps): React
           <DurationText minutes={itinerary.durationMin} />
         </View>
         <LegChips legs={itinerary.legs} />
-        <AppText variant="secondary">{summary}</AppText>
-        {warnings.map((warning) => (
-          <Notice key={warning} severity="warning" icon="moon" message={warning} />
-        ))}
+        <AppText variant="secondary">{joinDetails(...totals)}</AppText>
+        {warning && <Notice severity="warning" icon="moon" message={warning} />}
       </Touchable>
     </Card>
   );
@@ -88,4 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tint,
     overflow: 'hidden',
   },
+  departedTag: { backgroundColor: colors.dangerTint },
 }));

@@ -11,6 +11,8 @@ import { getNowMs } from '@/services/clock';
 import { useServices } from '@/services/ServicesContext';
 
 const TIME_KINDS = ['now', 'departAt', 'arriveBy'] as const;
+/** A journey that arrives by the present time has already departed. */
+const DEFAULT_ARRIVAL_DELAY_MS = 60 * MS_PER_MINUTE;
 
 interface JourneyTimeSheetProps {
   time: JourneyTime;
@@ -22,9 +24,10 @@ export function JourneyTimeSheet({ time, onChange, onClose }: JourneyTimeSheetPr
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const [timeKind, setTimeKind] = useState(time.timeKind);
-  const [timeMs, setTimeMs] = useState(() =>
-    time.timeKind === 'now' ? Math.ceil(getNowMs() / MS_PER_MINUTE) * MS_PER_MINUTE : time.timeMs,
-  );
+  const [openedAtMs] = useState(() => Math.ceil(getNowMs() / MS_PER_MINUTE) * MS_PER_MINUTE);
+  const [chosenTimeMs, setChosenTimeMs] = useState(time.timeKind === 'now' ? null : time.timeMs);
+  const defaultTimeMs = openedAtMs + (timeKind === 'arriveBy' ? DEFAULT_ARRIVAL_DELAY_MS : 0);
+  const timeMs = chosenTimeMs ?? defaultTimeMs;
 
   function confirmTime(): void {
     onChange(timeKind === 'now' ? { timeKind } : { timeKind, timeMs });
@@ -38,7 +41,7 @@ export function JourneyTimeSheet({ time, onChange, onClose }: JourneyTimeSheetPr
         value={timeKind}
         onChange={setTimeKind}
       />
-      {timeKind !== 'now' && <DateTimePicker valueMs={timeMs} onChange={setTimeMs} />}
+      {timeKind !== 'now' && <DateTimePicker valueMs={timeMs} onChange={setChosenTimeMs} />}
       {timeKind !== 'now' && isDeviceInOtherTimeZone(timeMs) && (
         <AppText variant="secondary">{t('common.hongKongTime')}</AppText>
       )}

@@ -17,7 +17,7 @@ export function LegChips({ legs }: { legs: Leg[] }): ReactNode {
   const language = useLanguage();
 
   function formatRideLabel(leg: RideLeg): string {
-    const [first, second] = getLegRouteNames(leg, language);
+    const [first, second] = getLegRouteNames(t, leg, language);
     // The line's colour dot and the train icon already say "Line".
     const shortFirst = first.replace(/ Line$/, '');
     return second && leg.route.shortName ? t('plan.routeChoices', { first, second }) : shortFirst;

@@ -12,7 +12,7 @@ import type { LocationChoice } from '@/core/searchCentre';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLocationSuggestions } from '@/hooks/useLocationSuggestions';
 import { useNowMs } from '@/hooks/useNowMs';
-import { usePlanForm, type EndpointName } from '@/hooks/usePlanForm';
+import { ENDPOINT_NAMES, usePlanForm, type EndpointName } from '@/hooks/usePlanForm';
 import type { JourneyDraft } from '@/navigation/journeyParams';
 import { addRecentLocation } from '@/stores/locationsStore';
 import { metrics } from '@/theme/metrics';
@@ -34,7 +34,7 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
   const search = useLocationSuggestions(edit?.inputText ?? '', 'hongKong');
   const fromInputRef = useRef<TextInput>(null);
   const toInputRef = useRef<TextInput>(null);
-  const missingEndpoint = (['from', 'to'] as const).find((name) => form[name] === null);
+  const missingEndpoint = ENDPOINT_NAMES.find((name) => form[name] === null);
 
   function startEditing(name: EndpointName): void {
     setEdit({ name, inputText: '' });
@@ -107,7 +107,9 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
       {edit ? (
         <LocationList
           search={search}
-          hasCurrentLocation={form.canUseLocation}
+          hasCurrentLocation={
+            !form.locationFailure && form[edit.name === 'from' ? 'to' : 'from'] !== 'current'
+          }
           onSelect={(choice) => selectEndpoint(edit.name, choice)}
           onChooseOnMap={() => setIsMapOpen(true)}
         />
@@ -120,14 +122,14 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
           {missingEndpoint ? (
             <PlanStart
               missingEndpoint={missingEndpoint}
+              locationFailure={form.locationFailure}
               onSelect={(centre) => selectEndpoint(missingEndpoint, centre)}
               onSearch={() => startEditing(missingEndpoint)}
             />
           ) : (
             <PlanResults
               journey={form.journey}
-              isDepartingNow={form.time.timeKind === 'now'}
-              onRefresh={() => form.submit()}
+              onRefresh={form.time.timeKind === 'now' ? () => form.submit() : undefined}
               onChangeTime={() => setIsTimeSheetOpen(true)}
               onChangeEndpoint={startEditing}
             />

@@ -1,17 +1,40 @@
 /** Itineraries in words, for cards, screen readers and shared messages. */
 import type { TFunction } from 'i18next';
+import sumBy from 'lodash/sumBy';
 
 import { getRouteName } from '@/components/transit/routeText';
 import { getLegMinutes, isRideLeg, type Journey } from '@/core/journey';
 import type { Language } from '@/core/language';
 import type { Itinerary, Leg, RideLeg, WalkLeg } from '@/core/planner/types';
+import type { Route } from '@/core/timetable/types';
 import { formatDistance, formatFare } from '@/translations/format';
 import { joinDetails } from '@/translations/joinText';
 
-/** The distinct names of the routes that serve `leg`, its own first. */
-export function getLegRouteNames(leg: RideLeg, language: Language): string[] {
-  const routes = [leg.route, ...leg.alternativeRoutes];
-  return [...new Set(routes.map((route) => getRouteName(route, language)))];
+const MINIBUS_AGENCY_ID = 'GMB';
+
+function isMinibus(route: Route): boolean {
+  return route.agencyIds.includes(MINIBUS_AGENCY_ID);
+}
+
+/** For text with no mode icon: "Bus 1A", "Minibus 61", "Light Rail 610" or "Tsuen Wan Line". */
+export function formatRouteWithVehicle(t: TFunction, route: Route, language: Language): string {
+  const name = getRouteName(route, language);
+  if (route.shortName === '') {
+    return name;
+  }
+  const roadVehicle = isMinibus(route) ? 'minibus' : 'bus';
+  return t(`plan.vehicles.${route.mode === 'rail' ? 'lightRail' : roadVehicle}`, { name });
+}
+
+/**
+ * The distinct names of the routes that serve `leg`, its own first. A minibus is named as one,
+ * because it shares its icon and often its number with a bus.
+ */
+export function getLegRouteNames(t: TFunction, leg: RideLeg, language: Language): string[] {
+  const names = [leg.route, ...leg.alternativeRoutes].map((route) =>
+    isMinibus(route) ? formatRouteWithVehicle(t, route, language) : getRouteName(route, language),
+  );
+  return [...new Set(names)];
 }
 
 export function formatStopCount(t: TFunction, leg: RideLeg): string {
@@ -29,22 +52,22 @@ export function formatWalk(t: TFunction, leg: WalkLeg): string {
 }
 
 export function formatLegBriefly(t: TFunction, leg: Leg, language: Language): string {
-  return isRideLeg(leg)
-    ? `${t(`common.modes.${leg.mode}`)} ${getRouteName(leg.route, language)}`
-    : formatWalk(t, leg);
+  return isRideLeg(leg) ? formatRouteWithVehicle(t, leg.route, language) : formatWalk(t, leg);
 }
 
-/** For example "11 min walk · 1 transfer · $14.2". */
-export function formatItinerarySummary(t: TFunction, itinerary: Itinerary): string {
-  const { walkMin, transfers, fareHkd, legs } = itinerary;
-  const parts: string[] = [t('plan.walkMinutes', { count: walkMin })];
+/** For example "11 min walk", "1 transfer" and "$14.2". */
+export function listItineraryTotals(t: TFunction, itinerary: Itinerary): string[] {
+  const { transfers, fareHkd, legs } = itinerary;
+  // `walkMin` is rounded once, so it can differ from the sum of the minutes shown for each walk.
+  const walkMinutes = sumBy(legs, (leg) => (isRideLeg(leg) ? 0 : getLegMinutes(leg)));
+  const totals: string[] = [t('plan.walkMinutes', { count: walkMinutes })];
   if (legs.some(isRideLeg)) {
-    parts.push(
+    totals.push(
       transfers === 0 ? t('plan.noTransfer') : t('plan.transfers', { count: transfers }),
-      fareHkd === null ? t('plan.unknownFare') : formatFare(fareHkd),
+      formatFareOrUnknown(t, fareHkd),
     );
   }
-  return joinDetails(...parts);
+  return totals;
 }
 
 /** For example "Exit C1 · 450 m to Hong Kong Park". Empty for a change of platform. */
@@ -54,10 +77,10 @@ export function formatWalkDetails(
   journey: Journey,
   language: Language,
 ): string {
-  const name = (leg.toStop?.name ?? journey.to.label)[language];
   if (isPlatformChange(leg)) {
     return '';
   }
+  const name = (leg.toStop?.name ?? journey.to.label)[language];
   return joinDetails(
     leg.exitLabel && t('plan.itinerary.exit', { label: leg.exitLabel }),
     t('plan.itinerary.distanceTo', { distance: formatDistance(t, leg.distanceM), name }),
@@ -65,9 +88,12 @@ export function formatWalkDetails(
   );
 }
 
+function formatFareOrUnknown(t: TFunction, fareHkd: number | null): string {
+  return fareHkd === null ? t('plan.unknownFare') : formatFare(fareHkd);
+}
+
 export function formatLegFare(t: TFunction, leg: RideLeg): string {
-  if (leg.isFareIncluded) {
-    return t('plan.itinerary.fareIncluded');
-  }
-  return leg.fareHkd === null ? t('plan.unknownFare') : formatFare(leg.fareHkd);
+  return leg.isFareIncluded
+    ? t('plan.itinerary.fareIncluded')
+    : formatFareOrUnknown(t, leg.fareHkd);
 }

@@ -7,7 +7,7 @@ import type { Pattern } from '@/core/timetable/types';
 import { useTimetable } from '@/hooks/useTimetable';
 import { stopReminder } from '@/services/getOffReminder';
 import { useServices } from '@/services/ServicesContext';
-import { useReminderStore } from '@/stores/reminderStore';
+import { useReminderStore, type ActiveReminder } from '@/stores/reminderStore';
 
 import { ReminderStopSheet } from './ReminderStopSheet';
 import { useStartReminder } from './useStartReminder';
@@ -18,6 +18,7 @@ interface GetOffReminderButtonProps {
   fromSeq: number;
   /** Without it, the rider picks the stop. */
   toSeq?: number;
+  /** Tells this departure from an earlier one that the rider missed. */
   boardingTimeMs?: number;
   /** `floating` sits over a map. */
   variant?: 'tonal' | 'floating';
@@ -34,22 +35,27 @@ export function GetOffReminderButton({
   const { t } = useTranslation();
   const services = useServices();
   const timetable = useTimetable();
-  const start = useStartReminder();
+  const startReminder = useStartReminder();
   const [isPicking, setIsPicking] = useState(false);
-  const isActive = useReminderStore(
-    ({ active }) =>
-      active?.routeId === timetable.routes[pattern.routeIndex].id &&
-      active.direction === pattern.direction &&
-      (toSeq === undefined || active.stopId === getPatternStop(timetable, pattern, toSeq).stop.id),
-  );
+  const isActive = useReminderStore(({ active }) => active !== null && isForThisRide(active));
 
-  function handlePress(): void {
+  function isForThisRide({ routeId, direction, stopId, reminder }: ActiveReminder): boolean {
+    const activeBoardingTimeMs = reminder.ride.boardingTimeMs;
+    return (
+      routeId === timetable.routes[pattern.routeIndex].id &&
+      direction === pattern.direction &&
+      (toSeq === undefined || stopId === getPatternStop(timetable, pattern, toSeq).stop.id) &&
+      (!boardingTimeMs || !activeBoardingTimeMs || activeBoardingTimeMs === boardingTimeMs)
+    );
+  }
+
+  function toggleReminder(): void {
     if (isActive) {
       void stopReminder(services);
     } else if (toSeq === undefined) {
       setIsPicking(true);
     } else {
-      void start({ pattern, fromSeq, toSeq, boardingTimeMs });
+      void startReminder({ pattern, fromSeq, toSeq, boardingTimeMs });
     }
   }
 
@@ -59,7 +65,7 @@ export function GetOffReminderButton({
         variant={variant}
         icon={isActive ? 'notifications' : 'notifications-outline'}
         label={t(isActive ? 'reminder.turnOff' : 'reminder.start')}
-        onPress={handlePress}
+        onPress={toggleReminder}
       />
       {isPicking && (
         <ReminderStopSheet
@@ -68,7 +74,7 @@ export function GetOffReminderButton({
           onClose={() => setIsPicking(false)}
           onPick={(seqs) => {
             setIsPicking(false);
-            void start({ pattern, boardingTimeMs, ...seqs });
+            void startReminder({ pattern, boardingTimeMs, ...seqs });
           }}
         />
       )}

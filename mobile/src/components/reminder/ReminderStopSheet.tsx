@@ -6,11 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { Notice } from '@/components/common/Notice';
 import { Touchable } from '@/components/common/Touchable';
+import { useLineColor } from '@/components/route/useLineColor';
 import { getPatternStops, type PatternStop } from '@/core/timetable/patterns';
 import type { Pattern } from '@/core/timetable/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
-import { getLiveryColors } from '@/theme/liveries';
 import { createThemedStyles } from '@/theme/theme';
 import { formatDuration } from '@/translations/format';
 
@@ -21,7 +21,7 @@ interface ReminderStopSheetProps {
   onClose: () => void;
 }
 
-/** Picks the stop to get off at. The first stop can be corrected, since going by time needs it. */
+/** Picks the alighting stop. The boarding stop can be corrected: an alert by time counts from it. */
 export function ReminderStopSheet({
   pattern,
   initialFromSeq,
@@ -32,7 +32,7 @@ export function ReminderStopSheet({
   const language = useLanguage();
   const timetable = useTimetable();
   const stops = getPatternStops(timetable, pattern);
-  const [color] = getLiveryColors(timetable.routes[pattern.routeIndex]);
+  const color = useLineColor(timetable.routes[pattern.routeIndex]);
   // No ride starts at the last stop, so the rider is asked for another.
   const [from, setFrom] = useState(
     initialFromSeq < stops.length ? stops[initialFromSeq - 1] : null,

@@ -8,6 +8,7 @@ import { ModalSheet } from '@/components/common/ModalSheet';
 import { PillButton } from '@/components/common/PillButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSpeechRecognition } from '@/hooks/useSpeechRecognition';
 import type { SpeechLocale } from '@/services/speech';
@@ -57,6 +58,7 @@ function ListeningAttempt({ locale, onTranscript, onRetry }: ListeningAttemptPro
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const { partialTranscript, hasFailed } = useSpeechRecognition(locale, onTranscript);
 
   useAnnouncement(hasFailed ? t('locations.speech.notRecognised') : undefined);
@@ -75,6 +77,11 @@ function ListeningAttempt({ locale, onTranscript, onRetry }: ListeningAttemptPro
           ? t('locations.speech.notRecognised')
           : partialTranscript || t('locations.speech.listening')}
       </AppText>
+      {hasFailed && !isOnline && (
+        <AppText variant="secondary" style={styles.status}>
+          {t('locations.speech.offline')}
+        </AppText>
+      )}
       {hasFailed && <PillButton label={t('common.retry')} icon="mic" onPress={onRetry} />}
     </View>
   );

@@ -12,7 +12,11 @@ export const locations = {
   changeSaved: 'Change {{name}}',
   removeSaved: 'Remove {{name}}',
   offline: 'Offline: showing stops and main landmarks only.',
-  noMatch: { title: 'Nothing by that name', message: 'Check the spelling, or pick it on the map.' },
+  noMatch: {
+    title: 'Nothing by that name',
+    message: 'Check the spelling, or pick it on the map.',
+    offlineMessage: 'You’re offline. Try a stop or estate nearby, or pick it on the map.',
+  },
   stopKinds: { bus: 'Bus stop', tram: 'Tram stop', ferry: 'Ferry pier', rail: 'Station' },
   kinds: {
     city: 'City',
@@ -35,12 +39,14 @@ export const locations = {
     hotel: 'Hotel',
     restaurant: 'Restaurant',
     shop: 'Shop',
+    earlierChoice: 'Used before',
   },
   speech: {
     speak: 'Speak: {{field}}',
     title: 'Voice search',
     listening: 'Listening…',
     notRecognised: "Didn't catch that",
-    locales: { 'zh-HK': '廣東話', 'zh-CN': '普通话', 'en-US': 'English' },
+    offline: 'Voice search may need a connection. Typing works offline.',
+    locales: { 'zh-HK': '廣東話', 'zh-CN': '普通話', 'en-US': 'English' },
   },
 };

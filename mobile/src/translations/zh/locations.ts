@@ -15,7 +15,11 @@ export const locations: Translation<typeof en> = {
   changeSaved: '更改{{name}}',
   removeSaved: '移除{{name}}',
   offline: '沒有網絡，只顯示車站和主要地標。',
-  noMatch: { title: '找不到這個名稱', message: '請檢查輸入的文字，或在地圖上選擇。' },
+  noMatch: {
+    title: '找不到這個名稱',
+    message: '請檢查輸入的文字，或在地圖上選擇。',
+    offlineMessage: '現時沒有網絡。請搜尋附近的車站或屋苑，或在地圖上選擇。',
+  },
   stopKinds: { bus: '巴士站', tram: '電車站', ferry: '渡輪碼頭', rail: '鐵路車站' },
   kinds: {
     city: '城市',
@@ -38,12 +42,14 @@ export const locations: Translation<typeof en> = {
     hotel: '酒店',
     restaurant: '食肆',
     shop: '商店',
+    earlierChoice: '曾經使用',
   },
   speech: {
     speak: '語音輸入：{{field}}',
     title: '語音搜尋',
     listening: '正在聆聽…',
     notRecognised: '聽不清楚',
-    locales: { 'zh-HK': '廣東話', 'zh-CN': '普通话', 'en-US': 'English' },
+    offline: '語音搜尋可能需要網絡，你仍可輸入文字搜尋。',
+    locales: { 'zh-HK': '廣東話', 'zh-CN': '普通話', 'en-US': 'English' },
   },
 };
