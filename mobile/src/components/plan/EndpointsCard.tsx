@@ -70,12 +70,14 @@ export function EndpointsCard({
         <View style={styles.divider} />
         {renderField('to')}
       </View>
-      <RoundButton
-        icon="swap-vertical"
-        label={t('plan.swap')}
-        color={colors.secondaryText}
-        onPress={onSwap}
-      />
+      {!edit && (
+        <RoundButton
+          icon="swap-vertical"
+          label={t('plan.swap')}
+          color={colors.secondaryText}
+          onPress={onSwap}
+        />
+      )}
     </Card>
   );
 }

@@ -69,11 +69,6 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
     }
   }
 
-  function swapEndpoints(): void {
-    form.submit({ from: form.to, to: form.from });
-    stopEditing();
-  }
-
   useHardwareBack(edit ? stopEditing : null);
 
   return (
@@ -96,7 +91,7 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
             inputRefs={{ from: fromInputRef, to: toInputRef }}
             onEdit={setEdit}
             onSubmitEdit={submitForm}
-            onSwap={swapEndpoints}
+            onSwap={() => form.submit({ from: form.to, to: form.from })}
           />
           {!edit && (
             <PillButton variant="callToAction" label={t('plan.submit')} onPress={submitForm} />

@@ -10,7 +10,7 @@ export const locations: Translation<typeof en> = {
   recent: '最近使用',
   home: '住所',
   work: '公司',
-  setSaved: '新增後可一按規劃行程',
+  setSaved: '設定後即可一按規劃行程',
   removedSaved: '已移除{{name}}',
   changeSaved: '更改{{name}}',
   removeSaved: '移除{{name}}',
@@ -20,7 +20,7 @@ export const locations: Translation<typeof en> = {
     message: '請檢查輸入的文字，或在地圖上選擇。',
     offlineMessage: '現時沒有網絡。請搜尋附近的車站或屋苑，或在地圖上選擇。',
   },
-  stopKinds: { bus: '巴士站', tram: '電車站', ferry: '渡輪碼頭', rail: '鐵路車站' },
+  stopKinds: { bus: '巴士站', tram: '電車站', ferry: '渡輪碼頭', rail: '鐵路站' },
   kinds: {
     city: '城市',
     district: '地區',

@@ -36,7 +36,7 @@ export const plan: Translation<typeof en> = {
     unavailable: '暫時找不到你的位置。',
   },
   noResult: {
-    title: '找不到公共交通路線，請嘗試較晚的時間。',
+    title: '找不到路線，請試較遲的時間。',
     outsideHongKong: '行程規劃只涵蓋香港。',
     noService: '其後 24 小時也找不到路線，請選擇較近車站的地點。',
     nextJourneys: '最早可於 {{time}} 出發',
@@ -65,7 +65,7 @@ export const plan: Translation<typeof en> = {
     mapLabel: '由{{from}}前往{{to}}的行程地圖',
     walk: '步行 {{count}} 分鐘',
     changePlatform: '轉月台，{{count}} 分鐘',
-    distanceTo: '{{distance}}至{{name}}',
+    distanceTo: '前往{{name}}（{{distance}}）',
     exit: '{{label}} 出口',
     entrance: '{{label}} 入口',
     towards: '往{{name}}',

@@ -7,7 +7,7 @@ export const reminder: Translation<typeof en> = {
   cancel: '取消落車提示',
   pickStop: '你在哪個站落車？',
   pickStart: '你現在在哪個站？',
-  explanation: '我們會在前一個站提醒你，鎖上螢幕也可以。',
+  explanation: '即使鎖上螢幕，也會在前一個站提醒你。',
   startingFrom: '由{{stop}}出發',
   changeStart: '更改',
   stopChoice: '{{stop}}，約 {{duration}}',
