@@ -37,7 +37,6 @@ export function GetOffReminderButton({
   const timetable = useTimetable();
   const startReminder = useStartReminder();
   const [isPicking, setIsPicking] = useState(false);
-  const isActive = useReminderStore(({ active }) => active !== null && isForThisRide(active));
 
   function isForThisRide({ routeId, direction, stopId, reminder }: ActiveReminder): boolean {
     const activeBoardingTimeMs = reminder.ride.boardingTimeMs;
@@ -48,6 +47,8 @@ export function GetOffReminderButton({
       (!boardingTimeMs || !activeBoardingTimeMs || activeBoardingTimeMs === boardingTimeMs)
     );
   }
+
+  const isActive = useReminderStore(({ active }) => active !== null && isForThisRide(active));
 
   function toggleReminder(): void {
     if (isActive) {
