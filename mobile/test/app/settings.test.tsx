@@ -7,20 +7,7 @@ import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { darkColors } from '@/theme/colors';
 
 import { renderApp } from '../support/renderApp';
-
-const FREQUENT_ENTRY = {
-  routeId: '1001',
-  direction: 1 as const,
-  pinned: true,
-  useCount: 3,
-  lastUsedAt: '2027-01-12T08:00:00+08:00',
-  stopId: null,
-  name: { en: '1', zh: '1' },
-};
-
-function storeState(storageKey: string, state: object) {
-  return AsyncStorage.setItem(storageKey, JSON.stringify({ version: 1, state }));
-}
+import { FREQUENT_ENTRY, storeState } from '../support/storedState';
 
 test('choosing a language translates the screen', async () => {
   const { user } = await renderApp({ url: '/settings' });
