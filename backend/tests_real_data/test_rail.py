@@ -12,13 +12,9 @@ from dimgo.geometry import compute_haversine_m
 from dimgo.sources.files import locate_source_files
 from dimgo.timetable.network import MONDAY_TO_FRIDAY, SATURDAY, SUNDAY
 from dimgo.timetable.osm_shapes import trace_osm_shapes
-from dimgo.timetable.rail import build_rail_network
-from tests.timetable.rail.schedule_queries import (
-    get_route,
-    list_departures,
-    parse_time,
-    select_between,
-)
+from dimgo.timetable.rail.builder import build_rail_network
+from tests.timetable.clock_times import parse_time
+from tests.timetable.rail.schedule_queries import get_route, list_departures, select_between
 
 DATA_DIRECTORY = Path(os.environ["DATA_DIR"])
 FILES = locate_source_files(DATA_DIRECTORY)

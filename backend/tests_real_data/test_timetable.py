@@ -20,8 +20,8 @@ from dimgo.timetable.importer import import_timetable
 from dimgo.timetable.limits import ImportLimits
 from dimgo.timetable.network import HOLIDAY
 from dimgo.timetable.service import find_published_feed
+from tests.timetable.clock_times import format_time, parse_time
 from tests.timetable.feed_reader import FeedReader
-from tests.timetable.gtfs_builder import to_clock_time, to_seconds
 
 SETTINGS = Settings()
 FILES = locate_source_files(SETTINGS.data_dir)
@@ -56,7 +56,7 @@ def read_gtfs_rows(member):
 
 def list_departures_from(feed, route_id, stop_id, day_bit):
     return sorted(
-        to_clock_time(seconds)
+        format_time(seconds)
         for pattern in feed.list_patterns(feed.find_route(route_id))
         if feed.list_stop_ids(pattern["pattern_index"])[0] == stop_id
         for seconds in feed.list_departure_seconds(pattern["pattern_index"], day_bit)
@@ -122,7 +122,7 @@ def test_resolves_every_source_route_to_one_route(feed):
     assert sorted(ids) == sorted(row["route_id"] for row in read_gtfs_rows("routes.txt"))
 
 
-def test_tells_the_five_routes_numbered_1_apart(feed):
+def test_distinguishes_the_five_routes_numbered_1(feed):
     assert [(route["agency_ids"], route["region"]) for route in feed.routes[:5]] == [
         ("KMB", None),
         ("CTB", None),
@@ -221,7 +221,7 @@ def test_gives_the_morning_and_evening_trips_of_4x_opposite_directions(feed):
 def test_runs_no_minibus_all_night_for_a_mistyped_window(feed):
     patterns = feed.list_patterns(feed.find_route("2004091"))
     departures = [feed.list_departure_seconds(p["pattern_index"], MONDAY) for p in patterns]
-    assert max(seconds for times in departures for seconds in times) < to_seconds("25:00")
+    assert max(seconds for times in departures for seconds in times) < parse_time("25:00")
 
 
 def test_increases_the_time_at_every_stop(feed):

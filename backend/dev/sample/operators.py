@@ -11,27 +11,16 @@ BOUNDS = {1: "O", 2: "I"}
 
 
 def write_operator_lists(files: SourceFiles, patterns: list[SamplePattern]) -> None:
-    def select(*agencies: str) -> list[SamplePattern]:
+    def select_patterns(*agencies: str) -> list[SamplePattern]:
         return [pattern for pattern in patterns if pattern.route.agency in agencies]
 
-    _write_kmb(files.kmb_directory, select("KMB", "LWB", "KMB+CTB"))
-    _write_citybus(files.citybus_directory, select("CTB", "KMB+CTB"))
-    _write_nlb(files.nlb_directory, select("NLB"))
-    _write_mtr_bus(files.mtr_directory, select("LRTFeeder"))
-    regions = {int(pattern.route_id): pattern.route.region for pattern in select("GMB")}
+    _write_kmb(files.kmb_directory, select_patterns("KMB", "LWB", "KMB+CTB"))
+    _write_citybus(files.citybus_directory, select_patterns("CTB", "KMB+CTB"))
+    _write_nlb(files.nlb_directory, select_patterns("NLB"))
+    _write_mtr_bus(files.mtr_directory, select_patterns("LRTFeeder"))
+    regions = {int(pattern.route_id): pattern.route.region for pattern in select_patterns("GMB")}
     minibus_routes = [{"route_id": id, "region": region} for id, region in regions.items()]
     write_json(files.minibus_directory / "routes.json", minibus_routes)
-
-
-def _describe_terminals(pattern: SamplePattern) -> dict[str, object]:
-    ends_en, ends_zh = (name.split(" - ") for name in pattern.route.name)
-    origin, destination = (0, 1) if pattern.bound == 1 else (1, 0)
-    return {
-        "orig_en": ends_en[origin],
-        "orig_tc": ends_zh[origin],
-        "dest_en": ends_en[destination],
-        "dest_tc": ends_zh[destination],
-    }
 
 
 def _describe_stop(stop: SampleStop, operator_stop_id: str, suffix: str = "") -> Row:
@@ -46,7 +35,7 @@ def _describe_stop(stop: SampleStop, operator_stop_id: str, suffix: str = "") ->
 
 def _write_kmb(directory: Path, patterns: list[SamplePattern]) -> None:
     variant_counts: Counter[tuple[str, int]] = Counter()
-    routes, route_stops = [], []
+    route_stops = []
     for pattern in patterns:
         variant_counts[pattern.route.number, pattern.bound] += 1
         key = {
@@ -54,24 +43,17 @@ def _write_kmb(directory: Path, patterns: list[SamplePattern]) -> None:
             "bound": BOUNDS[pattern.bound],
             "service_type": str(variant_counts[pattern.route.number, pattern.bound]),
         }
-        routes.append(key | _describe_terminals(pattern))
         for seq, stop in enumerate(pattern.stops, start=1):
             route_stops.append(key | {"seq": str(seq), "stop": f"{stop.id:016X}"})
     stops = [
         _describe_stop(stop, f"{stop.id:016X}", f" ({stop.pole_code})" if stop.pole_code else "")
         for stop in list_served_stops(patterns)
     ]
-    write_json(directory / "routes.json", routes)
     write_json(directory / "route_stops.json", route_stops)
     write_json(directory / "stops.json", stops)
 
 
 def _write_citybus(directory: Path, patterns: list[SamplePattern]) -> None:
-    routes = [
-        {"route": pattern.route.number} | _describe_terminals(pattern)
-        for pattern in patterns
-        if pattern.bound == 1
-    ]
     route_stops = [
         {
             "route": pattern.route.number,
@@ -83,7 +65,6 @@ def _write_citybus(directory: Path, patterns: list[SamplePattern]) -> None:
         for seq, stop in enumerate(pattern.stops, start=1)
     ]
     stops = [_describe_stop(stop, f"{stop.id:06}") for stop in list_served_stops(patterns)]
-    write_json(directory / "routes.json", routes)
     write_json(directory / "route_stops.json", route_stops)
     write_json(directory / "stops.json", stops)
 
@@ -91,13 +72,14 @@ def _write_citybus(directory: Path, patterns: list[SamplePattern]) -> None:
 def _write_nlb(directory: Path, patterns: list[SamplePattern]) -> None:
     routes, route_stops = [], []
     for route_id, pattern in enumerate(patterns, start=1):
-        terminals = _describe_terminals(pattern)
+        step = 1 if pattern.bound == 1 else -1
+        name_en, name_zh = (" > ".join(name.split(" - ")[::step]) for name in pattern.route.name)
         routes.append(
             {
                 "routeId": str(route_id),
                 "routeNo": pattern.route.number,
-                "routeName_e": "{orig_en} > {dest_en}".format(**terminals),
-                "routeName_c": "{orig_tc} > {dest_tc}".format(**terminals),
+                "routeName_e": name_en,
+                "routeName_c": name_zh,
             }
         )
         stops = [

@@ -65,13 +65,13 @@ def list_served_stops(patterns: list[SamplePattern]) -> list[SampleStop]:
 def _choose_kerbs(stops: list[SampleStop]) -> list[SampleStop]:
     """Between its terminals, a bus that heads north or east calls across the road."""
     kerbs = [
-        _cross_road(stop) if after.lat + after.lon > before.lat + before.lon else stop
+        _make_opposite_stop(stop) if after.lat + after.lon > before.lat + before.lon else stop
         for before, stop, after in zip(stops, stops[1:], stops[2:], strict=False)
     ]
     return [stops[0], *kerbs, stops[-1]]
 
 
-def _cross_road(stop: SampleStop) -> SampleStop:
+def _make_opposite_stop(stop: SampleStop) -> SampleStop:
     return replace(
         stop,
         id=stop.id + OPPOSITE_KERB_ID_OFFSET,

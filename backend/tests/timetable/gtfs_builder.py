@@ -12,6 +12,7 @@ from zipfile import ZipFile
 from dimgo.sources.files import locate_source_files
 from dimgo.timetable.gtfs.network import build_gtfs_network
 from dimgo.timetable.report import ImportReport
+from tests.timetable.clock_times import format_time, parse_time
 
 WEEKDAYS, SATURDAYS, SUNDAYS_AND_HOLIDAYS, DAILY = 287, 288, 448, 511
 DAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
@@ -62,18 +63,9 @@ class SourceRoute:
     region: str | None = None
 
 
-def to_seconds(clock_time):
-    hours, minutes = clock_time.split(":")
-    return int(hours) * 3600 + int(minutes) * 60
-
-
-def to_clock_time(seconds):
-    return f"{seconds // 3600:02}:{seconds // 60 % 60:02}"
-
-
 def list_departures(pattern, day_bit=1):
     return [
-        to_clock_time(seconds)
+        format_time(seconds)
         for seconds in sorted(
             window.first_seconds + index * window.headway_seconds
             for window in pattern.windows
@@ -105,7 +97,7 @@ def build_tables(routes, language_index=0):
 def add_trip(tables, route, bound, stops, trip):
     trip_id = f"{route.id}-{bound}-{trip.service_id}-{trip.start.replace(':', '')}"
     tables["trips"].append([route.id, trip.service_id, trip_id])
-    arrival = to_clock_time(to_seconds(trip.start) + route.duration_minutes * 60)
+    arrival = format_time(parse_time(trip.start) + route.duration_minutes * 60)
     times = {1: f"{trip.start}:00", len(stops): f"{arrival}:00"}
     for seq, stop in enumerate(stops, start=1):
         restrictions = [int(stop in route.no_boarding_stops), int(stop in route.no_alighting_stops)]

@@ -12,8 +12,9 @@ from dimgo.timetable.feed.encoding import FeedLimitError
 from dimgo.timetable.feed.ordering import order_network
 from dimgo.timetable.feed.writer import FeedContent, write_feed
 from dimgo.timetable.network import Entrance
+from tests.timetable.clock_times import parse_time
 from tests.timetable.feed_reader import FeedReader
-from tests.timetable.gtfs_builder import SourceRoute, Trip, import_gtfs, to_seconds
+from tests.timetable.gtfs_builder import SourceRoute, Trip, import_gtfs
 
 NO_TRANSFERS = Transfers(*np.empty((3, 0), dtype=int))
 NO_WATER = WaterBarriers([], np.empty((0, 2)), np.empty(0, dtype=int))
@@ -83,10 +84,10 @@ def test_allows_no_alighting_at_the_first_stop_or_boarding_at_the_last(network):
 
 def test_stores_departures(tmp_path):
     feed = read_feed(import_gtfs(tmp_path, SourceRoute("1", trips=[Trip("23:50", "24:10")])))
-    assert feed.list_departure_seconds(0, 1) == [*map(to_seconds, ["23:50", "24:00", "24:10"])]
+    assert feed.list_departure_seconds(0, 1) == [*map(parse_time, ["23:50", "24:00", "24:10"])]
 
 
-def test_tells_a_free_fare_from_an_unknown_one(network):
+def test_distinguishes_a_free_fare_from_an_unknown_one(network):
     feed = read_feed(network)
     assert [feed.get_fare_hkd(0, *seqs) for seqs in [(1, 2), (1, 3), (2, 3)]] == [0, 6.7, None]
 

@@ -9,21 +9,19 @@ ROUTE = SourceRoute("1001", fares={(1, 2): 3.0, (1, 3): 6.7})
 MANY_ROUTES = [SourceRoute(str(index), number=str(index)) for index in range(30)]
 
 
-def move_second_stop_to_null_island(tables):
+def zero_second_stop_position(tables):
     tables["stops"][1][2:] = [0, 0]
 
 
 def test_rejects_and_counts_a_stop_at_zero_zero(tmp_path):
     report = ImportReport()
-    network = import_gtfs(
-        tmp_path, ROUTE, report=report, edit_tables=move_second_stop_to_null_island
-    )
+    network = import_gtfs(tmp_path, ROUTE, report=report, edit_tables=zero_second_stop_position)
     assert list(network.stops) == ["1", "3"]
     assert report.count_rejected_rows("stops.txt") == 1
 
 
 def test_keeps_the_fares_of_a_route_that_lost_a_stop(tmp_path):
-    network = import_gtfs(tmp_path, ROUTE, edit_tables=move_second_stop_to_null_island)
+    network = import_gtfs(tmp_path, ROUTE, edit_tables=zero_second_stop_position)
     assert network.routes[0].patterns[0].fare_cents == {(1, 2): 670}
 
 
@@ -65,12 +63,12 @@ def test_reads_stop_times_in_any_order(tmp_path):
     assert network.routes[0].patterns[0].stop_ids == ["1", "2", "3"]
 
 
-def test_reads_untidy_tables_like_clean_ones(tmp_path):
-    def add_noise(text):
+def test_reads_padded_tables_like_clean_ones(tmp_path):
+    def add_padding(text):
         return "\ufeff" + text.replace(",", " , ").replace("\n", "\r\n\r\n")
 
-    untidy_network = import_gtfs(tmp_path / "untidy", ROUTE, edit_text=add_noise)
-    assert untidy_network == import_gtfs(tmp_path / "clean", ROUTE)
+    padded_network = import_gtfs(tmp_path / "padded", ROUTE, edit_text=add_padding)
+    assert padded_network == import_gtfs(tmp_path / "clean", ROUTE)
 
 
 @pytest.mark.parametrize(

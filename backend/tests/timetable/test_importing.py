@@ -39,7 +39,7 @@ def data_directory(tmp_path, files):
     return tmp_path
 
 
-def publish(engine, files, limits=NO_MINIMUM_COUNTS):
+def publish_timetable(engine, files, limits=NO_MINIMUM_COUNTS):
     with Session(engine) as session, session.begin():
         return import_timetable(session, files, limits).feed
 
@@ -82,20 +82,20 @@ def test_publishes_every_mode_with_holidays_transfers_and_landmarks(engine, file
 
 
 def test_publishes_the_same_file_after_kmb_stops_listing_pole_codes(engine, files):
-    first_feed = publish(engine, files)
+    first_feed = publish_timetable(engine, files)
     path = files.kmb_directory / "stops.json"
     stops = json.loads(path.read_bytes())
     path.write_text(json.dumps([stop | {"name_en": "STOP"} for stop in stops]))
     assert any(re.match(r"[A-Z]{2}\d{3}\|", stop["codes"]) for stop in read_feed(first_feed).stops)
-    assert publish(engine, files).sha256 == first_feed.sha256
+    assert publish_timetable(engine, files).sha256 == first_feed.sha256
 
 
 def test_keeps_the_old_feed_when_half_of_the_routes_are_missing(engine, files):
-    publish(engine, files)
+    publish_timetable(engine, files)
     version = get_version(engine)
     drop_half_of_the_routes(files.gtfs_en)
     with pytest.raises(SourceError, match=r"routes\.txt: implausibly small: .* the published feed"):
-        publish(engine, files)
+        publish_timetable(engine, files)
     assert get_version(engine) == version
 
 
@@ -111,7 +111,7 @@ def test_keeps_the_old_feed_when_half_of_the_routes_are_missing(engine, files):
 def test_refuses_a_source_below_its_minimum_count(engine, tmp_path, limit_name, source):
     limits = replace(NO_MINIMUM_COUNTS, **{limit_name: 10**7})
     with pytest.raises(SourceError, match=f"{source}: implausibly small: expected at least"):
-        publish(engine, write_sample_files(tmp_path), limits)
+        publish_timetable(engine, write_sample_files(tmp_path), limits)
 
 
 @pytest.mark.parametrize("name", ["mtr_lines_and_stations.csv", "light_rail_routes_and_stops.csv"])
@@ -120,14 +120,14 @@ def test_refuses_a_station_list_without_its_last_row(engine, tmp_path, name):
     path = files.mtr_directory / name
     path.write_bytes(b"\n".join(path.read_bytes().splitlines()[:-1]))
     with pytest.raises(SourceError, match="truncated station list"):
-        publish(engine, files)
+        publish_timetable(engine, files)
 
 
 def test_refuses_an_operator_stop_list_that_is_cut_between_rows(engine, files):
     path = files.mtr_directory / "mtr_bus_stops.csv"
     path.write_bytes(b"\n".join(path.read_bytes().splitlines()[:3]))
     with pytest.raises(SourceError, match=r"mtr_bus_stops\.csv: implausibly small"):
-        publish(engine, files, replace(NO_MINIMUM_COUNTS, min_match_share=0.85))
+        publish_timetable(engine, files, replace(NO_MINIMUM_COUNTS, min_match_share=0.85))
 
 
 def test_refuses_a_second_import_while_one_runs(engine, tmp_path):
@@ -151,7 +151,7 @@ def test_prints_the_file_and_cause_of_a_failure(database_url, data_directory, fi
 
 
 def test_exports_the_published_feed(engine, database_url, files, tmp_path):
-    feed = publish(engine, files)
+    feed = publish_timetable(engine, files)
     run_command(database_url, tmp_path, "export-feed", str(tmp_path / "feed.sqlite"))
     assert (tmp_path / "feed.sqlite").read_bytes() == gzip.decompress(feed.gzip_content)
 

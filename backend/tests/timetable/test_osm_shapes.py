@@ -77,5 +77,5 @@ def test_bends_gradually_towards_a_stop_beside_the_track(tmp_path):
     assert stop_lon - previous_lon > 2 * (stop_lat - previous_lat)
 
 
-def test_leaves_bus_patterns_alone(tmp_path):
+def test_gives_a_bus_pattern_no_track_shape(tmp_path):
     assert trace_hop(tmp_path, [(SUBWAY, [WEST, NORTH_BEND, EAST])], mode="bus") is None

@@ -19,10 +19,10 @@ def read_json_file(path: Path, schema: type[Content], *, member: str | None = No
     try:
         return TypeAdapter(schema).validate_json(read_source_text(path, member))
     except ValidationError as error:
-        raise SourceError(describe_source(path, member), describe_first_error(error)) from error
+        raise SourceError(describe_source(path, member), _describe_first_error(error)) from error
 
 
-def describe_first_error(error: ValidationError) -> str:
+def _describe_first_error(error: ValidationError) -> str:
     first_error = error.errors()[0]
     location = ".".join(str(part) for part in first_error["loc"])
     return f"at {location}: {first_error['msg']}" if location else first_error["msg"]

@@ -15,8 +15,8 @@ from shapely.geometry.base import BaseGeometry
 from dimgo.sources.errors import SourceError
 
 # points: tagged nodes. lines: ways. multipolygons: area relations, and closed ways that have
-# `area=yes` or a key listed in osm_layers.ini. multilinestrings: route relations.
-OsmLayer = Literal["points", "lines", "multipolygons", "multilinestrings", "other_relations"]
+# `area=yes` or a key listed in osm_layers.ini.
+OsmLayer = Literal["points", "lines", "multipolygons"]
 Tags = dict[str, str]
 
 LAYER_CONFIG_PATH = Path(__file__).with_name("osm_layers.ini")
@@ -44,7 +44,7 @@ def read_osm_features(path: Path, layer: OsmLayer, filters: Sequence[str]) -> li
             metadata, _, geometries, columns = pyogrio.raw.read(
                 path,
                 layer=layer,
-                where=" OR ".join(build_tag_condition(tag_filter) for tag_filter in filters),
+                where=" OR ".join(_build_tag_condition(tag_filter) for tag_filter in filters),
                 CONFIG_FILE=str(LAYER_CONFIG_PATH),
             )
     except (DataSourceError, DataLayerError) as error:
@@ -68,7 +68,7 @@ def read_osm_features(path: Path, layer: OsmLayer, filters: Sequence[str]) -> li
     ]
 
 
-def build_tag_condition(tag_filter: str) -> str:
+def _build_tag_condition(tag_filter: str) -> str:
     key, _, value = tag_filter.partition("=")
     json_fragment = f'"{key}":"{value}"' if value else f'"{key}":'
     return f"all_tags LIKE '%{json_fragment}%'"

@@ -12,20 +12,15 @@ def describe_source(path: Path, member: str | None = None) -> str:
     return f"{path}:{member}" if member else str(path)
 
 
-def read_source_bytes(path: Path, member: str | None = None) -> bytes:
-    """Return the content of `path`, or of the file named `member` in the archive at `path`."""
+def read_source_text(path: Path, member: str | None = None) -> str:
+    """Return the UTF-8 text of `path`, or of its archive's `member`, without a byte order mark."""
     try:
-        return _read_archive_member(path, member) if member else path.read_bytes()
+        content = _read_archive_member(path, member) if member else path.read_bytes()
+        return content.decode("utf-8-sig")
     except OSError as error:
         raise SourceError(path, f"cannot be read: {error.strerror or error}") from error
     except (BadZipFile, EOFError, zlib.error) as error:
         raise SourceError(path, f"truncated or malformed ZIP archive: {error}") from error
-
-
-def read_source_text(path: Path, member: str | None = None) -> str:
-    """Return the content as UTF-8 text, without a byte order mark."""
-    try:
-        return read_source_bytes(path, member).decode("utf-8-sig")
     except UnicodeDecodeError as error:
         cause = f"encoding must be UTF-8, got an invalid byte at offset {error.start}"
         raise SourceError(describe_source(path, member), cause) from error

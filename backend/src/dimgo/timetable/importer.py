@@ -27,10 +27,10 @@ from dimgo.timetable.limits import (
     check_retained_routes,
 )
 from dimgo.timetable.models import PublishedFeed
-from dimgo.timetable.network import Network
+from dimgo.timetable.network import Network, merge_networks
 from dimgo.timetable.osm_shapes import trace_osm_shapes
 from dimgo.timetable.publishing import count_published_routes, publish_feed, update_pole_codes
-from dimgo.timetable.rail import build_rail_network
+from dimgo.timetable.rail.builder import build_rail_network
 from dimgo.timetable.report import ImportReport
 from dimgo.timetable.shapes.road_shapes import attach_road_shapes
 from dimgo.timetable.stop_codes import (
@@ -72,7 +72,7 @@ def import_timetable(
 
     on_progress("Timetable", 1, _STEP_COUNT)
     matches = _match_operator_stops(session, network, files)
-    network = _merge_networks(network, rail_network)
+    network = merge_networks(network, rail_network)
     check_retained_routes(network, count_published_routes(session), files, limits)
 
     on_progress("Timetable", 2, _STEP_COUNT)
@@ -110,12 +110,3 @@ def _match_operator_stops(
     kmb_codes = update_pole_codes(session, parse_pole_codes(kmb_stops))
     assign_stop_codes(network, matches, merge_pole_codes(kmb_codes, osm_codes))
     return matches
-
-
-def _merge_networks(first: Network, second: Network) -> Network:
-    return Network(
-        agencies=first.agencies + second.agencies,
-        stops=first.stops | second.stops,
-        routes=first.routes + second.routes,
-        through_fare_cents=first.through_fare_cents | second.through_fare_cents,
-    )

@@ -15,6 +15,9 @@ SATURDAY = 0b0010_0000
 SUNDAY = 0b0100_0000
 HOLIDAY = 0b1000_0000
 
+# The `headway_seconds` of a window with one departure. Any positive value would do.
+SINGLE_DEPARTURE_HEADWAY_SECONDS = 60
+
 
 @dataclass(frozen=True)
 class Agency:
@@ -113,3 +116,12 @@ class Network:
     # Adult fare in cents by (entry stop id, exit stop id), within one fare network. It is 0
     # between two linked stations.
     through_fare_cents: dict[tuple[str, str], int] = field(default_factory=dict)
+
+
+def merge_networks(first: Network, second: Network) -> Network:
+    return Network(
+        agencies=first.agencies + second.agencies,
+        stops=first.stops | second.stops,
+        routes=first.routes + second.routes,
+        through_fare_cents=first.through_fare_cents | second.through_fare_cents,
+    )

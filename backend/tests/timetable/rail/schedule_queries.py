@@ -1,9 +1,5 @@
 from dimgo.timetable.network import MONDAY_TO_FRIDAY
-
-
-def parse_time(text):
-    hours, minutes = text.split(":")
-    return int(hours) * 3600 + int(minutes) * 60
+from tests.timetable.clock_times import parse_time
 
 
 def get_route(network, route_id):

@@ -5,7 +5,7 @@ from zipfile import ZipFile
 
 from dimgo.sources.files import locate_source_files
 from dimgo.sources.igeocom import GEOJSON_MEMBER
-from dimgo.timetable.rail import build_rail_network
+from dimgo.timetable.rail.builder import build_rail_network
 from dimgo.timetable.rail.fares import FARE_COLUMNS
 
 LATITUDE_STEP = 0.005

@@ -1,7 +1,8 @@
 import pytest
 
 from dimgo.sources.errors import SourceError
-from tests.timetable.rail.schedule_queries import list_departures, parse_time
+from tests.timetable.clock_times import parse_time
+from tests.timetable.rail.schedule_queries import list_departures
 from tests.timetable.rail.source_builder import build_network
 
 
@@ -38,7 +39,7 @@ def test_takes_longer_over_a_longer_hop(tmp_path):
     assert third_offset - second_offset > second_offset
 
 
-def test_tells_a_stop_from_the_mtr_station_of_the_same_name(tmp_path):
+def test_distinguishes_a_stop_from_the_mtr_station_of_the_same_name(tmp_path):
     network = build_network(
         tmp_path,
         mtr={"TML UT": "SIH TUM"},

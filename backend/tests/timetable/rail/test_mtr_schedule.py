@@ -3,7 +3,8 @@ from itertools import pairwise
 import pytest
 
 from dimgo.timetable.network import HOLIDAY, SUNDAY
-from tests.timetable.rail.schedule_queries import list_departures, parse_time, select_between
+from tests.timetable.clock_times import parse_time
+from tests.timetable.rail.schedule_queries import list_departures, select_between
 from tests.timetable.rail.source_builder import build_network
 
 TSUEN_WAN_LINE = {"TWL UT": "CEN TST YMT TSW", "TWL DT": "TSW YMT TST CEN"}

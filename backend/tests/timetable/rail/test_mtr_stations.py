@@ -2,7 +2,7 @@ import pytest
 from structlog.testing import capture_logs
 
 from dimgo.sources.errors import SourceError
-from dimgo.timetable.rail import build_rail_network
+from dimgo.timetable.rail.builder import build_rail_network
 from tests.timetable.rail.source_builder import build_network, write_sources
 
 SHORT_LINE = {"TWL UT": "CEN ADM"}

@@ -13,7 +13,7 @@ CENTS_PER_FARE_UNIT = 10
 def build_fare_arrays(ordered: OrderedNetwork) -> FeedArrays:
     tables = [_list_pattern_fares(pattern) for pattern in ordered.patterns]
     through_fares = sorted(
-        (ordered.stop_indexes[entry_id] << 16 | ordered.stop_indexes[exit_id], _to_units(cents))
+        (ordered.stop_indexes[entry_id] << 16 | ordered.stop_indexes[exit_id], _encode_fare(cents))
         for (entry_id, exit_id), cents in ordered.network.through_fare_cents.items()
     )
     return {
@@ -29,8 +29,8 @@ def _list_pattern_fares(pattern: Pattern) -> list[int]:
     if not pattern.fare_cents:
         return []
     seq_pairs = combinations(range(1, len(pattern.stop_ids) + 1), 2)
-    return [_to_units(pattern.fare_cents.get(seq_pair)) for seq_pair in seq_pairs]
+    return [_encode_fare(pattern.fare_cents.get(seq_pair)) for seq_pair in seq_pairs]
 
 
-def _to_units(cents: int | None) -> int:
+def _encode_fare(cents: int | None) -> int:
     return UNKNOWN_FARE if cents is None else round(cents / CENTS_PER_FARE_UNIT)

@@ -19,7 +19,7 @@ from dimgo.timetable.feed.ordering import OrderedNetwork
 from dimgo.timetable.network import Stop
 
 # In coordinate units, which are 1.0 to 1.1 m.
-TOLERANCE = 4.5
+SIMPLIFICATION_TOLERANCE = 4.5
 SHARING_TOLERANCE = 8
 STRAIGHT_SHAPE_INDEX = 0
 
@@ -41,7 +41,7 @@ class _ShapeTable:
         for index, known_line in known_lines.items():
             if shapely.hausdorff_distance(line, known_line) <= SHARING_TOLERANCE:
                 return index
-        line = shapely.simplify(line, TOLERANCE, preserve_topology=False)
+        line = shapely.simplify(line, SIMPLIFICATION_TOLERANCE, preserve_topology=False)
         deltas = np.diff(shapely.get_coordinates(line)[:-1].astype(np.int64), axis=0)
         if len(deltas) == 0:
             return STRAIGHT_SHAPE_INDEX

@@ -1,7 +1,7 @@
 """Turns trips and `frequencies.txt` into each pattern's departure windows."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterator
 from pathlib import Path
 
 import polars as pl
@@ -9,7 +9,7 @@ import polars as pl
 from dimgo.sources.csv_table import read_csv_table
 from dimgo.timetable.gtfs.rows import reject_rows
 from dimgo.timetable.gtfs.trips import parse_seconds
-from dimgo.timetable.network import DepartureWindow
+from dimgo.timetable.network import SINGLE_DEPARTURE_HEADWAY_SECONDS, DepartureWindow
 from dimgo.timetable.report import ImportReport
 
 FREQUENCIES = "frequencies.txt"
@@ -22,7 +22,6 @@ _EARLIEST_DAY_START_SECONDS = 4 * _HOUR_SECONDS
 _LATEST_END_SECONDS = 31 * _HOUR_SECONDS
 # Departures further apart than this are single trips, not a service at that headway.
 _MAX_HEADWAY_SECONDS = 2 * _HOUR_SECONDS
-_SINGLE_DEPARTURE_HEADWAY_SECONDS = 60
 _DAY_BITS = [1 << bit for bit in range(8)]
 
 
@@ -34,6 +33,7 @@ def read_windows(
     rows = trips.join(frequencies, on="trip_id", how="left").filter(
         pl.col("is_valid").fill_null(True)
     )
+    # Departure times by day mask, for each (route id, bound).
     departures: dict[tuple[str, int], dict[int, set[int]]] = defaultdict(lambda: defaultdict(set))
     columns = ("route_id", "bound", "day_mask", "start_seconds")
     for route_id, bound, day_mask, trip_start, start, end, headway in rows.select(
@@ -42,10 +42,10 @@ def read_windows(
         # The source's end_time is the last departure, although GTFS defines it as exclusive.
         times = range(start, end + 1, headway) if headway else [trip_start]
         departures[route_id, bound][day_mask].update(times)
-    return {key: build_windows(times_by_mask) for key, times_by_mask in departures.items()}
+    return {key: _build_windows(times_by_mask) for key, times_by_mask in departures.items()}
 
 
-def build_windows(times_by_day_mask: dict[int, set[int]]) -> list[DepartureWindow]:
+def _build_windows(times_by_day_mask: dict[int, set[int]]) -> list[DepartureWindow]:
     """Return windows that hold each departure of each day exactly once."""
     times_by_day = [
         set().union(*(times for mask, times in times_by_day_mask.items() if mask & day_bit))
@@ -66,21 +66,22 @@ def _move_night_departures(times_by_day: list[set[int]]) -> list[set[int]]:
     all_times = set().union(*times_by_day)
     if max(all_times, default=0) < _NOON_SECONDS:
         return times_by_day
-    runs_in_morning = any(_LATEST_END_SECONDS - _DAY_SECONDS < t < _NOON_SECONDS for t in all_times)
+    night_end = _LATEST_END_SECONDS - _DAY_SECONDS
+    runs_in_morning = any(night_end < time < _NOON_SECONDS for time in all_times)
     day_start = _EARLIEST_DAY_START_SECONDS if runs_in_morning else _NOON_SECONDS
     night_times = {time for time in set.intersection(*times_by_day) if time < day_start}
     moved_times = {time + _DAY_SECONDS for time in night_times}
     return [(times - night_times) | moved_times for times in times_by_day]
 
 
-def _split_even_runs(times: list[int]) -> Iterable[tuple[int, int, int]]:
+def _split_even_runs(times: list[int]) -> Iterator[tuple[int, int, int]]:
     """Yield (first time, headway, count) of each run of evenly spaced `times`."""
     start = 0
     while start < len(times):
         end = start + 1
         headway = times[end] - times[start] if end < len(times) else 0
         if not 0 < headway <= _MAX_HEADWAY_SECONDS:
-            yield times[start], _SINGLE_DEPARTURE_HEADWAY_SECONDS, 1
+            yield times[start], SINGLE_DEPARTURE_HEADWAY_SECONDS, 1
         else:
             while end < len(times) and times[end] - times[end - 1] == headway:
                 end += 1

@@ -1,7 +1,7 @@
 """MTR and Light Rail, which the Transport Department's timetable lacks."""
 
 from dimgo.sources.files import SourceFiles
-from dimgo.timetable.network import Network
+from dimgo.timetable.network import Network, merge_networks
 from dimgo.timetable.rail.facts import load_rail_facts
 from dimgo.timetable.rail.gazetteer import RailGazetteer
 from dimgo.timetable.rail.light_rail import build_light_rail_network
@@ -15,9 +15,4 @@ def build_rail_network(files: SourceFiles) -> Network:
     mtr = build_mtr_network(files.mtr_directory, facts, gazetteer)
     mtr_names = {stop.name.en for stop in mtr.stops.values()}
     light_rail = build_light_rail_network(files.mtr_directory, facts, gazetteer, mtr_names)
-    return Network(
-        agencies=mtr.agencies + light_rail.agencies,
-        stops=mtr.stops | light_rail.stops,
-        routes=mtr.routes + light_rail.routes,
-        through_fare_cents=mtr.through_fare_cents | light_rail.through_fare_cents,
-    )
+    return merge_networks(mtr, light_rail)

@@ -3,7 +3,14 @@
 from collections.abc import Iterator
 from itertools import pairwise
 
-from dimgo.timetable.network import HOLIDAY, MONDAY_TO_FRIDAY, SATURDAY, SUNDAY, DepartureWindow
+from dimgo.timetable.network import (
+    HOLIDAY,
+    MONDAY_TO_FRIDAY,
+    SATURDAY,
+    SINGLE_DEPARTURE_HEADWAY_SECONDS,
+    SUNDAY,
+    DepartureWindow,
+)
 from dimgo.timetable.rail.facts import HeadwayMinutes, PeriodName, Periods, ServiceSpan
 
 EVERY_DAY = MONDAY_TO_FRIDAY | SATURDAY | SUNDAY | HOLIDAY
@@ -11,7 +18,7 @@ SERVICE_DAY_END_SECONDS = 26 * 3600
 
 
 def build_single_departure(seconds: int) -> DepartureWindow:
-    return DepartureWindow(EVERY_DAY, seconds, headway_seconds=60, departure_count=1)
+    return DepartureWindow(EVERY_DAY, seconds, SINGLE_DEPARTURE_HEADWAY_SECONDS, departure_count=1)
 
 
 def build_departure_windows(
