@@ -83,8 +83,21 @@ def test_a_qualifier_selects_among_namesakes(geocode, query):
     assert [result["countryCode"] for result in geocode(query)] == ["US"]
 
 
-def test_tolerates_a_misspelling(geocode):
-    assert geocode("eifel tower")[0]["nameEn"] == "Eiffel Tower"
+@pytest.mark.parametrize("query", ["tonkn street", "tonkiin", "tomkin", "tnokin str"])
+def test_one_typo_finds_any_name(geocode, query):
+    assert geocode(query)[0]["nameEn"] == "Tonkin Street"
+
+
+def test_two_typos_find_a_prominent_name(geocode):
+    assert geocode("eifel towre")[0]["nameEn"] == "Eiffel Tower"
+
+
+def test_a_long_query_that_shares_only_part_of_a_name_finds_nothing(geocode):
+    assert geocode("the waterfront side hong kong") == []
+
+
+def test_a_house_number_is_not_corrected(geocode):
+    assert geocode("23 Praya Road") == []
 
 
 def test_a_street_of_several_ways_is_one_result_at_its_middle(geocode):

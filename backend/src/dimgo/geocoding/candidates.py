@@ -3,11 +3,11 @@
 from sqlmodel import Session, col, select, text
 
 from dimgo.geocoding.keys import MAX_KEY_LENGTH, MAX_WEIGHT
-from dimgo.geocoding.models import MIN_FUZZY_PROMINENCE, GeocodeEntry
+from dimgo.geocoding.models import GeocodeEntry
 from dimgo.places.chains import find_chain
 from dimgo.places.names import split_tokens
 from dimgo.places.parameters import PlaceSearchQuery
-from dimgo.places.search import find_nearest_place_ids
+from dimgo.places.search import find_nearest_places
 
 Scores = dict[int, float]
 
@@ -21,23 +21,26 @@ MAX_QUALIFIED_KEY_COUNT = 3000
 MIN_LATIN_NAME_LENGTH = 3
 MIN_CHINESE_NAME_LENGTH = 2
 QUALIFIED_EXACT_BONUS = 6
-MIN_FUZZY_KEY_LENGTH = 4
-MIN_SIMILARITY = 0.4
 BRANCH_RADIUS_M = 7000
 
+# The score of a `geocode_key` row that starts with `prefix`.
+KEY_SCORE_SQL = f"""
+    weight + {EXACT_MATCH_BONUS} * CAST(key = prefix AS int)
+    + CAST({COVERAGE_BONUS} * length(prefix) AS float) / length(key)
+"""
+
 _PREFIX_QUERY = text(f"""
-    SELECT entry_id, max(
-        weight + {EXACT_MATCH_BONUS} * CAST(key = :key AS int)
-        + CAST({COVERAGE_BONUS} * length(:key) AS float) / length(key)
-    ) AS score
-    FROM generate_series(0, {MAX_WEIGHT}) AS weights (value), LATERAL (
+    SELECT entry_id, max({KEY_SCORE_SQL}) AS score
+    FROM CAST(:key AS text) AS prefix, generate_series(0, {MAX_WEIGHT}) AS weights (value),
+    LATERAL (
         SELECT * FROM geocode_key
-        WHERE weight = value AND key >= :key AND key < :key || chr(1114111)
+        WHERE weight = value AND key >= prefix AND key < prefix || chr(1114111)
         ORDER BY key LIMIT {MAX_KEYS_PER_WEIGHT}
     ) AS matches
     GROUP BY entry_id ORDER BY score DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
 """)
 
+# The test on `min(key)` skips the scan of each weight for a name that starts no key.
 _QUALIFIED_QUERY = text(f"""
     SELECT entry_id, max(weight + {QUALIFIED_EXACT_BONUS} * CAST(key = name AS int)) AS score
     FROM unnest(CAST(:names AS text[]), CAST(:qualifiers AS text[])) AS splits (name, qualifier),
@@ -48,15 +51,9 @@ _QUALIFIED_QUERY = text(f"""
         ) AS keys
         LIMIT :keys_per_split
     ) AS matches
-    WHERE strpos((SELECT context_keys FROM geocode_entry WHERE id = entry_id), qualifier) > 0
+    WHERE (SELECT min(key) FROM geocode_key WHERE key >= name) < name || chr(1114111)
+        AND strpos((SELECT context_keys FROM geocode_entry WHERE id = entry_id), qualifier) > 0
     GROUP BY entry_id ORDER BY score DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
-""")
-
-_SET_SIMILARITY_THRESHOLD = text(f"SET LOCAL pg_trgm.similarity_threshold = {MIN_SIMILARITY}")
-_FUZZY_QUERY = text(f"""
-    SELECT id, prominence + 100 * similarity(name_en, :text) AS score
-    FROM geocode_entry WHERE prominence >= {MIN_FUZZY_PROMINENCE} AND name_en % :text
-    ORDER BY score DESC, id LIMIT {MAX_CANDIDATE_COUNT}
 """)
 
 
@@ -86,20 +83,12 @@ def match_qualified_name(session: Session, query_text: str) -> Scores:
     return dict(session.connection().execute(_QUALIFIED_QUERY, parameters).tuples().all())
 
 
-def match_misspelling(session: Session, query_text: str) -> Scores:
-    if len(query_text) < MIN_FUZZY_KEY_LENGTH:
-        return {}
-    connection = session.connection()
-    connection.execute(_SET_SIMILARITY_THRESHOLD)
-    return dict(connection.execute(_FUZZY_QUERY, {"text": query_text}).tuples().all())
-
-
 def match_nearest_branches(session: Session, query_text: str, lat: float, lon: float) -> Scores:
     """A chain has more branches of one weight than `match_prefix` reads."""
     if find_chain(query_text) is None:
         return {}
     query = PlaceSearchQuery(lat=lat, lon=lon, radius_m=BRANCH_RADIUS_M, keyword=query_text)
-    place_ids = find_nearest_place_ids(session, query, query.radius_m)
+    place_ids = [place.id for place in find_nearest_places(session, query, query.radius_m)]
     entry_ids = session.exec(
         select(GeocodeEntry.id).where(col(GeocodeEntry.place_id).in_(place_ids))
     )

@@ -45,6 +45,9 @@ class GeocodeKey(SQLModel, table=True):
     """
 
     __tablename__ = "geocode_key"
+    __table_args__ = (
+        Index("ix_geocode_key_key", "key", text("weight DESC"), postgresql_include=["entry_id"]),
+    )
 
     weight: int = Field(primary_key=True, sa_type=SmallInteger)
     key: str = Field(primary_key=True, sa_type=String(collation="C"))

@@ -1,15 +1,15 @@
 """Ranks the entries that match a query."""
 
-import math
 import re
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
+from typing import Any
 
-from sqlmodel import Session, col, select
+from sqlalchemy import Row
+from sqlmodel import Session, text
 
-from dimgo.geocoding import candidates
+from dimgo.geocoding import candidates, misspellings
 from dimgo.geocoding.countries import HONG_KONG_CODE, get_country_name
-from dimgo.geocoding.models import GeocodeEntry
 from dimgo.geocoding.schemas import GeocodeQuery, SearchCentre
 from dimgo.geometry import compute_haversine_m
 from dimgo.search_key import make_search_key
@@ -18,14 +18,21 @@ from dimgo.search_key import make_search_key
 PROXIMITY_BONUS = 6
 PROXIMITY_HALF_DISTANCE_M = 3000
 
+Entry = Row[Any]
+
+_ENTRIES_QUERY = text("""
+    SELECT id, lat, lon, name_en, name_zh, context_en, context_zh, kind, country_code, place_id
+    FROM geocode_entry WHERE id = ANY(:ids) ORDER BY id
+""")
+
 
 def find_search_centres(session: Session, query: GeocodeQuery) -> list[SearchCentre]:
     scores = _score_candidates(session, query)
-    entries = session.exec(select(GeocodeEntry).where(col(GeocodeEntry.id).in_(scores)))
-    ranked_entries = sorted(
-        entries,
-        key=lambda entry: (-scores[entry.id] - _compute_proximity_bonus(entry, query), entry.id),
-    )
+    if not scores:
+        return []
+    entries = session.connection().execute(_ENTRIES_QUERY, {"ids": list(scores)}).all()
+    bonuses = _compute_proximity_bonuses(entries, *query.position) if query.position else {}
+    ranked_entries = sorted(entries, key=lambda entry: -scores[entry.id] - bonuses.get(entry.id, 0))
     distinct_entries = islice(_skip_repeated_labels(ranked_entries), query.limit)
     return [_build_search_centre(entry) for entry in distinct_entries]
 
@@ -40,17 +47,23 @@ def _score_candidates(session: Session, query: GeocodeQuery) -> candidates.Score
         scores |= candidates.match_nearest_branches(session, query_text, *query.position)
     if len(scores) < query.limit:
         scores = candidates.match_qualified_name(session, query_text) | scores
-    return scores or candidates.match_misspelling(session, query_text)
+    return (
+        scores
+        or misspellings.match_single_edit(session, key)
+        or misspellings.match_similar_name(session, query_text)
+    )
 
 
-def _compute_proximity_bonus(entry: GeocodeEntry, query: GeocodeQuery) -> float:
-    if query.position is None:
-        return 0
-    distance_m = float(compute_haversine_m(*query.position, entry.lat, entry.lon))
-    return PROXIMITY_BONUS * math.pow(0.5, distance_m / PROXIMITY_HALF_DISTANCE_M)
+def _compute_proximity_bonuses(
+    entries: Sequence[Entry], lat: float, lon: float
+) -> candidates.Scores:
+    lats, lons = [entry.lat for entry in entries], [entry.lon for entry in entries]
+    distances_m = compute_haversine_m(lat, lon, lats, lons)
+    bonuses = PROXIMITY_BONUS * 0.5 ** (distances_m / PROXIMITY_HALF_DISTANCE_M)
+    return {entry.id: bonus for entry, bonus in zip(entries, bonuses.tolist(), strict=True)}
 
 
-def _skip_repeated_labels(entries: Iterable[GeocodeEntry]) -> Iterator[GeocodeEntry]:
+def _skip_repeated_labels(entries: Iterable[Entry]) -> Iterator[Entry]:
     """A rider cannot choose between two results that read the same."""
     labels = set()
     for entry in entries:
@@ -60,9 +73,9 @@ def _skip_repeated_labels(entries: Iterable[GeocodeEntry]) -> Iterator[GeocodeEn
             yield entry
 
 
-def _build_search_centre(entry: GeocodeEntry) -> SearchCentre:
+def _build_search_centre(entry: Entry) -> SearchCentre:
     label_parts = [entry.name_en, entry.context_en]
     if entry.country_code == HONG_KONG_CODE:
         label_parts.append(get_country_name(HONG_KONG_CODE).en)
     label = ", ".join(dict.fromkeys(filter(None, label_parts)))
-    return SearchCentre(label=label, **entry.model_dump(include=set(SearchCentre.model_fields)))
+    return SearchCentre.model_validate(entry._asdict() | {"label": label})

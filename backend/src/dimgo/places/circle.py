@@ -17,11 +17,13 @@ IN_CIRCLE_SQL = f"""(
     OR {HAVERSINE_SQL} <= :max_haversine
 )"""
 
-# Two wider conditions, one of which must accompany IN_CIRCLE_SQL for an index to apply.
-IN_BOUNDS_SQL = "st_point(lon, lat) && st_makeenvelope(:west, :south, :east, :north)"
 # The number of the cell of one degree that a row lies in.
 CELL_SQL = "(floor(lat) * 360 + floor(lon))"
+# No index applies to IN_CIRCLE_SQL. These wider conditions accompany it: the first two for an index
+# that starts with CELL_SQL, and the third for a GiST index.
 IN_CELLS_SQL = f"{CELL_SQL} = ANY(:cells)"
+IN_BOUNDS_SQL = "lat BETWEEN :south AND :north AND lon BETWEEN :west AND :east"
+IN_ENVELOPE_SQL = "st_point(lon, lat) && st_makeenvelope(:west, :south, :east, :north)"
 
 
 class Circle(NamedTuple):

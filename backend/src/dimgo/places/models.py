@@ -12,8 +12,11 @@ from dimgo.places.circle import CELL_SQL
 class PlaceRow(SQLModel, table=True):
     __tablename__ = "place"
     __table_args__ = (
-        Index("ix_place_position", text("st_point(lon, lat)"), postgresql_using="gist"),
-        Index("ix_place_category", "category", text("st_point(lon, lat)"), postgresql_using="gist"),
+        # A count or a clustering reads only one of these two indexes, and not the table.
+        Index("ix_place_position", text(CELL_SQL), "lat", "lon", postgresql_include=["id"]),
+        Index(
+            "ix_place_category", text(CELL_SQL), "category", "lat", "lon", postgresql_include=["id"]
+        ),
         Index(
             "ix_place_search_text",
             text(CELL_SQL),

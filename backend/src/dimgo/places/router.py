@@ -8,8 +8,8 @@ from dimgo.config import SettingsDependency
 from dimgo.db import SessionDependency
 from dimgo.operations.rate_limit import RateLimit
 from dimgo.places import reviews, search
-from dimgo.places.details import build_place_detail, find_place
-from dimgo.places.models import PlaceRow
+from dimgo.places.clusters import cluster_places
+from dimgo.places.details import build_place_detail
 from dimgo.places.parameters import (
     InstallationHash,
     OptionalCentre,
@@ -26,6 +26,7 @@ from dimgo.places.schemas import (
     ReportInput,
     ReviewInput,
 )
+from dimgo.places.stored_place import StoredPlace, find_place
 from dimgo.schemas import ErrorResponse
 
 # Per client address, which many riders of one mobile carrier can share.
@@ -38,11 +39,11 @@ RATE_LIMITED: dict[int | str, dict[str, Any]] = {429: {"model": ErrorResponse}}
 router = APIRouter(tags=["places"])
 
 
-def require_place(session: SessionDependency, place_id: str) -> PlaceRow:
-    row = find_place(session, place_id)
-    if row is None:
+def require_place(session: SessionDependency, place_id: str) -> StoredPlace:
+    place = find_place(session, place_id)
+    if place is None:
         raise HTTPException(404, f"no place has id {place_id}")
-    return row
+    return place
 
 
 @router.get("/places/search")
@@ -58,7 +59,7 @@ def list_place_clusters(
     query: Annotated[PlaceClusterQuery, Query()], session: SessionDependency
 ) -> list[PlaceCluster]:
     """All the matching places in the viewport, grouped into at most 400 grid cells."""
-    return search.cluster_places(session, query)
+    return cluster_places(session, query)
 
 
 @router.get("/places/{placeId}", responses=NOT_FOUND)
@@ -69,8 +70,8 @@ def get_place(
     session: SessionDependency,
     settings: SettingsDependency,
 ) -> PlaceDetail:
-    row = require_place(session, place_id)
-    return build_place_detail(session, settings, row, centre, installation_hash)
+    place = require_place(session, place_id)
+    return build_place_detail(session, settings, place, centre, installation_hash)
 
 
 @router.put(
@@ -85,8 +86,8 @@ def put_review(
     session: SessionDependency,
 ) -> OwnReview:
     """Create or replace the calling installation's review."""
-    row = require_place(session, place_id)
-    return reviews.save_review(session, row.id, installation_hash, review)
+    place = require_place(session, place_id)
+    return reviews.save_review(session, place.id, installation_hash, review)
 
 
 @router.delete(
@@ -99,8 +100,8 @@ def delete_review(
     place_id: PlaceId, installation_hash: InstallationHash, session: SessionDependency
 ) -> None:
     """Delete the calling installation's review, even while its place is absent from the index."""
-    row = find_place(session, place_id)
-    reviews.remove_review(session, row.id if row else place_id, installation_hash)
+    place = find_place(session, place_id)
+    reviews.remove_review(session, place.id if place else place_id, installation_hash)
 
 
 @router.post(

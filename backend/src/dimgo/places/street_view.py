@@ -6,7 +6,7 @@ from sqlmodel import Session, select, text
 
 from dimgo.config import Settings
 from dimgo.geometry import project_to_metres
-from dimgo.places.circle import IN_BOUNDS_SQL, IN_CIRCLE_SQL, Circle
+from dimgo.places.circle import IN_CIRCLE_SQL, IN_ENVELOPE_SQL, Circle
 from dimgo.places.models import StreetPicture
 from dimgo.places.schemas import StreetView
 
@@ -16,14 +16,14 @@ HALF_FIELD_OF_VIEW_DEGREES = 40
 FACING_PICTURE_PENALTY_M = 15
 AVERTED_PICTURE_PENALTY_M = 75
 
+_PICTURES_IN_CIRCLE = select(StreetPicture).where(text(IN_ENVELOPE_SQL), text(IN_CIRCLE_SQL))
+
 
 def find_street_view(
     session: Session, settings: Settings, lat: float, lon: float
 ) -> StreetView | None:
     parameters = Circle(lat, lon, MAX_PICTURE_DISTANCE_M).build_parameters()
-    pictures = session.exec(
-        select(StreetPicture).where(text(IN_BOUNDS_SQL), text(IN_CIRCLE_SQL)), params=parameters
-    )
+    pictures = session.exec(_PICTURES_IN_CIRCLE, params=parameters)
     picture = min(pictures, key=lambda picture: _compute_cost(picture, lat, lon), default=None)
     if picture is None:
         return _build_provider_view(settings, lat, lon)
