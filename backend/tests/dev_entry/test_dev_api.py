@@ -30,7 +30,7 @@ def get_board_at(engine, now, stop_id, disrupted_route_ids=()):
     """Return (predictions, alerts) from a new service, whose caches are empty."""
     transport = FakeFeedTransport(engine, lambda: now, disrupted_route_ids)
     settings = Settings.model_validate(FAKE_FEED_URLS)
-    readers = create_link_readers(httpx.AsyncClient(transport=transport), settings)
+    readers = create_link_readers(lambda: httpx.AsyncClient(transport=transport), settings)
     board = asyncio.run(ArrivalsService(engine, readers).get_board_json([StopQuery(stop_id)]))
     return json.loads(board.predictions), json.loads(board.alerts)
 

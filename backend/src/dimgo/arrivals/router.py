@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from typing import Annotated
 
 import httpx
@@ -11,16 +11,25 @@ from dimgo.arrivals.schemas import ArrivalPrediction, BoardParameters, ServiceAl
 from dimgo.arrivals.service import ArrivalsService, BoardJson, UnknownIdError
 from dimgo.schemas import ErrorResponse
 
+KEEPALIVE_SECONDS = 60
+
 
 @asynccontextmanager
 async def manage_service(app: FastAPI) -> AsyncIterator[None]:
-    async with httpx.AsyncClient(
-        transport=app.state.feed_transport,
-        headers={"User-Agent": f"DimGo/{app.version}"},
-        # Each `FeedClient` bounds its own requests, so one hanging feed cannot fill the pool.
-        limits=httpx.Limits(max_connections=None, keepalive_expiry=60),
-    ) as http_client:
-        readers = create_link_readers(http_client, app.state.settings)
+    ssl_context = httpx.create_ssl_context()
+    async with AsyncExitStack() as cleanup:
+
+        def create_http_client() -> httpx.AsyncClient:
+            http_client = httpx.AsyncClient(
+                transport=app.state.feed_transport,
+                verify=ssl_context,
+                headers={"User-Agent": f"DimGo/{app.version}"},
+                limits=httpx.Limits(keepalive_expiry=KEEPALIVE_SECONDS),
+            )
+            cleanup.push_async_callback(http_client.aclose)
+            return http_client
+
+        readers = create_link_readers(create_http_client, app.state.settings)
         app.state.arrivals_service = ArrivalsService(app.state.engine, readers)
         yield
 

@@ -39,7 +39,10 @@ class LinkReaders(NamedTuple):
     for_route: dict[str, LinkReader]
 
 
-def create_link_readers(http_client: httpx.AsyncClient, settings: Settings) -> LinkReaders:
+def create_link_readers(
+    create_http_client: Callable[[], httpx.AsyncClient], settings: Settings
+) -> LinkReaders:
+    """Each feed has its own HTTP client, since httpx scans a client's whole pool per request."""
     urls = {
         "KMB": settings.kmb_eta_url,
         "CTB": settings.citybus_eta_url,
@@ -49,12 +52,16 @@ def create_link_readers(http_client: httpx.AsyncClient, settings: Settings) -> L
         "LRT": settings.light_rail_eta_url,
         "MTRB": settings.mtr_bus_eta_url,
     }
-    feeds = {operator: FeedClient(http_client, str(url)) for operator, url in urls.items() if url}
+    feeds = {
+        operator: FeedClient(create_http_client(), str(url))
+        for operator, url in urls.items()
+        if url
+    }
     readers = LinkReaders(
         for_stop={name: partial(STOP_ADAPTERS[name], feed) for name, feed in feeds.items()},
         for_route={name: partial(ROUTE_ADAPTERS[name], feed) for name, feed in feeds.items()},
     )
     if "CTB" in feeds and settings.citybus_batch_eta_url:
-        batch_feed = FeedClient(http_client, str(settings.citybus_batch_eta_url))
+        batch_feed = FeedClient(create_http_client(), str(settings.citybus_batch_eta_url))
         readers.for_stop["CTB"] = partial(read_citybus_batch, batch_feed, feeds["CTB"])
     return readers
