@@ -7,7 +7,7 @@ import httpx
 import pytest
 from fastapi.testclient import TestClient
 
-from dimgo.arrivals import feed_client
+from dimgo.arrivals import feed_client, service
 from dimgo.arrivals.alignment import align_network
 from dimgo.arrivals.importer import publish_operator_stops
 from dimgo.config import Settings
@@ -149,6 +149,14 @@ async def return_html():
 def test_keeps_the_other_operators_rows_when_one_feed_fails(api, feeds, failure, monkeypatch):
     monkeypatch.setattr(feed_client, "REQUEST_TIMEOUT_SECONDS", 0.5)
     feeds.citybus_failure = failure
+
+    assert list_times(api.get("/arrivals?stopId=B")) == ["10:09"]
+
+
+def test_answers_at_the_deadline_without_the_feed_that_is_still_pending(api, feeds, monkeypatch):
+    monkeypatch.setattr(feed_client, "REQUEST_TIMEOUT_SECONDS", None)
+    monkeypatch.setattr(service, "DEADLINE_SECONDS", 1)
+    feeds.citybus_failure = hang
 
     assert list_times(api.get("/arrivals?stopId=B")) == ["10:09"]
 

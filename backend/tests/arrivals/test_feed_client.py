@@ -6,7 +6,12 @@ import pytest
 from dimgo.arrivals import feed_client
 from dimgo.arrivals.adapters.bus_eta import EtaReply
 from dimgo.arrivals.backoff import FAILURE_COUNT_THRESHOLD, FIRST_PAUSE_SECONDS, Backoff
-from dimgo.arrivals.feed_client import MAX_CONCURRENT_REQUESTS, FeedClient, FeedUnavailableError
+from dimgo.arrivals.feed_client import (
+    MAX_CONCURRENT_REQUESTS,
+    FeedClient,
+    FeedUnavailableError,
+    Reply,
+)
 
 pytestmark = pytest.mark.anyio
 
@@ -17,8 +22,8 @@ def anyio_backend():
 
 
 class StubFeed:
-    def __init__(self, status_code=200, content=b'{"data": []}'):
-        self.status_code, self.content = status_code, content
+    def __init__(self, status_code=200, content=b'{"data": []}', latency_seconds=0.001):
+        self.status_code, self.content, self.latency_seconds = status_code, content, latency_seconds
         self.request_count = self.in_flight_count = self.max_in_flight_count = 0
         http_client = httpx.AsyncClient(transport=httpx.MockTransport(self.respond))
         self.client = FeedClient(http_client, "https://feed.invalid")
@@ -27,7 +32,7 @@ class StubFeed:
         self.request_count += 1
         self.in_flight_count += 1
         self.max_in_flight_count = max(self.max_in_flight_count, self.in_flight_count)
-        await asyncio.sleep(0.001)
+        await asyncio.sleep(self.latency_seconds)
         self.in_flight_count -= 1
         return httpx.Response(self.status_code, content=self.content)
 
@@ -71,6 +76,16 @@ async def test_bounds_the_requests_in_flight():
     assert (feed.request_count, feed.max_in_flight_count) == (50, MAX_CONCURRENT_REQUESTS)
 
 
+async def test_starts_the_timeout_only_when_a_request_has_a_slot(monkeypatch):
+    monkeypatch.setattr(feed_client, "MAX_CONCURRENT_REQUESTS", 1)
+    monkeypatch.setattr(feed_client, "REQUEST_TIMEOUT_SECONDS", 0.01)
+    feed = StubFeed(latency_seconds=60)
+
+    await feed.get_together(make_paths(3))
+
+    assert feed.request_count == 3
+
+
 @pytest.mark.parametrize("content", [b"", b"<html>Forbidden</html>", b'{"data": 1}', b"\xff\xfe"])
 async def test_reports_a_malformed_reply_as_unavailable(content):
     with pytest.raises(FeedUnavailableError):
@@ -99,8 +114,9 @@ async def test_pauses_the_whole_feed_after_one_429():
     assert feed.request_count == 1
 
 
-async def test_pauses_the_whole_feed_after_repeated_server_errors():
-    feed = StubFeed(status_code=503)
+@pytest.mark.parametrize("status_code", [403, 503])
+async def test_pauses_the_whole_feed_after_repeated_errors(status_code):
+    feed = StubFeed(status_code)
 
     await feed.get_in_turn(make_paths(20))
 

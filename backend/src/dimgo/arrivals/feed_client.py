@@ -1,4 +1,4 @@
-"""Cached, coalesced and rate-bounded requests to one operator's feed."""
+"""Cached, coalesced and concurrency-limited requests to one operator's feed."""
 
 import asyncio
 from dataclasses import dataclass
@@ -18,7 +18,7 @@ from dimgo.time_zone import HONG_KONG_TIME
 CACHE_SECONDS = 15
 CACHE_SIZE = 4096
 MAX_CONCURRENT_REQUESTS = 12
-# Includes the wait for a free request slot.
+# Excludes the wait for a request slot, which is no fault of the feed. The caller bounds that wait.
 REQUEST_TIMEOUT_SECONDS = 3.0
 
 Body = TypeVar("Body", bound=BaseModel)
@@ -65,7 +65,7 @@ class FeedClient:
         self, schema: type[BaseModel], method: str, url: str, fields: Fields
     ) -> Reply[Any] | None:
         try:
-            async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS), self._semaphore:
+            async with self._semaphore, asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
                 if self._backoff.is_paused:
                     return None
                 response = await self._send_request(method, url, dict(fields))
@@ -90,14 +90,15 @@ class FeedClient:
         if isinstance(error, TimeoutError | httpx.TransportError):
             self._backoff.record_failure()
         elif isinstance(error, httpx.HTTPStatusError):
-            if error.response.status_code == httpx.codes.TOO_MANY_REQUESTS:
+            status_code = error.response.status_code
+            if status_code == httpx.codes.TOO_MANY_REQUESTS:
                 self._backoff.start_pause(read_retry_after_seconds(error.response))
-            elif error.response.is_server_error:
+            elif error.response.is_server_error or status_code == httpx.codes.FORBIDDEN:
                 self._backoff.record_failure()
 
 
 def _describe_failure(error: Exception) -> str:
-    """Name the failure without its URL, which would tell the log where a rider is."""
+    """Name the failure without its URL, which would reveal a rider's stop in the log."""
     if isinstance(error, httpx.HTTPStatusError):
         return f"HTTP {error.response.status_code}"
     return type(error).__name__
