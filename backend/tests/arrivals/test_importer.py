@@ -54,6 +54,24 @@ def test_records_the_other_visits_of_a_repeated_stop(session):
     assert [link.other_operator_seqs for link in links] == [[5], [4], [], [2]]
 
 
+def test_keeps_kmbs_bound_on_a_loop_that_joins_two_lists(session):
+    route = make_route("10", ["KMB"], make_pattern("10-1", "ABCDA"))
+    halves = make_operator_route("KMB", "O", "AB"), make_operator_route("KMB", "I", "CDA")
+
+    links = publish(session, route, *halves)
+
+    assert [link.operator_bound for link in links] == ["O", "O", "I", "I"]
+
+
+def test_accepts_either_bound_on_a_citybus_loop(session):
+    route = make_route("10", ["CTB"], make_pattern("10-1", "ABCDA"))
+    halves = make_operator_route("CTB", "O", "AB"), make_operator_route("CTB", "I", "CDA")
+
+    links = publish(session, route, *halves)
+
+    assert {link.operator_bound for link in links} == {""}
+
+
 def test_replaces_the_links_of_the_previous_import(session):
     publish(session, make_route("10", ["GMB"], make_pattern("10-1", "AB")))
 

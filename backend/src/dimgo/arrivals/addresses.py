@@ -28,29 +28,31 @@ def list_feed_addresses(
     """Return the addresses of `pattern`, whose alignment is `matches`."""
     match route.agency_ids[0]:
         case "GMB":
-            return list(_address_minibus_stops(pattern))
+            return list(_build_minibus_addresses(pattern))
         case "MTR":
             bound = "UP" if pattern.direction == 1 else "DOWN"
-            return list(_address_rail_stops(network, route, pattern, "MTR", bound))
+            return list(_build_rail_addresses(network, route, pattern, "MTR", bound))
         case "LRT":
             bound = "" if route.is_circular else str(pattern.direction)
-            return list(_address_rail_stops(network, route, pattern, "LRT", bound))
+            return list(_build_rail_addresses(network, route, pattern, "LRT", bound))
         case _:
-            return [_address_matched_stop(match) for match in matches]
+            return [_build_match_address(match) for match in matches]
 
 
-def _address_matched_stop(match: StopMatch) -> FeedAddress:
+def _build_match_address(match: StopMatch) -> FeedAddress:
     operator_route, stop = match.operator_route, match.operator_stop
     other_visits = [
         other for other in operator_route.stops if other.id == stop.id and other != stop
     ]
-    # The halves of a joined loop overlap, and near the turn the feed reports either of them.
+    # On a loop of two lists Citybus's feed can report either bound. KMB's reply for a route names
+    # no stops, so its rows always need the bound.
     is_joined_loop = operator_route.stops[0].bound != operator_route.stops[-1].bound
+    accepts_either_bound = operator_route.operator == "CTB" and is_joined_loop and not other_visits
     return FeedAddress(
         pattern_seq=match.seq,
         operator=operator_route.operator,
         operator_route=operator_route.number,
-        operator_bound="" if is_joined_loop and not other_visits else stop.bound,
+        operator_bound="" if accepts_either_bound else stop.bound,
         operator_stop_id=stop.id,
         operator_seq=stop.seq,
         operator_variant=operator_route.variant,
@@ -58,7 +60,7 @@ def _address_matched_stop(match: StopMatch) -> FeedAddress:
     )
 
 
-def _address_minibus_stops(pattern: Pattern) -> Iterator[FeedAddress]:
+def _build_minibus_addresses(pattern: Pattern) -> Iterator[FeedAddress]:
     """The minibus feed uses the Transport Department's own ids."""
     source_route_id, source_bound = pattern.id.split("-")
     for seq, stop_id in enumerate(pattern.stop_ids, start=1):
@@ -72,7 +74,7 @@ def _address_minibus_stops(pattern: Pattern) -> Iterator[FeedAddress]:
         )
 
 
-def _address_rail_stops(
+def _build_rail_addresses(
     network: Network, route: Route, pattern: Pattern, operator: Operator, bound: str
 ) -> Iterator[FeedAddress]:
     """Rail ids are the feed's own behind a prefix: `MTR-TWL`, `MTR-TST`, `LRT-505`, `LRT-920`."""
