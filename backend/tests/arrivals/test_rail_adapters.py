@@ -25,8 +25,8 @@ def make_train(terminus, clock_time, **fields):
     } | fields
 
 
-def read_east_rail(isdelay="N", **directions):
-    station = {"curr_time": "2027-01-13 10:00:00"} | directions
+def read_east_rail(isdelay="N", **station_fields):
+    station = {"curr_time": "2027-01-13 10:00:00"} | station_fields
     body = {"status": 1, "isdelay": isdelay, "data": {"EAL-UNI": station}}
     return read_board(EAST_RAIL_LINKS, body)
 
@@ -57,6 +57,10 @@ def test_reports_a_delay_once_and_keeps_the_trains():
     board = read_east_rail(isdelay="Y", UP=[make_train("LOW", "10:02:00")])
 
     assert ([alert.kind for alert in board.alerts], list_times(board)) == (["delay"], ["10:02:00"])
+
+
+def test_does_not_report_missing_data_as_a_delay():
+    assert read_east_rail(isdelay="Y", curr_time="-").alerts == []
 
 
 def test_reports_a_suspended_station_with_the_operators_page():

@@ -19,7 +19,7 @@ from dimgo.arrivals.readings import Departure, Notice, Reading, classify_notice
 from dimgo.text import BilingualText
 
 DELAY_TEXT = BilingualText("Trains on this line may be delayed.", "本綫列車服務可能延誤。")
-VIA_RACECOURSE = BilingualText("Via Racecourse", "經馬場")
+VIA_RACECOURSE_TEXT = BilingualText("Via Racecourse", "經馬場")
 # Racecourse opens only on race days, and is in no station list.
 UNLISTED_STATIONS = {"RAC": ["Racecourse", "馬場"]}
 
@@ -66,19 +66,21 @@ async def read_mtr_station(feed: FeedClient, link: StopLink) -> Reading:
     # Branches share one list, so each link keeps the trains that end on its own pattern.
     termini = UNLISTED_STATIONS | link.onward_stops
     departures = [
-        _describe_train(train, BilingualText(*termini[train.dest][:2]), generated_at)
+        _build_departure(train, BilingualText(*termini[train.dest][:2]), generated_at)
         for train in trains
         if train.valid and train.dest in termini
     ]
-    delay = Notice("delay", DELAY_TEXT, generated_at) if body.isdelay else None
+    # A reply without data has "-" for its time, and also sets `isdelay`.
+    is_delayed = body.isdelay and station.curr_time is not None
+    delay = Notice("delay", DELAY_TEXT, generated_at) if is_delayed else None
     return Reading(reply.sent_at, departures, delay)
 
 
-def _describe_train(train: _Train, terminus: BilingualText, generated_at: datetime) -> Departure:
+def _build_departure(train: _Train, terminus: BilingualText, generated_at: datetime) -> Departure:
     return Departure(
         eta_at=train.time,
         generated_at=generated_at,
         destination=terminus,
         platform=train.plat or None,
-        remark=VIA_RACECOURSE if train.route == "RAC" else None,
+        remark=VIA_RACECOURSE_TEXT if train.route == "RAC" else None,
     )
