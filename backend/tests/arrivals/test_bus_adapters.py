@@ -54,6 +54,32 @@ def test_passes_on_the_last_bus_remark():
     assert (row.is_last_departure, row.remark_en, row.remark_zh) == (True, "Final Bus", "最後班次")
 
 
+def test_does_not_mark_a_last_bus_that_the_other_operators_bus_follows():
+    board = read_joint_route(
+        [make_kmb_row("10:05:00", "Final Bus")], [make_citybus_row("10:20:00")]
+    )
+
+    assert {(row.is_last_departure, row.remark_en) for row in board.predictions} == {(False, None)}
+
+
+def test_does_not_mark_the_last_special_departure_while_the_main_pattern_runs():
+    board = read_two_service_types(
+        make_kmb_row("10:20:00"), make_kmb_row("10:05:00", "Final Bus", service_type=2)
+    )
+
+    assert [row.is_last_departure for row in board.predictions] == [False, False]
+
+
+def test_recognises_the_usual_destination_when_only_its_english_name_matches():
+    board = read_kmb(
+        make_kmb_row("10:05:00", dest_en="SHATIN CENTRAL", dest_tc="沙田巿中心"),
+        destination_en="Sha Tin Central",
+        destination_zh="沙田市中心",
+    )
+
+    assert [row.destination_en for row in board.predictions] == ["Sha Tin Central"]
+
+
 def test_keeps_the_timetables_wording_of_the_usual_destination():
     board = read_kmb(make_kmb_row("10:05:00", dest_en="EAST (BUS TERMINUS)", dest_tc="東(總站)"))
 
@@ -122,6 +148,8 @@ def test_has_no_row_and_no_alert_for_the_other_operators_cycle():
         ("This route only operates on Sundays and Public Holidays", ["notRunningToday"]),
         ("Service suspended", ["suspension"]),
         ("Stop moved to the Typhoon Shelter", ["notice"]),
+        ("Delays are expected while the Amber Rainstorm Signal is in force", ["notice"]),
+        ("Stop moved because of cycle track works", ["notice"]),
         ("ETA service suspended", []),
         ("", []),
     ],

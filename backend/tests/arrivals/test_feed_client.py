@@ -10,7 +10,6 @@ from dimgo.arrivals.feed_client import (
     MAX_CONCURRENT_REQUESTS,
     FeedClient,
     FeedUnavailableError,
-    Reply,
 )
 
 pytestmark = pytest.mark.anyio

@@ -9,7 +9,7 @@ from dimgo.arrivals.models import StopLink
 from dimgo.arrivals.readings import Departure, Notice, Reading, is_last_departure
 from dimgo.arrivals.schemas import AlertKind, ArrivalPrediction, ServiceAlert
 
-# A vehicle that has just left is reported, as "Departed". An older time comes from a frozen feed.
+# A vehicle that has just left is reported, as "Departed". An older time comes from a stale feed.
 MAX_TIME_SINCE_DEPARTURE = timedelta(seconds=90)
 
 
@@ -27,9 +27,8 @@ class LinkReading(NamedTuple):
 def build_board(link_readings: Iterable[LinkReading]) -> Board:
     visits = defaultdict(list)
     for item in sorted(link_readings, key=lambda item: item.link.pattern_rank):
-        visits[item.link.route_id, item.link.direction, item.link.stop_id, item.link.seq].append(
-            item
-        )
+        link = item.link
+        visits[link.route_id, link.direction, link.stop_id, link.seq].append(item)
 
     board = Board([], [])
     for visit in visits.values():
@@ -41,28 +40,30 @@ def build_board(link_readings: Iterable[LinkReading]) -> Board:
 
 def _merge_departures(visit: Sequence[LinkReading]) -> list[ArrivalPrediction]:
     """A feed repeats one vehicle under every variant that calls at the stop; keep the first."""
-    predictions: dict[tuple[str, datetime], ArrivalPrediction] = {}
+    vehicles: dict[tuple[str, datetime], tuple[StopLink, Departure]] = {}
     for link, reading in visit:
         if reading is None:
             continue
         for departure in reading.departures:
-            key = (link.operator, departure.eta_at)
-            is_current = reading.sent_at - departure.eta_at <= MAX_TIME_SINCE_DEPARTURE
-            if is_current and key not in predictions:
-                predictions[key] = _build_prediction(link, departure)
-    return list(predictions.values())
+            if reading.sent_at - departure.eta_at <= MAX_TIME_SINCE_DEPARTURE:
+                vehicles.setdefault((link.operator, departure.eta_at), (link, departure))
+    latest_eta_at = max((eta_at for _, eta_at in vehicles), default=None)
+    return [
+        _build_prediction(link, departure, is_latest=departure.eta_at == latest_eta_at)
+        for link, departure in vehicles.values()
+    ]
 
 
 def _merge_notices(visit: Sequence[LinkReading], *, has_predictions: bool) -> list[ServiceAlert]:
-    # Only each operator's usual pattern speaks for the visit: a special departure ends early.
-    usual_readings: dict[str, LinkReading] = {}
+    # Only each operator's first pattern counts, since a special departure's service ends early.
+    main_readings: dict[str, LinkReading] = {}
     for item in visit:
-        usual_readings.setdefault(item.link.operator, item)
-    # A joint route may still be run by the operator whose feed is silent.
-    may_run = has_predictions or any(reading is None for _, reading in usual_readings.values())
+        main_readings.setdefault(item.link.operator, item)
+    # A joint route may still be run by the operator whose feed did not reply.
+    may_run = has_predictions or any(reading is None for _, reading in main_readings.values())
 
     alerts = []
-    for link, reading in usual_readings.values():
+    for link, reading in main_readings.values():
         notice = reading.notice if reading else None
         if notice and (kind := _resolve_kind(notice.kind, may_run=may_run)):
             alerts.append(_build_alert(link, notice, kind))
@@ -70,18 +71,24 @@ def _merge_notices(visit: Sequence[LinkReading], *, has_predictions: bool) -> li
 
 
 def _resolve_kind(kind: AlertKind, *, may_run: bool) -> AlertKind | None:
-    """An alert that hides the timetable stands only when no vehicle may come."""
+    """An alert that hides the timetable applies only when no vehicle may come."""
     if may_run and kind in ("serviceEnded", "notRunningToday"):
         return None
     return "notice" if may_run and kind == "suspension" else kind
 
 
-def _build_prediction(link: StopLink, departure: Departure) -> ArrivalPrediction:
+def _build_prediction(
+    link: StopLink, departure: Departure, *, is_latest: bool
+) -> ArrivalPrediction:
     destination_en, destination_zh = departure.destination or (
         link.destination_en,
         link.destination_zh,
     )
-    remark_en, remark_zh = departure.remark or (None, None)
+    # An operator marks the last vehicle of its own service, which another operator or variant
+    # can follow.
+    is_marked_last = is_last_departure(departure.remark)
+    remark = None if is_marked_last and not is_latest else departure.remark
+    remark_en, remark_zh = remark or (None, None)
     return ArrivalPrediction(
         route_id=link.route_id,
         stop_id=link.stop_id,
@@ -95,7 +102,7 @@ def _build_prediction(link: StopLink, departure: Departure) -> ArrivalPrediction
         platform=departure.platform,
         remark_en=remark_en,
         remark_zh=remark_zh,
-        is_last_departure=is_last_departure(departure.remark),
+        is_last_departure=is_marked_last and is_latest,
     )
 
 

@@ -40,11 +40,14 @@ class Reading:
 # Raises `FeedUnavailableError` when the feed gives no usable reply.
 Adapter = Callable[[FeedClient, StopLink], Awaitable[Reading]]
 
+# Such as "KMB Cycle": the joint route's other operator runs this departure.
+CYCLE_PATTERN = r"^\w+ Cycle$"
+
 # The feeds explain a missing vehicle only in free text. The first matching rule decides, and None
 # means that the text is about the feed itself, so the timetable still applies.
 _NOTICE_RULES: list[tuple[str, AlertKind | None]] = [
-    (r"\bcycle\b", None),
-    (r"storm signal|hurricane signal|typhoon(?! shelter)", "suspension"),
+    (CYCLE_PATTERN, None),
+    (r"\bstorm signal|hurricane signal|typhoon(?! shelter)", "suspension"),
     (
         r"(\beta\b|arrival time|time of arrival).*(suspended|disabled|not available|unavailable)",
         None,

@@ -42,9 +42,13 @@ class EtaRow(WireModel):
         )
 
     def find_other_destination(self, link: StopLink) -> BilingualText | None:
-        """Return the row's destination, unless it is the pattern's own in the operator's words."""
+        """Return the row's destination, unless it names the pattern's own in either language."""
         name = pair_texts(self.dest_en, self.dest_tc)
-        if name is None or make_search_key(link.destination_zh) in make_search_key(name.zh):
+        if name is None:
+            return None
+        if make_search_key(link.destination_en) in make_search_key(name.en):
+            return None
+        if make_search_key(link.destination_zh) in make_search_key(name.zh):
             return None
         return clean_name(name)
 

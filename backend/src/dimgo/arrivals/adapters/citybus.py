@@ -1,5 +1,6 @@
 """Citybus: one request per stop and route, or one batch request for every route at a stop."""
 
+import re
 from contextlib import suppress
 
 from pydantic import Field
@@ -8,21 +9,19 @@ from dimgo.arrivals.adapters.bus_eta import EtaReply, EtaRow, read_eta_rows
 from dimgo.arrivals.adapters.wire import Text, WireModel
 from dimgo.arrivals.feed_client import FeedClient, FeedUnavailableError
 from dimgo.arrivals.models import StopLink
-from dimgo.arrivals.readings import Reading
-from dimgo.search_key import make_search_key
+from dimgo.arrivals.readings import CYCLE_PATTERN, Reading
 
 
 class _BatchRow(EtaRow):
     """The batch feed answers in one language, English here."""
 
-    batch_destination: Text = Field(alias="dest")
-    batch_remark: Text = Field("", alias="rmk")
+    dest_en: Text = Field(alias="dest")
+    rmk_en: Text = Field("", alias="rmk")
 
     def needs_translation(self, link: StopLink) -> bool:
-        if self.eta is None and self.batch_remark.endswith("Cycle"):
+        if self.eta is None and re.search(CYCLE_PATTERN, self.rmk_en):
             return False
-        is_usual = make_search_key(link.destination_en) in make_search_key(self.batch_destination)
-        return bool(self.batch_remark) or not is_usual
+        return bool(self.rmk_en) or self.find_other_destination(link) is not None
 
 
 class _BatchReply(WireModel):
@@ -36,7 +35,7 @@ async def read_citybus_stop(feed: FeedClient, link: StopLink) -> Reading:
 
 
 async def read_citybus_batch(batch_feed: FeedClient, feed: FeedClient, link: StopLink) -> Reading:
-    """Ask the bilingual `feed` only if the batch fails, or has a remark or another destination."""
+    """Use the bilingual `feed` only if the batch fails, or has a remark or another destination."""
     with suppress(FeedUnavailableError):
         path = f"/stop-eta/CTB/{link.operator_stop_id}"
         reply = await batch_feed.get(_BatchReply, path, lang="en")
