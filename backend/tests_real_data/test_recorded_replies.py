@@ -1,4 +1,4 @@
-"""The adapters against replies recorded from the real feeds, which are read where they lie."""
+"""The adapters against replies recorded from the real feeds, which are not in the repository."""
 
 import json
 import os
@@ -30,7 +30,7 @@ def parse_local_time(text):
     return datetime.fromisoformat(f"{text.replace('/', '-')}+08:00")
 
 
-def read_timestamped(reply, *links, **options):
+def read_timestamped_reply(reply, *links, **options):
     return read_board(links, reply, datetime.fromisoformat(reply["generated_timestamp"]), **options)
 
 
@@ -64,7 +64,7 @@ def test_every_timed_bus_row_becomes_one_prediction(name):
         if (now - (eta_at := datetime.fromisoformat(row["eta"]))).total_seconds() <= 90
     }
 
-    board = read_timestamped(reply, *links, adapters=ROUTE_ADAPTERS)
+    board = read_timestamped_reply(reply, *links, adapters=ROUTE_ADAPTERS)
 
     actual = [(row.stop_id, row.eta_at, row.source == "scheduled") for row in board.predictions]
     assert expected
@@ -77,7 +77,7 @@ def test_kmb_repeats_under_service_types_collapse():
         for service_type in "12"
     ]
 
-    board = read_timestamped(load_reply("kmb/stop_eta_official_example"), *links)
+    board = read_timestamped_reply(load_reply("kmb/stop_eta_official_example"), *links)
 
     assert list_times(board) == ["12:33:19", "12:53:19"]
 
@@ -85,19 +85,19 @@ def test_kmb_repeats_under_service_types_collapse():
 def test_kmb_terminus_does_not_show_terminating_buses():
     link = make_link("KMB", operator_route="606", operator_seq=1)
 
-    assert read_timestamped(load_reply("kmb/eta_606_terminus_null"), link) == ([], [])
+    assert read_timestamped_reply(load_reply("kmb/eta_606_terminus_null"), link) == ([], [])
 
 
 def test_citybus_cycle_rows_leave_no_row_and_no_alert():
     link = make_link("CTB", operator_route="606", operator_bound="I", operator_seq=1)
 
-    assert read_timestamped(load_reply("citybus/eta_606_kmb_cycle"), link) == ([], [])
+    assert read_timestamped_reply(load_reply("citybus/eta_606_kmb_cycle"), link) == ([], [])
 
 
 def test_citybus_stop_is_found_although_its_seq_differs_from_the_list():
     link = make_link("CTB", operator_route="14", operator_seq=28)
 
-    board = read_timestamped(load_reply("citybus/eta_14_both_directions"), link)
+    board = read_timestamped_reply(load_reply("citybus/eta_14_both_directions"), link)
 
     assert list_times(board) == ["20:12:32", "20:32:03"]
 
@@ -107,7 +107,7 @@ def test_minibus_row_has_a_live_and_a_scheduled_time():
     reply = {"generated_timestamp": "2026-11-22T22:03:22+08:00", "data": [row]}
     link = make_link("GMB", operator_route="2009246", operator_bound="2", operator_seq=22)
 
-    sources = [row.source for row in read_timestamped(reply, link).predictions]
+    sources = [row.source for row in read_timestamped_reply(reply, link).predictions]
 
     assert sources == ["realtime", "scheduled"]
 
@@ -117,7 +117,7 @@ def test_minibus_typhoon_notice_is_a_suspension():
     # It was recorded from the request for one route, whose rows omit the route's id.
     reply["data"][0]["route_id"] = 7
 
-    board = read_timestamped(reply, make_link("GMB", operator_bound="1"))
+    board = read_timestamped_reply(reply, make_link("GMB", operator_bound="1"))
 
     assert [alert.kind for alert in board.alerts] == ["suspension"]
 

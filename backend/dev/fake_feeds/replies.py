@@ -67,7 +67,7 @@ def _list_bus_times(forecast: Forecast) -> Iterator[tuple[datetime | None, Bilin
     if is_kmb and not forecast.vehicles:
         yield None, FINAL_BUS_DEPARTED if forecast.has_service_ended else NO_REMARK
     for vehicle in forecast.vehicles[:3]:
-        if not vehicle.is_partner_turn:
+        if not vehicle.is_run_by_other_operator:
             yield vehicle.eta_at, _get_kmb_remark(vehicle) if is_kmb else NO_REMARK
         elif not is_kmb:
             yield None, KMB_CYCLE

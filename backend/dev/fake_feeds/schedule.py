@@ -68,16 +68,16 @@ class Schedule:
         ]
 
     def get_stop_ids(self, pattern: ScheduledPattern) -> list[str]:
-        stop_indexes = self._slice("patternStops", "patternStopStarts", pattern)
+        stop_indexes = self._slice_array("patternStops", "patternStopStarts", pattern)
         return [self._stop_ids[stop_index] for stop_index in stop_indexes]
 
     def get_offset_seconds(self, pattern: ScheduledPattern, seq: int) -> int:
-        return self._slice("patternStopOffsets", "patternStopStarts", pattern)[seq - 1]
+        return self._slice_array("patternStopOffsets", "patternStopStarts", pattern)[seq - 1]
 
     def list_departure_seconds(self, pattern: ScheduledPattern, today: date) -> list[int]:
         """Return the departures of yesterday's service to tomorrow's, from the start of `today`."""
         names = ["windowDayMasks", "windowFirstSeconds", "windowHeadways", "windowDepartureCounts"]
-        columns = [self._slice(name, "patternWindowStarts", pattern) for name in names]
+        columns = [self._slice_array(name, "patternWindowStarts", pattern) for name in names]
         departures: set[int] = set()
         for day_shift in (-1, 0, 1):
             day_bit = self._get_day_bit(today + timedelta(days=day_shift))
@@ -90,6 +90,6 @@ class Schedule:
     def _get_day_bit(self, day: date) -> int:
         return HOLIDAY if day.isoformat() in self._holidays else 1 << day.weekday()
 
-    def _slice(self, name: str, starts_name: str, pattern: ScheduledPattern) -> list[int]:
+    def _slice_array(self, name: str, starts_name: str, pattern: ScheduledPattern) -> list[int]:
         start, end = self._arrays[starts_name][pattern.pattern_index : pattern.pattern_index + 2]
         return self._arrays[name][start:end]

@@ -22,8 +22,8 @@ class Vehicle(NamedTuple):
     eta_at: datetime
     has_started: bool
     is_last: bool
-    # The two operators of a joint route take turns.
-    is_partner_turn: bool
+    # The two operators of a joint route run alternate departures.
+    is_run_by_other_operator: bool
     terminus_stop_id: str
 
 
@@ -62,17 +62,18 @@ def _simulate_pattern(
         is_last = pattern.is_main and next_departure - departure > SERVICE_GAP_SECONDS
         max_age_seconds = SERVICE_GAP_SECONDS if is_last else MAX_DELAY_SECONDS
         if -max_age_seconds <= departure + offset_seconds - now_seconds <= HORIZON_SECONDS:
-            delay_seconds = _draw_delay_seconds(link, departure, offset_seconds)
+            delay_seconds = _compute_delay_seconds(link, departure, offset_seconds)
             yield Vehicle(
                 eta_at=midnight + timedelta(seconds=departure + offset_seconds + delay_seconds),
                 has_started=departure <= now_seconds,
                 is_last=is_last,
-                is_partner_turn=pattern.is_joint and (index % 2 == 0) == (link.operator == "CTB"),
+                is_run_by_other_operator=pattern.is_joint
+                and (index % 2 == 0) == (link.operator == "CTB"),
                 terminus_stop_id=terminus_stop_id,
             )
 
 
-def _draw_delay_seconds(link: StopLink, departure_seconds: int, offset_seconds: int) -> int:
+def _compute_delay_seconds(link: StopLink, departure_seconds: int, offset_seconds: int) -> int:
     """A trip keeps its delay from one request to the next, so that countdowns move steadily."""
     if link.operator in ("MTR", "LRT"):
         return 0

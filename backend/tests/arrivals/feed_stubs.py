@@ -66,15 +66,15 @@ def make_kmb_row(clock_time, remark="", **fields):
 def read_board(links, body, now=NOW, adapters=STOP_ADAPTERS):
     """Return the board of `links` when the feed answers `body`, or `body(request)`."""
 
-    def respond(request):
+    def handle_request(request):
         return make_response(body(request) if callable(body) else body, now)
 
-    async def read():
-        async with httpx.AsyncClient(transport=httpx.MockTransport(respond)) as http_client:
+    async def read_links():
+        async with httpx.AsyncClient(transport=httpx.MockTransport(handle_request)) as http_client:
             feed = FeedClient(http_client, "https://feed.invalid")
             return [LinkReading(link, await adapters[link.operator](feed, link)) for link in links]
 
-    return build_board(asyncio.run(read()))
+    return build_board(asyncio.run(read_links()))
 
 
 def list_times(board):

@@ -48,7 +48,7 @@ def test_marks_a_scheduled_bus_as_scheduled_without_a_remark():
     ]
 
 
-def test_passes_on_the_last_bus_remark():
+def test_reports_the_last_bus_remark():
     [row] = read_kmb(make_kmb_row("10:05:00", "Final Bus", rmk_tc="最後班次")).predictions
 
     assert (row.is_last_departure, row.remark_en, row.remark_zh) == (True, "Final Bus", "最後班次")
@@ -98,7 +98,7 @@ def test_dates_a_prediction_by_the_operators_timestamp():
     assert row.fetched_at == make_time("09:59:20")
 
 
-def test_leaves_out_buses_that_terminate_from_the_other_direction():
+def test_omits_buses_that_terminate_from_the_other_direction():
     assert list_times(read_kmb(make_kmb_row("10:05:00", dir="I"))) == []
 
 
@@ -128,7 +128,7 @@ def test_drops_only_the_malformed_row():
     assert list_times(board) == ["10:05:00"]
 
 
-def test_drops_times_long_past_from_a_frozen_feed():
+def test_drops_times_long_past_from_a_stale_feed():
     assert list_times(read_kmb(make_kmb_row("09:40:00"), make_kmb_row("09:59:30"))) == ["09:59:30"]
 
 

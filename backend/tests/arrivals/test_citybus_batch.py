@@ -25,13 +25,13 @@ def make_batch_row(**fields):
 
 
 def read_times(*batch_rows):
-    """The request per route answers 10:30, which tells it from the batch."""
+    """The request per route answers 10:30, which distinguishes it from the batch."""
 
-    def respond(request):
+    def handle_request(request):
         is_batch = request.url.path.startswith("/stop-eta")
         return {"data": batch_rows if is_batch else [make_citybus_row("10:30:00")]}
 
-    return list_times(read_board([make_link("CTB")], respond, adapters=ADAPTERS))
+    return list_times(read_board([make_link("CTB")], handle_request, adapters=ADAPTERS))
 
 
 def test_takes_ordinary_rows_from_the_batch():
@@ -42,13 +42,13 @@ def test_needs_no_other_request_for_kmbs_cycle():
     assert read_times(make_batch_row(), make_batch_row(eta="", rmk="KMB Cycle")) == ["10:05:00"]
 
 
-def test_asks_for_the_route_when_a_row_has_a_remark():
+def test_requests_the_route_when_a_row_has_a_remark():
     assert read_times(make_batch_row(rmk="Diverted")) == ["10:30:00"]
 
 
-def test_asks_for_the_route_when_a_bus_has_another_destination():
+def test_requests_the_route_when_a_bus_has_another_destination():
     assert read_times(make_batch_row(dest="North Point")) == ["10:30:00"]
 
 
-def test_asks_for_the_route_when_the_batch_is_malformed():
+def test_requests_the_route_when_the_batch_is_malformed():
     assert read_times({"route": "7"}) == ["10:30:00"]

@@ -24,10 +24,10 @@ class StubFeed:
     def __init__(self, status_code=200, content=b'{"data": []}', latency_seconds=0.001):
         self.status_code, self.content, self.latency_seconds = status_code, content, latency_seconds
         self.request_count = self.in_flight_count = self.max_in_flight_count = 0
-        http_client = httpx.AsyncClient(transport=httpx.MockTransport(self.respond))
+        http_client = httpx.AsyncClient(transport=httpx.MockTransport(self.handle_request))
         self.client = FeedClient(http_client, "https://feed.invalid")
 
-    async def respond(self, request):
+    async def handle_request(self, request):
         self.request_count += 1
         self.in_flight_count += 1
         self.max_in_flight_count = max(self.max_in_flight_count, self.in_flight_count)
@@ -35,13 +35,13 @@ class StubFeed:
         self.in_flight_count -= 1
         return httpx.Response(self.status_code, content=self.content)
 
-    async def get_together(self, paths):
+    async def get_concurrently(self, paths):
         requests = (self.client.get(EtaReply, path) for path in paths)
         return await asyncio.gather(*requests, return_exceptions=True)
 
-    async def get_in_turn(self, paths):
+    async def get_sequentially(self, paths):
         for path in paths:
-            await self.get_together([path])
+            await self.get_concurrently([path])
 
 
 def make_paths(count):
@@ -51,7 +51,7 @@ def make_paths(count):
 async def test_coalesces_concurrent_requests_for_one_url():
     feed = StubFeed()
 
-    await feed.get_together(["/a"] * 50)
+    await feed.get_concurrently(["/a"] * 50)
 
     assert feed.request_count == 1
 
@@ -60,9 +60,9 @@ async def test_requests_again_when_the_cache_has_expired(monkeypatch):
     monkeypatch.setattr(feed_client, "CACHE_SECONDS", 0.01)
     feed = StubFeed()
 
-    await feed.get_in_turn(["/a"])
+    await feed.get_sequentially(["/a"])
     await asyncio.sleep(0.03)
-    await feed.get_in_turn(["/a"])
+    await feed.get_sequentially(["/a"])
 
     assert feed.request_count == 2
 
@@ -70,7 +70,7 @@ async def test_requests_again_when_the_cache_has_expired(monkeypatch):
 async def test_bounds_the_requests_in_flight():
     feed = StubFeed()
 
-    await feed.get_together(make_paths(50))
+    await feed.get_concurrently(make_paths(50))
 
     assert (feed.request_count, feed.max_in_flight_count) == (50, MAX_CONCURRENT_REQUESTS)
 
@@ -80,7 +80,7 @@ async def test_starts_the_timeout_only_when_a_request_has_a_slot(monkeypatch):
     monkeypatch.setattr(feed_client, "REQUEST_TIMEOUT_SECONDS", 0.01)
     feed = StubFeed(latency_seconds=60)
 
-    await feed.get_together(make_paths(3))
+    await feed.get_concurrently(make_paths(3))
 
     assert feed.request_count == 3
 
@@ -100,7 +100,7 @@ async def test_reads_a_reply_with_a_byte_order_mark():
 async def test_does_not_retry_a_failed_url_on_every_poll():
     feed = StubFeed(status_code=500)
 
-    await feed.get_in_turn(["/a"] * 3)
+    await feed.get_sequentially(["/a"] * 3)
 
     assert feed.request_count == 1
 
@@ -108,7 +108,7 @@ async def test_does_not_retry_a_failed_url_on_every_poll():
 async def test_pauses_the_whole_feed_after_one_429():
     feed = StubFeed(status_code=429)
 
-    await feed.get_in_turn(make_paths(3))
+    await feed.get_sequentially(make_paths(3))
 
     assert feed.request_count == 1
 
@@ -117,7 +117,7 @@ async def test_pauses_the_whole_feed_after_one_429():
 async def test_pauses_the_whole_feed_after_repeated_errors(status_code):
     feed = StubFeed(status_code)
 
-    await feed.get_in_turn(make_paths(20))
+    await feed.get_sequentially(make_paths(20))
 
     assert feed.request_count == FAILURE_COUNT_THRESHOLD
 
@@ -143,7 +143,7 @@ def test_doubles_each_pause_up_to_two_minutes():
     assert [measure_pause(backoff, clock) for _ in range(7)] == [5, 10, 20, 40, 80, 120, 120]
 
 
-def test_pauses_as_long_as_retry_after_asks():
+def test_pauses_as_long_as_retry_after_specifies():
     backoff = Backoff(clock := StubClock())
 
     assert measure_pause(backoff, clock, min_seconds=45) == 45

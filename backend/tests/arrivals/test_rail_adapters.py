@@ -43,13 +43,13 @@ def test_shows_each_east_rail_train_once_with_its_own_terminus():
     assert termini == ["Lo Wu", "Sheung Shui", "Lok Ma Chau"]
 
 
-def test_passes_on_the_platform():
+def test_reports_the_platform():
     [row] = read_east_rail(UP=[make_train("LOW", "10:02:00", plat="1/3")]).predictions
 
     assert row.platform == "1/3"
 
 
-def test_leaves_out_a_train_that_terminates_at_the_station():
+def test_omits_a_train_that_terminates_at_the_station():
     assert read_east_rail(UP=[make_train("UNI", "10:02:00")]).predictions == []
 
 
@@ -106,7 +106,7 @@ def test_light_rail_adds_the_wait_to_the_system_time(text, expected_times):
     assert list_times(read_light_rail(time_en=text)) == expected_times
 
 
-def test_light_rail_leaves_out_a_train_to_the_other_terminus():
+def test_light_rail_omits_a_train_to_the_other_terminus():
     assert read_light_rail(dest_en="Yau Oi").predictions == []
 
 
@@ -114,7 +114,7 @@ def test_light_rail_circle_accepts_any_destination():
     assert len(read_light_rail(bound="", dest_en="TSW Circular").predictions) == 1
 
 
-def test_light_rail_leaves_out_a_stopped_service():
+def test_light_rail_omits_a_stopped_service():
     assert read_light_rail(stop=1).predictions == []
 
 

@@ -19,12 +19,12 @@ SHORTCUT_METRES, DETOUR_METRES = 800, 1400
 
 @pytest.fixture
 def plan_route(session, import_ways):
-    def plan(ways, mode, origin, destination):
+    def import_and_plan(ways, mode, origin, destination):
         import_ways(ways)
         graph = ModeGraph(load_street_map(session), mode)
         return find_route(graph, to_lat_lon(origin), to_lat_lon(destination))
 
-    return plan
+    return import_and_plan
 
 
 def build_block(**shortcut_tags):

@@ -15,13 +15,13 @@ CORNER = [build_street((-1000, 0), (0, 0), (0, 1000))]
 
 @pytest.fixture
 def find_walks(session, import_ways):
-    def find(ways, stops):
+    def import_and_find(ways, stops):
         import_ways(ways)
         add_pier_entrances(session, stops)
         rows = zip(*compute_transfers(session, stops), strict=True)
         return {(from_index, to_index): metres for from_index, to_index, metres in rows}
 
-    return find
+    return import_and_find
 
 
 def test_measures_along_the_streets_in_both_directions(find_walks):
@@ -71,12 +71,18 @@ def test_only_piers_and_stations_connect_beyond_400_m(find_walks):
     assert (walks[0, 1], (1, 2) in walks) == (700, False)
 
 
-def test_gives_a_pier_an_entrance_on_land_and_the_time_to_its_berth(session, import_ways):
+def test_gives_a_pier_an_entrance_on_the_nearest_street(session, import_ways):
     import_ways(STRAIT)
     pier = build_stop((0, 60), "ferry")
     add_pier_entrances(session, [pier])
     (entrance,) = pier.entrances
     assert (entrance.lat, entrance.lon) == pytest.approx(to_lat_lon((0, -20)), abs=2e-6)
+
+
+def test_counts_the_walk_along_a_pier_as_its_platform_time(session, import_ways):
+    import_ways(STRAIT)
+    pier = build_stop((0, 60), "ferry")
+    add_pier_entrances(session, [pier])
     assert pier.platform_seconds == 60
 
 

@@ -18,11 +18,11 @@ SHORE_STOPS = (build_stop((0, -20)),)
 
 @pytest.fixture
 def load_water(session, import_ways):
-    def load(ways, stops=SHORE_STOPS):
+    def import_and_load(ways, stops=SHORE_STOPS):
         import_ways(ways)
         return load_water_barriers(session, stops)
 
-    return load
+    return import_and_load
 
 
 def is_blocked(water, start, end):

@@ -26,7 +26,7 @@ class Bridges(NamedTuple):
 
 
 def find_bridges(streets: StreetMap, barrier_area: BaseGeometry) -> Bridges:
-    """Return the walks above or below the water between shore points that `barrier_area` parts."""
+    """Return the walks over or under the water between shore points separated by `barrier_area`."""
     spans = list_spans(streets)
     endpoints = [shapely.get_coordinates(shapely.get_point(spans, index)) for index in (0, -1)]
     positions, nodes = np.unique(np.concatenate(endpoints), axis=0, return_inverse=True)
@@ -50,9 +50,11 @@ def list_spans(streets: StreetMap) -> GeometryArray:
     """
     edges = streets.find_walk_edges(streets.water)
     edges = edges[~streets.edges.has_flag(WayFlag.WALK_RESTRICTED)[edges]]
-    is_whole = streets.edges.has_flag(WayFlag.BRIDGE | WayFlag.TUNNEL)[edges]
-    clipped = [clip_to_water(line, streets.water) for line in streets.lines[edges[~is_whole]]]
-    spans = shapely.get_parts([*streets.lines[edges[is_whole]], *clipped])
+    is_bridge_or_tunnel = streets.edges.has_flag(WayFlag.BRIDGE | WayFlag.TUNNEL)[edges]
+    clipped = [
+        clip_to_water(line, streets.water) for line in streets.lines[edges[~is_bridge_or_tunnel]]
+    ]
+    spans = shapely.get_parts([*streets.lines[edges[is_bridge_or_tunnel]], *clipped])
     return np.asarray(spans[shapely.length(spans) > 0])
 
 
@@ -63,10 +65,10 @@ def clip_to_water(line: BaseGeometry, water: BaseGeometry) -> BaseGeometry:
 
 def merge_parallel_bridges(bridges: Bridges) -> Bridges:
     """Keep the shortest bridge of each group."""
-    kept: list[int] = []
+    kept_indexes: list[int] = []
     for index in np.argsort(bridges.metres, kind="stable"):
         both_orders = np.stack([bridges.ends[index], bridges.ends[index, ::-1]])
-        gaps = np.linalg.norm(bridges.ends[kept, None] - both_orders, axis=-1).max(axis=-1)
+        gaps = np.linalg.norm(bridges.ends[kept_indexes, None] - both_orders, axis=-1).max(axis=-1)
         if not (gaps < MERGE_DISTANCE_M).any():
-            kept.append(index)
-    return Bridges(bridges.ends[kept], bridges.metres[kept])
+            kept_indexes.append(index)
+    return Bridges(bridges.ends[kept_indexes], bridges.metres[kept_indexes])

@@ -40,7 +40,7 @@ def find_landing(graph: ModeGraph, berth: FloatArray) -> FloatArray:
     The nearest land can be a breakwater or a rock, so a street takes precedence.
     """
     snaps = find_snaps(graph, berth, MAX_PIER_LENGTH_M)
-    snaps = snaps.select(~graph.streets.is_in_water(snaps.positions))
+    snaps = snaps.select_rows(~graph.streets.is_in_water(snaps.positions))
     if len(snaps.distances) > 0:
         return snaps.positions[[np.argmin(snaps.distances)]]
     land = shapely.Point(berth[0]).buffer(MAX_PIER_LENGTH_M).difference(graph.streets.water)

@@ -33,7 +33,7 @@ def find_route(graph: ModeGraph, origin: LatLon, destination: LatLon) -> StreetR
     snaps = snap_to_common_component(graph, points)
     if snaps is None:
         return None
-    start_snaps, end_snaps = (snaps.select(snaps.point_indexes == index) for index in (0, 1))
+    start_snaps, end_snaps = (snaps.select_rows(snaps.point_indexes == index) for index in (0, 1))
 
     straight_metres = math.dist(start, end)
     snap_metres = start_snaps.distances.min() + end_snaps.distances.min()
@@ -53,7 +53,7 @@ def snap_to_common_component(graph: ModeGraph, points: FloatArray) -> Snaps | No
         components = graph.components[snaps.edge_indexes]
         is_start = snaps.point_indexes == 0
         candidates = [
-            snaps.select(components == component).select_nearest()
+            snaps.select_rows(components == component).select_nearest()
             for component in np.intersect1d(components[is_start], components[~is_start])
         ]
         if candidates:

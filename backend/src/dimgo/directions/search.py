@@ -18,7 +18,7 @@ from dimgo.directions.snapping import Snaps
 
 # A straight line to a street may pass through a wall, so it is no substitute for a mapped way.
 SNAP_COST_PER_METRE = RESTRICTED_PENALTY / WALKING_METRES_PER_MINUTE
-# A search widens in these multiples of the expected cost until its result is certain.
+# A search widens in these multiples of the expected cost until its result is optimal.
 SEARCH_LIMIT_FACTORS = (1, 1.6, 3, np.inf)
 
 
@@ -43,8 +43,9 @@ def find_cheapest_path(
 ) -> list[EdgeSection]:
     """All snaps must be in one component. A good `expected_cost` only shortens the search."""
     # Sorted so that the dictionary keeps the cheapest link of each node.
-    departures = {link.node: link for link in sorted(list_links(graph, origin, True), reverse=True)}
-    arrivals = list(list_links(graph, destination, False))
+    origin_links = sorted(list_links(graph, origin, is_origin=True), reverse=True)
+    departures = {link.node: link for link in origin_links}
+    arrivals = list(list_links(graph, destination, is_origin=False))
     matrix = append_source_node(graph.matrix, departures)
     source_node = graph.matrix.shape[0]
 
@@ -65,7 +66,7 @@ def find_cheapest_path(
     return min([(cost, path), *list_single_edge_paths(graph, origin, destination)])[1]
 
 
-def list_links(graph: ModeGraph, snaps: Snaps, is_origin: bool) -> Iterator[Link]:
+def list_links(graph: ModeGraph, snaps: Snaps, *, is_origin: bool) -> Iterator[Link]:
     edges, lengths = graph.streets.edges, graph.streets.lengths
     for edge, distance, offset in zip(
         snaps.edge_indexes, snaps.distances, snaps.offsets, strict=True

@@ -25,14 +25,14 @@ class Snaps(NamedTuple):
     positions: FloatArray
     offsets: FloatArray
 
-    def select(self, mask: BoolArray) -> "Snaps":
+    def select_rows(self, mask: BoolArray) -> "Snaps":
         return Snaps._make(array[mask] for array in self)
 
-    def select_nearest(self, tolerance_m: float = SNAP_TOLERANCE_M) -> "Snaps":
-        """Keep the snaps that are within `tolerance_m` of the shortest snap of their point."""
+    def select_nearest(self) -> "Snaps":
+        """Keep the snaps that are within SNAP_TOLERANCE_M of the shortest snap of their point."""
         shortest = np.full(self.point_indexes.max(initial=0) + 1, np.inf)
         np.minimum.at(shortest, self.point_indexes, self.distances)
-        return self.select(self.distances <= shortest[self.point_indexes] + tolerance_m)
+        return self.select_rows(self.distances <= shortest[self.point_indexes] + SNAP_TOLERANCE_M)
 
 
 def find_snaps(graph: ModeGraph, points: FloatArray, radius_m: float) -> Snaps:
@@ -41,13 +41,12 @@ def find_snaps(graph: ModeGraph, points: FloatArray, radius_m: float) -> Snaps:
     geometries = shapely.points(points)
     pairs = streets.line_tree.query(geometries, predicate="dwithin", distance=radius_m)
     is_tunnel = streets.edges.has_flag(WayFlag.TUNNEL)[pairs[1]]
-    point_indexes, edge_indexes = pairs[
-        :, (graph.components[pairs[1]] != NO_COMPONENT) & ~is_tunnel
-    ]
+    is_connected = graph.components[pairs[1]] != NO_COMPONENT
+    point_indexes, edge_indexes = pairs[:, is_connected & ~is_tunnel]
 
     lines = streets.lines[edge_indexes]
     offsets = shapely.line_locate_point(lines, geometries[point_indexes])
     positions = shapely.get_coordinates(shapely.line_interpolate_point(lines, offsets))
     distances = np.linalg.norm(positions - points[point_indexes], axis=1)
     snaps = Snaps(point_indexes, edge_indexes, distances, positions, offsets)
-    return snaps.select(~streets.is_water_between(points[point_indexes], positions))
+    return snaps.select_rows(~streets.is_water_between(points[point_indexes], positions))

@@ -112,9 +112,9 @@ def find_street_walks(graph: StopGraph, points: IntArray, limit_m: float) -> Ite
 def find_direct_walks(streets: StreetMap, positions: FloatArray) -> PointWalks:
     pairs = KDTree(positions).query_pairs(MAX_TRANSFER_M / MAX_DETOUR_FACTOR, output_type="ndarray")
     starts, ends = positions[pairs[:, 0]], positions[pairs[:, 1]]
-    is_dry = ~streets.is_water_between(starts, ends) & ~streets.is_water_between(ends, starts)
+    is_on_land = ~streets.is_water_between(starts, ends) & ~streets.is_water_between(ends, starts)
     metres = np.linalg.norm(starts - ends, axis=1) * MAX_DETOUR_FACTOR
-    return PointWalks(pairs[is_dry, 0], pairs[is_dry, 1], metres[is_dry])
+    return PointWalks(pairs[is_on_land, 0], pairs[is_on_land, 1], metres[is_on_land])
 
 
 def list_station_links(stops: Sequence[Stop]) -> pl.DataFrame:
