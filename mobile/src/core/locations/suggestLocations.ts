@@ -1,7 +1,9 @@
 /** Offline autocomplete for the ends of a journey. */
+import minBy from 'lodash/minBy';
+
 import { getDistanceM } from '../geo';
 import type { BilingualText } from '../language';
-import { hasExactKey, makeSearchKey } from '../search/searchKey';
+import { hasExactKey, hasKeyPrefix, makeSearchKey } from '../search/searchKey';
 import { findStopsByName } from '../search/stopSearch';
 import { createStopCentre, type SearchCentre } from '../searchCentre';
 import { cachePerTimetable } from '../timetable/cachePerTimetable';
@@ -25,15 +27,20 @@ const MAX_CONTEXT_DISTANCE_M = 2500;
 
 /** Street stops are many and share names with what they serve, so they rank one step lower. */
 const STREET_STOP_PENALTY = 1.5;
+/** The rider does not see an alias, so a part of one ranks below the names that are shown. */
+const PARTIAL_ALIAS_PENALTY = 2;
 
 const getMtrStations = cachePerTimetable(({ stops }) =>
   stops.filter((stop) => stop.id.startsWith('MTR-')),
 );
 
-/** 0 for a whole name, 1 for its start, 2 for any other part. */
+/** 0 for a whole name or alias, 1 for the start of a name, 2 for any other part of it. */
 function rankMatch(searchKeys: string, key: string): number {
   if (hasExactKey(searchKeys, key)) return 0;
-  return `|${searchKeys}`.includes(`|${key}`) ? 1 : 2;
+  // The keys of the English and the Chinese name precede those of the aliases.
+  const nameKeys = searchKeys.split('|', 2).join('|');
+  if (nameKeys.includes(key)) return hasKeyPrefix(nameKeys, key) ? 1 : 2;
+  return PARTIAL_ALIAS_PENALTY + (hasKeyPrefix(searchKeys, key) ? 1 : 2);
 }
 
 function isStreetStop({ mode }: Stop): boolean {
@@ -50,15 +57,9 @@ function suggestLandmark({ name, kind, lat, lon }: Landmark): LocationSuggestion
 
 /** The name of the nearest MTR station, by which people in Hong Kong name an area. */
 function findArea(timetable: Timetable, centre: SearchCentre): BilingualText | undefined {
-  let area: BilingualText | undefined;
-  let areaDistanceM = MAX_CONTEXT_DISTANCE_M;
-  for (const station of getMtrStations(timetable)) {
-    const distanceM = getDistanceM(station, centre);
-    if (distanceM < areaDistanceM) {
-      [area, areaDistanceM] = [station.name, distanceM];
-    }
-  }
-  return area?.en === centre.label.en ? undefined : area;
+  const station = minBy(getMtrStations(timetable), (stop) => getDistanceM(stop, centre));
+  if (!station || getDistanceM(station, centre) > MAX_CONTEXT_DISTANCE_M) return undefined;
+  return station.name.en === centre.label.en ? undefined : station.name;
 }
 
 /** Stations, landmarks and stops that match `searchText`, best first. */

@@ -29,3 +29,8 @@ export function normalizeCode(text: string): string {
 export function hasExactKey(searchKeys: string, key: string): boolean {
   return `|${searchKeys}|`.includes(`|${key}|`);
 }
+
+/** Whether one of the `|`-separated `searchKeys` starts with `key`. */
+export function hasKeyPrefix(searchKeys: string, key: string): boolean {
+  return `|${searchKeys}`.includes(`|${key}`);
+}

@@ -4,7 +4,7 @@ import { cachePerTimetable } from '../timetable/cachePerTimetable';
 import type { Stop, Timetable } from '../timetable/types';
 import { createStopFilter } from './companyFilter';
 import { getReservedCount, MAX_RESULT_COUNT } from './resultLimit';
-import { makeSearchKey, makeSpellingKey, normalizeCode } from './searchKey';
+import { hasKeyPrefix, makeSearchKey, makeSpellingKey, normalizeCode } from './searchKey';
 
 type StopPredicate = (stop: Stop) => boolean;
 
@@ -71,7 +71,7 @@ export function findStopsByName(
     (isSpelledAsTyped(stop) ? asTyped : variants).push(stop);
   }
   for (const station of getStations(timetable)) {
-    if (hasKeyPrefix(station, key)) addMatch(station);
+    if (hasKeyPrefix(station.searchKeys, key)) addMatch(station);
   }
   for (const block of getStopBlocks(timetable)) {
     if (asTyped.length >= limit) break;
@@ -99,10 +99,6 @@ function findStopsByPunctuation(
 
 function isStation(stop: Stop): boolean {
   return stop.mode === 'rail' || stop.mode === 'ferry';
-}
-
-function hasKeyPrefix({ searchKeys }: Stop, key: string): boolean {
-  return `|${searchKeys}`.includes(`|${key}`);
 }
 
 /** Maps each key to its stops, in alphabetical order. */

@@ -1,0 +1,43 @@
+import { suggestLocations } from '@/core/locations/suggestLocations';
+
+import { buildTimetable, createCoordinate } from '../../support/buildTimetable';
+
+function createLandmark(en: string, aliases: string[], eastM: number) {
+  return {
+    name: { en, zh: `地標${eastM}` },
+    kind: 'landmark',
+    aliases,
+    ...createCoordinate(eastM),
+  };
+}
+
+const timetable = buildTimetable({
+  stops: [
+    { id: 'Tai Po Tsai Village', ...createCoordinate(0) },
+    { id: 'MTR-CEN', name: { en: 'Central', zh: '中環' }, mode: 'rail', ...createCoordinate(9000) },
+  ],
+  landmarks: [
+    createLandmark('Razor Hill', ['Tai Po Tsai Shan'], 1000),
+    createLandmark('LKF Tower', [], 9100),
+    createLandmark('Lan Kwai Fong', ['LKF'], 9200),
+  ],
+});
+
+const listLabels = (searchText: string) =>
+  suggestLocations(timetable, searchText).map(({ centre }) => centre.label.en);
+
+it('ranks a shown name above a part of an alias', () => {
+  expect(listLabels('tai po tsai')).toEqual(['Tai Po Tsai Village', 'Razor Hill']);
+});
+
+it('ranks a whole alias above a part of a name', () => {
+  expect(listLabels('lkf')).toEqual(['Lan Kwai Fong', 'LKF Tower']);
+});
+
+it.each([
+  ['lan kwai fong', 'Central'],
+  ['razor hill', undefined],
+  ['central', undefined],
+])('gives "%s" the area %s', (searchText, expected) => {
+  expect(suggestLocations(timetable, searchText)[0].context?.en).toBe(expected);
+});
