@@ -2,12 +2,11 @@
 import { z } from 'zod';
 
 import { SEARCH_MODES } from '../src/core/search/searchTimetable';
+import { latitudeSchema, longitudeSchema } from '../src/core/searchCentre';
 
 const MAX_SEARCH_TEXT_LENGTH = 40;
 
-const latitude = z.number().min(-90).max(90);
-const longitude = z.number().min(-180).max(180);
-const timeMs = z.iso
+const timeSchema = z.iso
   .datetime({ offset: true, error: 'expected a time such as 2027-01-13T23:30:00+08:00' })
   .transform((time) => Date.parse(time));
 
@@ -17,21 +16,21 @@ export const feedRequestSchema = z.discriminatedUnion('type', [
     mode: z.enum(SEARCH_MODES),
     searchText: z.string().max(MAX_SEARCH_TEXT_LENGTH),
     agencyIds: z.array(z.string()).optional(),
-    departAt: timeMs.optional(),
+    departAt: timeSchema.optional(),
   }),
-  z.object({ type: z.literal('nearby'), lat: latitude, lon: longitude }),
-  z.object({ type: z.literal('departures'), stopId: z.string(), departAt: timeMs.optional() }),
+  z.object({ type: z.literal('nearby'), lat: latitudeSchema, lon: longitudeSchema }),
+  z.object({ type: z.literal('departures'), stopId: z.string(), departAt: timeSchema.optional() }),
   z
     .object({
       type: z.literal('plan'),
-      fromLat: latitude,
-      fromLon: longitude,
+      fromLat: latitudeSchema,
+      fromLon: longitudeSchema,
       fromStopId: z.string().optional(),
-      toLat: latitude,
-      toLon: longitude,
+      toLat: latitudeSchema,
+      toLon: longitudeSchema,
       toStopId: z.string().optional(),
-      departAt: timeMs.optional(),
-      arriveBy: timeMs.optional(),
+      departAt: timeSchema.optional(),
+      arriveBy: timeSchema.optional(),
     })
     .refine(({ departAt, arriveBy }) => departAt === undefined || arriveBy === undefined, {
       path: ['arriveBy'],

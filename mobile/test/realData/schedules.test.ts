@@ -9,10 +9,11 @@ import { getNextDepartures } from '@/core/timetable/stopServices';
 import type { Timetable } from '@/core/timetable/types';
 import { getDaySchedules } from '@/core/timetable/weeklySchedule';
 
+import { getFeedPath } from '../../bench/harness';
 import { openFeedFile } from '../../tools/openFeedFile';
 import { getTimeMs } from '../support/buildTimetable';
 
-const FEED_PATH = path.resolve(process.env.FEED_FILE!);
+const FEED_PATH = path.resolve(getFeedPath());
 
 let timetable: Timetable;
 

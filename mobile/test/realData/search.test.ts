@@ -4,13 +4,14 @@ import { getPatternChoices } from '@/core/timetable/routeDetail';
 import { getRouteStatus } from '@/core/timetable/serviceStatus';
 import type { Timetable } from '@/core/timetable/types';
 
+import { getFeedPath } from '../../bench/harness';
 import { openFeedFile } from '../../tools/openFeedFile';
 import { getTimeMs } from '../support/buildTimetable';
 
 let timetable: Timetable;
 
 beforeAll(async () => {
-  timetable = await openFeedFile(process.env.FEED_FILE!);
+  timetable = await openFeedFile(getFeedPath());
 });
 
 const runSearch = (mode: SearchMode, searchText: string, agencyIds?: string[]) =>

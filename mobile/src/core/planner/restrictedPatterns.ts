@@ -1,5 +1,5 @@
 /** Premium services that are offered only for journeys to or from the terminal that they serve. */
-import minBy from 'lodash/minBy';
+import maxBy from 'lodash/maxBy';
 
 import { getDistanceM } from '../geo';
 import { cachePerTimetable } from '../timetable/cachePerTimetable';
@@ -24,7 +24,7 @@ function findTerminal(timetable: Timetable, pattern: Pattern): Stop | undefined 
   if (route.id === AIRPORT_EXPRESS_ROUTE_ID) return timetable.stopsById.get(AIRPORT_STOP_ID);
   if (route.agencyIds[0] !== CROSS_BOUNDARY_AGENCY_ID) return undefined;
   // The control point is the northernmost stop.
-  return minBy(getPatternStops(timetable, pattern), ({ stop }) => -stop.lat)?.stop;
+  return maxBy(getPatternStops(timetable, pattern), ({ stop }) => stop.lat)?.stop;
 }
 
 /** The indexes of the patterns that `request` must not use. */

@@ -10,7 +10,7 @@ export interface PositionFix extends Coordinate {
 }
 
 /** The part of a pattern that the rider travels. It needs no timetable, which can be replaced. */
-export const rideSchema = z.object({
+const rideSchema = z.object({
   /** `corridorM` is how far from the segment that ends at a point the vehicle can be. */
   points: z
     .array(
@@ -29,7 +29,7 @@ const candidateSchema = z.object({ startAlongM: z.number(), alongM: z.number() }
 
 export type Candidate = z.infer<typeof candidateSchema>;
 
-export const progressSchema = z.object({
+const progressSchema = z.object({
   /** The confirmed position, which never decreases. It is 0 until the vehicle has moved. */
   alongM: z.number(),
   /** When the rider was last at `alongM`. Estimates by time count from here. */

@@ -12,31 +12,9 @@ export const DAY_MASKS = {
   everyDay: 0b1111_1111,
 };
 
-/** Evenly spaced departures from a pattern's first stop. */
-export interface DepartureWindow {
-  dayMask: number;
-  firstSeconds: number;
-  headwaySeconds: number;
-  departureCount: number;
-}
-
 /** The single bit that selects the windows of the service day `dayNumber`. */
 export function getDayMask(timetable: Timetable, dayNumber: number): number {
   return timetable.holidays.has(dayNumber) ? DAY_MASKS.holiday : 1 << getWeekdayIndex(dayNumber);
-}
-
-export function getPatternWindows({ arrays }: Timetable, pattern: Pattern): DepartureWindow[] {
-  const windows: DepartureWindow[] = [];
-  const end = arrays.patternWindowStarts[pattern.index + 1];
-  for (let index = arrays.patternWindowStarts[pattern.index]; index < end; index++) {
-    windows.push({
-      dayMask: arrays.windowDayMasks[index],
-      firstSeconds: arrays.windowFirstSeconds[index],
-      headwaySeconds: arrays.windowHeadways[index],
-      departureCount: arrays.windowDepartureCounts[index],
-    });
-  }
-  return windows;
 }
 
 /** The departures of the windows that match `dayMask`: ascending, without duplicates. */

@@ -2,7 +2,7 @@
 import { getWalkSeconds, TRANSFER_BUFFER_SECONDS } from '../../../src/core/planner/rules';
 import { SECONDS_PER_DAY } from '../../../src/core/time';
 import { getPatternStops, type PatternStop } from '../../../src/core/timetable/patterns';
-import { getDayMask, getPatternWindows } from '../../../src/core/timetable/schedule';
+import { getPatternDepartures } from '../../../src/core/timetable/schedule';
 import type { Timetable } from '../../../src/core/timetable/types';
 
 interface Trip {
@@ -12,20 +12,15 @@ interface Trip {
 }
 
 export function listTrips(timetable: Timetable, dayNumber: number): Trip[] {
-  const trips: Trip[] = [];
-  for (const pattern of timetable.patterns) {
+  return timetable.patterns.flatMap((pattern) => {
     const calls = getPatternStops(timetable, pattern);
-    for (const dayOffset of [-1, 0, 1]) {
-      for (const window of getPatternWindows(timetable, pattern)) {
-        if (!(window.dayMask & getDayMask(timetable, dayNumber + dayOffset))) continue;
-        for (let index = 0; index < window.departureCount; index++) {
-          const seconds = window.firstSeconds + index * window.headwaySeconds;
-          trips.push({ calls, startSeconds: dayOffset * SECONDS_PER_DAY + seconds });
-        }
-      }
-    }
-  }
-  return trips;
+    return [-1, 0, 1].flatMap((dayOffset) =>
+      getPatternDepartures(timetable, pattern, dayNumber + dayOffset).map((seconds) => ({
+        calls,
+        startSeconds: dayOffset * SECONDS_PER_DAY + seconds,
+      })),
+    );
+  });
 }
 
 function getConnectionSeconds({ arrays, stops }: Timetable, from: number, to: number): number {

@@ -25,7 +25,7 @@ function findNearby(eastM: number) {
   return [radiusM, stops.map(({ stop }) => stop.id)];
 }
 
-function filter(changes: Partial<NearbyFilter>) {
+function filterStopIds(changes: Partial<NearbyFilter>) {
   const { stops } = findNearbyStops(timetable, createCoordinate(0));
   return filterNearbyStops(timetable, stops, { keyword: '', mode: null, ...changes }).map(
     ({ stop }) => stop.id,
@@ -45,19 +45,19 @@ it('finds nothing beyond 1 km', () => {
 });
 
 it('filters by mode', () => {
-  expect(filter({ mode: 'ferry' })).toEqual(['Pier 1']);
+  expect(filterStopIds({ mode: 'ferry' })).toEqual(['Pier 1']);
 });
 
 it('filters by part of a stop name', () => {
-  expect(filter({ keyword: 'canton' })).toEqual(['Canton Road']);
+  expect(filterStopIds({ keyword: 'canton' })).toEqual(['Canton Road']);
 });
 
 it('filters by stop code', () => {
-  expect(filter({ keyword: 'yt119' })).toEqual(['Middle Road']);
+  expect(filterStopIds({ keyword: 'yt119' })).toEqual(['Middle Road']);
 });
 
 it('reads a number as a route, not as part of a stop name', () => {
-  expect(filter({ keyword: '1' })).toEqual(['Middle Road']);
+  expect(filterStopIds({ keyword: '1' })).toEqual(['Middle Road']);
 });
 
 it('lists only the matching routes under a stop found by route', () => {
