@@ -79,6 +79,7 @@ function serializeLeg(leg: Leg): Entity {
     fareHkd: leg.fareHkd,
     isFareIncluded: leg.isFareIncluded,
     isLastDeparture: leg.isLastDeparture,
+    nextDepartureAt: leg.nextDepartureMs === null ? null : formatIsoTime(leg.nextDepartureMs),
     polyline: leg.polyline,
   };
 }

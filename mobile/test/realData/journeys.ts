@@ -7,6 +7,8 @@ export const LOCATIONS = {
   central: createEndpoint(22.282, 114.1582),
   cheungChau: createEndpoint(22.20861, 114.02848),
   clockTower: createEndpoint(22.2936, 114.1694),
+  tsimShaTsui: createEndpoint(22.2976, 114.1722),
+  hongKongPark: createEndpoint(22.2775, 114.1617),
   peakTower: createEndpoint(22.2712, 114.1499),
   stanleyMarket: createEndpoint(22.2189, 114.2127),
   timesSquare: createEndpoint(22.2783, 114.1822),

@@ -122,6 +122,11 @@ test('rides up the Peak instead of walking up from Mid-Levels', async () => {
   expect(Math.max(...distances)).toBeLessThan(300);
 });
 
+test('offers the Star Ferry from Tsim Sha Tsui to Hong Kong Park', async () => {
+  const itineraries = await planRequest('tsimShaTsui', 'hongKongPark', '11:00');
+  expect(itineraries.flatMap(listModes)).toContain('ferry');
+});
+
 test.each(JOURNEYS)('%s to %s at %s obeys every rule', async (from, to, time) => {
   const request = createRequest(from, to, time);
   const itineraries = await planJourney(timetable, request);

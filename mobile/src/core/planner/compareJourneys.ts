@@ -1,9 +1,10 @@
 /** The ways in which one journey can be worth offering beside another. */
+import isEqual from 'lodash/isEqual';
 import sum from 'lodash/sum';
 
 import { getDistanceM } from '../geo';
-import { getRideSeconds, type Journey } from './journey';
-import { getRideRoute, getStopAt, type PlanContext } from './planContext';
+import type { Journey } from './journey';
+import { getRideRoute, getRideSeconds, getStopAt, type PlanContext } from './planContext';
 import type { Ride } from './searchState';
 
 /** What a journey must save to count as faster, as walking less or as cheaper. */
@@ -50,7 +51,7 @@ export function isCheaper(journey: Journey, other: Journey): boolean {
 }
 
 export function isBusOnly(journey: Journey): boolean {
-  return journey.landMode === 'bus' && !journey.hasFerry;
+  return journey.landMode === 'bus' && !journey.isByFerry;
 }
 
 export function isRailOnly({ routes }: Journey): boolean {
@@ -58,7 +59,7 @@ export function isRailOnly({ routes }: Journey): boolean {
 }
 
 function hasSameModes(journey: Journey, other: Journey): boolean {
-  return journey.landMode === other.landMode && journey.hasFerry === other.hasFerry;
+  return journey.landMode === other.landMode && journey.isByFerry === other.isByFerry;
 }
 
 /** A chain of three buses is not an option that riders look for. */
@@ -75,8 +76,16 @@ export function hasSameRoutes(journey: Journey, other: Journey): boolean {
   return includesRoutes(journey, other) && includesRoutes(other, journey);
 }
 
+export function hasSameStops(context: PlanContext, journey: Journey, other: Journey): boolean {
+  const listStopIndexes = ({ rides }: Journey) =>
+    rides
+      .flatMap((ride) => [ride.boardPosition, ride.alightPosition])
+      .map((position) => context.forward.positionStops[position]);
+  return isEqual(listStopIndexes(journey), listStopIndexes(other));
+}
+
 /** Whether `journey` spends more rides than `other` on the same way and gains nothing by them. */
-export function isPointless(journey: Journey, other: Journey): boolean {
+export function isRedundant(journey: Journey, other: Journey): boolean {
   if (journey.rides.length <= other.rides.length) return false;
   if (other.rides.length === 0) {
     const savesWalking = journey.walkM < other.walkM / 2 && hasLessWalking(journey, other);

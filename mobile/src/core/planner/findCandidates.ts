@@ -11,13 +11,19 @@ import type { Ride, SearchQuery, Terminal } from './searchState';
 /** How many arrivals a search contributes, by the number of rides less one. */
 const CANDIDATE_COUNTS = [8, 5, 3, 2];
 const PROFILE_SLACK_SECONDS = 15 * 60;
+/** Most alternatives have at most this many rides, unless the best journey has more. */
+const ALTERNATIVE_RIDE_COUNT = 3;
+const MAX_PIER_RIDE_COUNT = 2;
 
 /** An alternative may arrive this much later than the earliest arrival. */
 function getCorridorSlackSeconds(elapsedSeconds: number): number {
   return Math.min(20 * 60 + Math.round(0.3 * elapsedSeconds), 40 * 60);
 }
 
-/** Yields the candidates of each search, so that the caller can pause between searches. */
+/**
+ * Yields the candidates of each search, so that the caller can pause between searches. The first
+ * candidate is the earliest arrival.
+ */
 export function* findCandidates(context: PlanContext): Generator<Ride[][], void> {
   const profiles = getSearchProfiles(context.timetable);
   const { primary, opposite } = getDirections(context);
@@ -50,16 +56,30 @@ export function* findCandidates(context: PlanContext): Generator<Ride[][], void>
   yield [];
 
   const penalised = { costLimit: UNREACHED / 2, getSlackSeconds: () => PROFILE_SLACK_SECONDS };
-  const { balanced, leastWalking, avoidBuses, onlyRail, excludeRail } = profiles;
-  for (const profile of [balanced, leastWalking, avoidBuses, onlyRail, excludeRail]) {
-    yield takeCandidates(
-      searchWithProfile(profile, { ...primary, ...penalised, startSeconds, oppositeBounds }),
-    );
+  const corridor = { ...primary, ...penalised, startSeconds, oppositeBounds };
+  const balanced = searchWithProfile(profiles.balanced, corridor);
+  yield takeCandidates(balanced);
+  yield takeCandidates(searchWithProfile(profiles.onlyRail, corridor));
+
+  // The last round costs the most, and selection rarely keeps an alternative that needs it.
+  const bestRideCount = (balanced.arrivals.at(0) ?? exact.arrivals[0]).rideCount;
+  const maxRideCount = Math.max(bestRideCount, ALTERNATIVE_RIDE_COUNT);
+  for (const profile of [profiles.leastWalking, profiles.avoidBuses, profiles.excludeRail]) {
+    yield takeCandidates(searchWithProfile(profile, { ...corridor, maxRideCount }));
+  }
+
+  // A search keeps one label for each stop, so a faster bus or train hides the ferry beside it.
+  const isPier = ({ stopIndex }: Terminal) => context.timetable.stopModes[stopIndex] === 'ferry';
+  for (const end of ['sources', 'targets'] as const) {
+    const piers = primary[end].filter(isPier);
+    if (piers.length === 0) continue;
+    const query = { ...corridor, [end]: piers, maxRideCount: MAX_PIER_RIDE_COUNT };
+    yield takeCandidates(searchWithProfile(profiles.balanced, query));
   }
 
   // The searches above vary the last ride. This one varies the first, and finds later starts.
   yield takeCandidates(
-    searchWithProfile(balanced, {
+    searchWithProfile(profiles.balanced, {
       ...opposite,
       ...penalised,
       startSeconds: -(earliestArrivalSeconds + PROFILE_SLACK_SECONDS / 2),

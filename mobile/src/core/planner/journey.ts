@@ -1,5 +1,6 @@
 /** A timed ride sequence with the measures by which it is ranked. */
 import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 
 import { getDistanceM } from '../geo';
 import type { Mode, Route } from '../timetable/types';
@@ -8,16 +9,15 @@ import { getLeaveSeconds } from './chooseTrips';
 import { FARE_PENALTY_SECONDS_PER_HKD, RIDE_PENALTY_SECONDS } from './penalties';
 import {
   getAlightSeconds,
-  getBoardSeconds,
   getDestinationWalk,
   getOriginWalk,
   getRideRoute,
+  getRideSeconds,
   getStopAt,
   getTransferWalk,
   type PlanContext,
 } from './planContext';
 import { getRideFares, sumFaresHkd } from './rideFares';
-import { MAX_INITIAL_WAIT_SECONDS, MAX_TRANSFER_WAIT_SECONDS } from './rules';
 import type { Ride } from './searchState';
 
 export interface Journey {
@@ -32,12 +32,14 @@ export interface Journey {
   /** All walking, with the allowances of `AccessWalk`. */
   effortSeconds: number;
   walkM: number;
-  /** With `hasFerry`, how riders would describe it. A ferry alone counts as `bus`. */
+  /** With `isByFerry`, how riders would describe it. A ferry alone counts as `bus`. */
   landMode: Exclude<Mode, 'ferry'> | 'walk';
-  hasFerry: boolean;
+  isByFerry: boolean;
   fareHkd: number | null;
-  /** Whether it has a short hop, or a walk that the streets probably do not allow. */
-  isDoubtful: boolean;
+  /** Whether a ride covers so little ground that most riders would walk instead. */
+  hasShortHop: boolean;
+  /** Whether the streets probably do not allow the straight walk at one of its ends. */
+  hasDoubtfulWalk: boolean;
   /** Time and penalties together, in seconds. Lower is better. */
   score: number;
 }
@@ -53,6 +55,7 @@ const SHORT_HOP_PENALTY_SECONDS = 300;
 const DOUBTFUL_EXTRA_EFFORT_SECONDS = 600;
 const UNKNOWN_FARE_HKD = 10;
 const LAND_MODE_SHARE = 0.2;
+const FERRY_SHARE = 0.25;
 
 /** A walk can start at any time, so its times count from 0. */
 export function createWalkJourney(seconds: number, walkM: number): Journey {
@@ -65,9 +68,10 @@ export function createWalkJourney(seconds: number, walkM: number): Journey {
     effortSeconds: seconds,
     walkM,
     landMode: 'walk',
-    hasFerry: false,
+    isByFerry: false,
     fareHkd: 0,
-    isDoubtful: false,
+    hasShortHop: false,
+    hasDoubtfulWalk: false,
     score: seconds * (1 + WALK_PENALTY),
   };
 }
@@ -112,33 +116,12 @@ export function createJourney(context: PlanContext, rides: Ride[]): Journey {
     effortSeconds,
     walkM,
     landMode: getLandMode(context, rides),
-    hasFerry: routes.some(({ mode }) => mode === 'ferry'),
+    isByFerry: isByFerry(context, rides),
     fareHkd: sumFaresHkd(fares),
-    isDoubtful: shortHopCount > 0 || [originWalk, destinationWalk].some(isDoubtfulWalk),
+    hasShortHop: shortHopCount > 0,
+    hasDoubtfulWalk: [originWalk, destinationWalk].some(isDoubtfulWalk),
     score,
   };
-}
-
-/** Whether the journey keeps to the requested time, waits within the limits and never doubles back. */
-export function isAcceptable(context: PlanContext, journey: Journey): boolean {
-  const { rides } = journey;
-  const initialWaitSeconds = journey.elapsedSeconds - (journey.endSeconds - journey.startSeconds);
-  if (initialWaitSeconds < 0 || initialWaitSeconds > MAX_INITIAL_WAIT_SECONDS) return false;
-  const isFullLoop = (ride: Ride) =>
-    getStopAt(context, ride.boardPosition) === getStopAt(context, ride.alightPosition);
-  if (rides.some(isFullLoop)) return false;
-  return rides.slice(1).every((ride, index) => {
-    const waitSeconds = getBoardSeconds(context, ride) - getAlightSeconds(context, rides[index]);
-    const earlierRides = rides.slice(0, index + 1);
-    return (
-      waitSeconds <= MAX_TRANSFER_WAIT_SECONDS &&
-      !earlierRides.some((earlier) => isReboarding(context, earlier, ride))
-    );
-  });
-}
-
-export function getRideSeconds(context: PlanContext, ride: Ride): number {
-  return getAlightSeconds(context, ride) - getBoardSeconds(context, ride);
 }
 
 function isDoubtfulWalk(walk: AccessWalk): boolean {
@@ -160,6 +143,19 @@ function getLandMode(context: PlanContext, rides: Ride[]): Journey['landMode'] {
   return (['rail', 'tram'] as const).find((mode) => seconds[mode] > minSeconds) ?? 'bus';
 }
 
+/** A ferry names the journey when it covers a real share of the distance, unlike a short sampan. */
+function isByFerry(context: PlanContext, rides: Ride[]): boolean {
+  const ferryRides = rides.filter((ride) => getRideRoute(context, ride).mode === 'ferry');
+  const sumDistanceM = (someRides: Ride[]) =>
+    sumBy(someRides, (ride) => getRideDistanceM(context, ride));
+  return ferryRides.length > 0 && sumDistanceM(ferryRides) >= FERRY_SHARE * sumDistanceM(rides);
+}
+
+/** In a straight line. */
+function getRideDistanceM(context: PlanContext, { boardPosition, alightPosition }: Ride): number {
+  return getDistanceM(getStopAt(context, boardPosition), getStopAt(context, alightPosition));
+}
+
 /**
  * A ride is a short hop when it covers little ground, or when it is the only ride and covers less
  * than the walks do. A ferry is never one, nor a train that connects to another ride.
@@ -167,25 +163,6 @@ function getLandMode(context: PlanContext, rides: Ride[]): Journey['landMode'] {
 function isShortHop(context: PlanContext, ride: Ride, rideCount: number, walkM: number): boolean {
   const { mode } = getRideRoute(context, ride);
   if (mode === 'ferry' || (mode === 'rail' && rideCount > 1)) return false;
-  const fromStop = getStopAt(context, ride.boardPosition);
-  const distanceM = getDistanceM(fromStop, getStopAt(context, ride.alightPosition));
+  const distanceM = getRideDistanceM(context, ride);
   return distanceM < SHORT_HOP_M || (rideCount === 1 && distanceM < walkM);
-}
-
-/** Changing to another branch of a railway line is the one reason to ride a route twice. */
-function isReboarding(context: PlanContext, earlier: Ride, later: Ride): boolean {
-  const route = getRideRoute(context, earlier);
-  if (route !== getRideRoute(context, later)) return false;
-  if (route.mode !== 'rail') return true;
-  return (
-    callsAt(context, earlier, later.alightPosition) ||
-    callsAt(context, later, earlier.boardPosition)
-  );
-}
-
-function callsAt({ timetable }: PlanContext, ride: Ride, position: number): boolean {
-  const { patternStops, patternStopStarts } = timetable.arrays;
-  const start = patternStopStarts[ride.patternIndex];
-  const stops = patternStops.subarray(start, patternStopStarts[ride.patternIndex + 1]);
-  return stops.includes(patternStops[position]);
 }

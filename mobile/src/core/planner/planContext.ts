@@ -69,6 +69,10 @@ export function getAlightSeconds({ forward }: PlanContext, ride: Ride): number {
   return ride.tripSeconds + forward.positionOffsets[ride.alightPosition];
 }
 
+export function getRideSeconds(context: PlanContext, ride: Ride): number {
+  return getAlightSeconds(context, ride) - getBoardSeconds(context, ride);
+}
+
 /** The index of the transfer between two stops, or -1. */
 function findTransferIndex({ forward }: PlanContext, fromStop: number, toStop: number): number {
   const end = forward.transferStarts[fromStop + 1];

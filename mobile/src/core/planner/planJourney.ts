@@ -1,12 +1,16 @@
 /** The journey planner's entry point. `docs/planner.md` describes its steps. */
+import uniqWith from 'lodash/uniqWith';
+
 import { getDistanceM, isInHongKong } from '../geo';
 import type { Timetable } from '../timetable/types';
 import { getLandPoint } from './accessWalks';
 import { buildItinerary, buildWalkItinerary } from './buildItinerary';
 import { chooseStops } from './chooseStops';
 import { postponeStart, takeEarliestTrips } from './chooseTrips';
+import { hasSameRoutes } from './compareJourneys';
 import { findCandidates } from './findCandidates';
-import { createJourney, createWalkJourney, isAcceptable, type Journey } from './journey';
+import { isAcceptable } from './isAcceptable';
+import { createJourney, createWalkJourney, type Journey } from './journey';
 import { createPlanContext, type PlanContext } from './planContext';
 import { getWalkSeconds, MAX_DIRECT_WALK_M, WALK_ONLY_DISTANCE_M } from './rules';
 import type { Ride } from './searchState';
@@ -54,7 +58,7 @@ export async function planJourney(
   const journeys = createJourneys(context, candidates);
   if (walk) journeys.push(walk.journey);
   await yieldIfBusy();
-  const selected = selectJourneys(context, journeys);
+  const selected = selectJourneys(context, journeys, createEarliestJourney(context, candidates));
   const itineraries = selected.map((journey) =>
     journey === walk?.journey ? walk.itinerary : buildItinerary(context, journey),
   );
@@ -100,6 +104,13 @@ function createJourneys(context: PlanContext, candidates: Ride[][]): Journey[] {
     .filter((journey) => isAcceptable(context, journey));
 }
 
+/** The exact search's first result with its own stops: nearer ones can delay the arrival. */
+function createEarliestJourney(context: PlanContext, candidates: Ride[][]): Journey | null {
+  if (candidates.length === 0) return null;
+  const journey = createJourney(context, chooseTrips(context, candidates[0]));
+  return isAcceptable(context, journey) ? journey : null;
+}
+
 function chooseTrips(context: PlanContext, rides: Ride[]): Ride[] {
   if (context.isArriveBy) return postponeStart(context, rides);
   return postponeStart(context, takeEarliestTrips(context, rides, context.requestSeconds) ?? rides);
@@ -109,6 +120,7 @@ function chooseTrips(context: PlanContext, rides: Ride[]): Ride[] {
 function findNextJourney(context: PlanContext, selected: Journey[]): Journey | null {
   const best = selected.find((journey) => journey.rides.length > 0);
   if (!best || selected.length > SHORT_LIST_LENGTH || context.isArriveBy) return null;
+  if (uniqWith(selected, hasSameRoutes).length < selected.length) return null;
   const rides = takeEarliestTrips(
     context,
     best.rides,

@@ -4,7 +4,6 @@
  * round improved, then relaxes the transfers of the stops that the scans improved.
  */
 import { findDepartureIndex, UNREACHED } from './departureTable';
-import { MAX_RIDE_COUNT } from './rules';
 import {
   createSearchState,
   NO_LABEL,
@@ -35,7 +34,7 @@ export function runSearch(query: SearchQuery): SearchResult {
     for (const pattern of targetPatterns) {
       scanPattern(state, pattern, query.network.patternStarts[pattern]);
     }
-    if (state.round === MAX_RIDE_COUNT - 1) break;
+    if (state.round === state.lastRound) break;
     scanOtherPatterns(state);
     relaxTransfers(state);
   }
@@ -201,7 +200,7 @@ function relaxTransfers(state: SearchState): void {
   const costPerSecond = 1 + state.query.walkPenalty;
   const nextRound = state.round + 1;
   // With only the last ride left, a stop is useless unless that ride can end within the limit.
-  const bounds = nextRound === MAX_RIDE_COUNT - 1 ? state.query.lastRideBounds : undefined;
+  const bounds = nextRound === state.lastRound ? state.query.lastRideBounds : undefined;
   state.boardStops = [];
 
   const lowerBoardCost = (stop: number, cost: number, seconds: number, label: number) => {

@@ -4,13 +4,13 @@ import { getPatternFareHkd } from '../timetable/fares';
 import { getPatternDepartures } from '../timetable/schedule';
 import { getPatternPolyline } from '../timetable/shapes';
 import { CAN_ALIGHT, CAN_BOARD, type Route } from '../timetable/types';
-import { findNextDeparture } from './departureTable';
-import { getRideSeconds } from './journey';
+import { findNextDeparture, UNREACHED } from './departureTable';
 import {
   getAlightSeconds,
   getBoardSeconds,
   getRidePattern,
   getRideRoute,
+  getRideSeconds,
   getRideSeqs,
   getStopAt,
   type PlanContext,
@@ -43,6 +43,7 @@ export function buildRideLeg(context: PlanContext, ride: Ride, fare: RideFare): 
   }
   const parallelRides = findParallelRides(context, ride);
   const sameRouteRides = parallelRides.filter((other) => getRideRoute(context, other) === route);
+  const isLastDeparture = !sameRouteRides.some((other) => hasLaterRun(context, ride, other));
 
   return {
     mode: route.mode,
@@ -58,8 +59,22 @@ export function buildRideLeg(context: PlanContext, ride: Ride, fare: RideFare): 
     stopTimes,
     alternativeRoutes: findAlternativeRoutes(context, ride, parallelRides),
     ...fare,
-    isLastDeparture: !sameRouteRides.some((other) => hasLaterRun(context, ride, other)),
+    isLastDeparture,
+    nextDepartureMs: isLastDeparture ? null : findNextDepartureMs(context, ride, sameRouteRides),
   };
+}
+
+/** The first time after `ride` at which the pattern of one of `others` leaves its boarding stop. */
+function findNextDepartureMs(context: PlanContext, ride: Ride, others: Ride[]): number | null {
+  const seconds = Math.min(...others.map((other) => findNextBoardSeconds(context, ride, other)));
+  return seconds >= UNREACHED ? null : convertToMs(context.dayNumber, seconds);
+}
+
+/** When the pattern of `other` next leaves the boarding stop after `ride`; at least `UNREACHED` if never. */
+function findNextBoardSeconds(context: PlanContext, ride: Ride, other: Ride): number {
+  const offsetSeconds = context.forward.positionOffsets[other.boardPosition];
+  const minTripSeconds = getBoardSeconds(context, ride) - offsetSeconds + 1;
+  return findNextDeparture(context.forward, other.patternIndex, minTripSeconds) + offsetSeconds;
 }
 
 /** Every pattern's way between the two stops of `ride`, each on its first trip from then on. */
@@ -103,11 +118,11 @@ function findAlternativeRoutes(context: PlanContext, ride: Ride, parallelRides: 
 /** Whether the pattern of `other` leaves the boarding stop after `ride`, in the same service. */
 function hasLaterRun(context: PlanContext, ride: Ride, other: Ride): boolean {
   const { timetable, dayNumber, forward } = context;
-  const sameTimeTripSeconds =
-    getBoardSeconds(context, ride) - forward.positionOffsets[other.boardPosition];
-  const nextTripSeconds = findNextDeparture(forward, other.patternIndex, sameTimeTripSeconds + 1);
-  if (nextTripSeconds - sameTimeTripSeconds <= CONTINUED_SERVICE_SECONDS) return true;
+  const boardSeconds = getBoardSeconds(context, ride);
+  const gapSeconds = findNextBoardSeconds(context, ride, other) - boardSeconds;
+  if (gapSeconds <= CONTINUED_SERVICE_SECONDS) return true;
 
+  const sameTimeTripSeconds = boardSeconds - forward.positionOffsets[other.boardPosition];
   return [-1, 0, 1].some((dayOffset) => {
     const shiftSeconds = dayOffset * SECONDS_PER_DAY;
     const getDepartures = (anyRide: Ride) =>

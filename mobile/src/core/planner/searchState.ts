@@ -33,6 +33,8 @@ export interface SearchQuery {
   ridePenalties: Int32Array;
   /** By how much a result may exceed the lowest cost, given that cost less `startSeconds`. */
   getSlackSeconds: (elapsedSeconds: number) => number;
+  /** At most, and by default, `MAX_RIDE_COUNT`. */
+  maxRideCount?: number;
   /** From a search in the other direction: stops reached after these bounds are pruned. */
   oppositeBounds?: StopBounds;
 }
@@ -93,6 +95,7 @@ export interface SearchState {
   oppositeAlightSeconds: Int32Array;
   /** From 0: the number of rides before the one being scanned. */
   round: number;
+  lastRound: number;
   costLimit: number;
   /** The stops whose boarding cost fell for this round, and whose alighting cost fell in it. */
   boardStops: number[];
@@ -122,6 +125,7 @@ export function createSearchState(query: SearchQuery): SearchState {
     oppositeBoardSeconds: query.oppositeBounds?.boardSeconds ?? buffers.openBounds,
     oppositeAlightSeconds: query.oppositeBounds?.alightSeconds ?? buffers.openBounds,
     round: 0,
+    lastRound: (query.maxRideCount ?? MAX_RIDE_COUNT) - 1,
     costLimit: query.costLimit,
     boardStops: [],
     alightStops: [],

@@ -50,6 +50,8 @@ export interface RideLeg extends LegBase {
   isFareIncluded: boolean;
   /** No later departure of this route serves the two stops on this service day. */
   isLastDeparture: boolean;
+  /** The route's next departure that serves the two stops. Null after the last departure. */
+  nextDepartureMs: number | null;
 }
 
 export type Leg = WalkLeg | RideLeg;

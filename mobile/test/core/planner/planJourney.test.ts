@@ -1,7 +1,12 @@
 import { PlanAbortedError, planJourney } from '../../../src/core/planner/planJourney';
 import { formatClockTime } from '../../../src/core/time';
 import { DAY_MASKS } from '../../../src/core/timetable/schedule';
-import { buildTimetable, createCoordinate } from '../../support/buildTimetable';
+import {
+  buildTimetable,
+  createCoordinate,
+  getTimeMs,
+  type PatternSpec,
+} from '../../support/buildTimetable';
 import { getRideLegs } from '../../support/itineraryChecks';
 import {
   createRequest,
@@ -162,6 +167,28 @@ describe('service days', () => {
     const windows = [{ first: '10:00', last: '11:00', headwayMin: 10, dayMask }];
     const routes = [createRoute('1', ['A', 'C'], { windows })];
     expect(await planOnNetwork({ stops, routes, holidays: ['2027-01-13'] })).toEqual([]);
+  });
+});
+
+describe('the next departure of a ride', () => {
+  async function getNextDepartureMs(patterns: PatternSpec[]) {
+    const [first] = await planOnNetwork({ stops, routes: [{ id: '1', patterns }] });
+    return getRideLegs(first)[0].nextDepartureMs;
+  }
+
+  test('is the earliest of any pattern that joins the two stops', async () => {
+    const patterns = [
+      { stops: ['A', 'C'], departures: ['10:00', '10:40'] },
+      { stops: ['A', 'B'], departures: ['10:10'] },
+      { stops: ['B', 'A', 'C'], departures: ['10:20'] },
+    ];
+    expect(await getNextDepartureMs(patterns)).toBe(getTimeMs('10:25'));
+  });
+
+  test("is null after the day's last", async () => {
+    expect(
+      await getNextDepartureMs([{ stops: ['A', 'C'], departures: ['05:00', '10:00'] }]),
+    ).toBeNull();
   });
 });
 

@@ -102,6 +102,89 @@ describe('alternatives', () => {
   });
 });
 
+describe('the earliest arrival', () => {
+  test('is offered although it costs a transfer to save five minutes', async () => {
+    expect(listRoutes(await planWithConnection(25))).toEqual(['direct', '1+2']);
+  });
+
+  test('is offered whatever its fare', async () => {
+    const routes = [
+      createTrip('premium', ['A', 'C'], 10, { fareHkd: 200 }),
+      createTrip('local', ['A', 'C'], 20, { fareHkd: 5 }),
+    ];
+    expect(listRoutes(await planOnNetwork({ stops, routes }))).toEqual(['local', 'premium']);
+  });
+
+  test('is offered when it leaves a winding route early', async () => {
+    const itineraries = await planOnNetwork({
+      stops: createStops({ A: 0, far: 5600, C: 6000 }),
+      transfers: [['far', 'C', 400]],
+      routes: [createRoute('1', ['A', 'far', 'C'], { offsetsMin: [0, 10, 22] })],
+    });
+    expect(itineraries.map(describeRides)).toEqual([
+      ['1 A 10:00 far 10:10'],
+      ['1 A 10:00 C 10:22'],
+    ]);
+  });
+
+  test('is not offered when no street leads from its last stop', async () => {
+    const itineraries = await planOnNetwork({
+      stops: createStops({ A: 0, belowCliff: 5500, C: 6000 }),
+      routes: [createTrip('valley', ['A', 'belowCliff'], 5), createTrip('hill', ['A', 'C'], 20)],
+    });
+    expect(listRoutes(itineraries)).toEqual(['hill']);
+  });
+});
+
+describe('fallbacks', () => {
+  const rail = { mode: 'rail' } as const;
+
+  test('include a similar route from another stop', async () => {
+    const itineraries = await planOnNetwork({
+      stops: [...stops, { id: 'corner', ...createCoordinate(100) }],
+      routes: [
+        createTrip('1', ['A', 'C'], 20),
+        createTrip('2', ['corner', 'C'], 20, { departures: ['10:04'] }),
+      ],
+    });
+    expect(listRoutes(itineraries)).toEqual(['1', '2']);
+  });
+
+  test('include two buses when one train is the only other journey', async () => {
+    const routes = [
+      createTrip('train', ['A', 'C'], 10, {}, rail),
+      createTrip('1', ['A', 'B'], 10),
+      createTrip('2', ['B', 'C'], 8, { departures: ['10:12'] }),
+    ];
+    expect(listRoutes(await planOnNetwork({ stops, routes }))).toEqual(['train', '1+2']);
+  });
+
+  /** A bus from the origin beats the ferry to the stop B, from which one bus goes on. */
+  function planWithFerry(landingEastM: number) {
+    return planOnNetwork({
+      stops: [
+        ...createStops({ A: 0, B: landingEastM, C: 6000 }),
+        ...createStops({ pier: 80 }, { mode: 'ferry' }),
+      ],
+      routes: [
+        createTrip('1', ['A', 'B'], 5),
+        createTrip('ferry', ['pier', 'B'], 8, { departures: ['10:03'] }, { mode: 'ferry' }),
+        createTrip('2', ['B', 'C'], 8, { departures: ['10:15'] }),
+        createTrip('direct', ['A', 'C'], 18),
+        createTrip('train', ['A', 'C'], 15, {}, rail),
+      ],
+    });
+  }
+
+  test('include the ferry from a pier near the origin', async () => {
+    expect(listRoutes(await planWithFerry(3000))).toContain('ferry+2');
+  });
+
+  test('exclude a ferry that covers little of the distance', async () => {
+    expect(listRoutes(await planWithFerry(1000))).not.toContain('ferry+2');
+  });
+});
+
 describe('tags', () => {
   test('say what each itinerary is best at', async () => {
     const itineraries = await planWithConnection(35);
