@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import sum from 'lodash/sum';
 import { Modal } from 'react-native';
 
@@ -181,6 +181,25 @@ describe('saved locations', () => {
     await user.press(screen.getByRole('button', { name: 'Home, Flat in Mong Kok' }));
 
     expect(await findItineraryCards()).not.toHaveLength(0);
+  });
+
+  test('Home can be saved after a journey has been planned', async () => {
+    const { user } = await renderApp({ url: PLAN_URL });
+    await user.type(screen.getByLabelText('To'), '');
+
+    await user.press(screen.getByRole('button', { name: /^Home/ }));
+
+    expect(screen.getByLabelText('Search for a place')).toBeOnTheScreen();
+  });
+
+  test('the search for Work offers Home', async () => {
+    setSavedLocation('home', HOME);
+    const { user } = await renderApp({ url: '/plan' });
+
+    await user.press(screen.getByRole('button', { name: /^Work/ }));
+
+    const picker = within(screen.UNSAFE_getByType(Modal));
+    expect(picker.getByRole('button', { name: 'Home, Flat in Mong Kok' })).toBeOnTheScreen();
   });
 
   test('Home is not repeated under Recent', async () => {

@@ -79,6 +79,7 @@ export function TimelineStep({
       <View style={[styles.content, isMinor && styles.minorContent]}>
         <View
           accessible
+          role="group"
           aria-label={joinPhrases(time, title, ...details)}
           style={[styles.text, { minHeight: height }]}
         >

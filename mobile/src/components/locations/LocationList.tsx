@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RowsCard } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { SkeletonRows } from '@/components/common/SkeletonRows';
 import type { LocationChoice } from '@/core/searchCentre';
-import { useLanguage } from '@/hooks/useLanguage';
 import type { LocationSearch } from '@/hooks/useLocationSuggestions';
-import { SAVED_LOCATION_NAMES, useLocationsStore } from '@/stores/locationsStore';
 import { metrics } from '@/theme/metrics';
 
-import { SAVED_LOCATION_ICONS } from './locationKinds';
 import { LocationRow } from './LocationRow';
 import { RecentLocations } from './RecentLocations';
 import { SuggestionRow } from './SuggestionRow';
@@ -20,6 +17,8 @@ import { SuggestionRow } from './SuggestionRow';
 interface LocationListProps {
   search: LocationSearch;
   hasCurrentLocation: boolean;
+  /** The card of Home and Work. */
+  savedLocations: ReactNode;
   onSelect: (choice: LocationChoice) => void;
   onChooseOnMap: () => void;
 }
@@ -28,9 +27,12 @@ interface LocationListProps {
 export function LocationList({
   search,
   hasCurrentLocation,
+  savedLocations,
   onSelect,
   onChooseOnMap,
 }: LocationListProps): ReactNode {
+  const { t } = useTranslation();
+
   function openMap(): void {
     Keyboard.dismiss();
     onChooseOnMap();
@@ -43,11 +45,22 @@ export function LocationList({
       contentContainerStyle={styles.content}
     >
       {search.searchText === '' ? (
-        <Shortcuts
-          hasCurrentLocation={hasCurrentLocation}
-          onSelect={onSelect}
-          onOpenMap={openMap}
-        />
+        <>
+          <View style={styles.shortcuts}>
+            {savedLocations}
+            <RowsCard>
+              {hasCurrentLocation && (
+                <LocationRow
+                  icon="locate"
+                  title={t('common.currentLocation')}
+                  onPress={() => onSelect('current')}
+                />
+              )}
+              <LocationRow icon="map" title={t('locations.chooseOnMap')} onPress={openMap} />
+            </RowsCard>
+          </View>
+          <RecentLocations onSelect={onSelect} />
+        </>
       ) : (
         <Suggestions search={search} onSelect={onSelect} onOpenMap={openMap} />
       )}
@@ -55,55 +68,13 @@ export function LocationList({
   );
 }
 
-interface SectionProps {
+interface SuggestionsProps {
+  search: LocationSearch;
   onSelect: (choice: LocationChoice) => void;
   onOpenMap: () => void;
 }
 
-function Shortcuts({
-  hasCurrentLocation,
-  onSelect,
-  onOpenMap,
-}: SectionProps & { hasCurrentLocation: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const locations = useLocationsStore();
-  return (
-    <>
-      <RowsCard>
-        {hasCurrentLocation && (
-          <LocationRow
-            icon="locate"
-            title={t('common.currentLocation')}
-            onPress={() => onSelect('current')}
-          />
-        )}
-        {SAVED_LOCATION_NAMES.map((name) => {
-          const centre = locations[name];
-          return (
-            centre && (
-              <LocationRow
-                key={name}
-                icon={SAVED_LOCATION_ICONS[name]}
-                title={t(`locations.${name}`)}
-                subtitle={centre.label[language]}
-                onPress={() => onSelect(centre)}
-              />
-            )
-          );
-        })}
-        <LocationRow icon="map" title={t('locations.chooseOnMap')} onPress={onOpenMap} />
-      </RowsCard>
-      <RecentLocations onSelect={onSelect} />
-    </>
-  );
-}
-
-function Suggestions({
-  search,
-  onSelect,
-  onOpenMap,
-}: SectionProps & { search: LocationSearch }): ReactNode {
+function Suggestions({ search, onSelect, onOpenMap }: SuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const hasSuggestions = search.suggestions.length > 0;
   return (
@@ -139,5 +110,6 @@ function Suggestions({
 
 const styles = StyleSheet.create({
   content: { padding: metrics.margin },
+  shortcuts: { gap: 10 },
   notice: { marginBottom: 10 },
 });

@@ -12,6 +12,7 @@ import { addRecentLocation } from '@/stores/locationsStore';
 
 import { LocationList } from './LocationList';
 import { MapPointPicker } from './MapPointPicker';
+import { SavedLocationShortcuts } from './SavedLocationShortcuts';
 
 interface LocationPickerProps {
   title: string;
@@ -73,6 +74,7 @@ export function LocationPicker({
         <LocationList
           search={search}
           hasCurrentLocation={hasCurrentLocation}
+          savedLocations={<SavedLocationShortcuts onSelect={selectChoice} />}
           onSelect={selectChoice}
           onChooseOnMap={() => setIsMapOpen(true)}
         />

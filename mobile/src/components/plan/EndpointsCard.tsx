@@ -85,5 +85,5 @@ export function EndpointsCard({
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   fields: { flex: 1, marginRight: -4 },
-  divider: { height: 1, marginLeft: 44, marginRight: 8, backgroundColor: colors.outline },
+  divider: { height: 1, marginLeft: 44, marginRight: 16, backgroundColor: colors.outline },
 }));

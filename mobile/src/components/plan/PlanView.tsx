@@ -22,6 +22,7 @@ import { JourneyTimeSheet } from './JourneyTimeSheet';
 import { formatJourneyTime } from './journeyTimeText';
 import { PlanResults } from './PlanResults';
 import { PlanStart } from './PlanStart';
+import { SavedLocations } from './SavedLocations';
 
 /** The Plan tab, starting from `draft`. */
 export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
@@ -104,6 +105,9 @@ export function PlanView({ draft }: { draft: JourneyDraft }): ReactNode {
           search={search}
           hasCurrentLocation={
             !form.locationFailure && form[edit.name === 'from' ? 'to' : 'from'] !== 'current'
+          }
+          savedLocations={
+            <SavedLocations onSelect={(centre) => selectEndpoint(edit.name, centre)} />
           }
           onSelect={(choice) => selectEndpoint(edit.name, choice)}
           onChooseOnMap={() => setIsMapOpen(true)}
