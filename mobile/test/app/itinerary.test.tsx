@@ -57,6 +57,18 @@ describe('steps', () => {
     expect(screen.getByText(/^Wait \d+ min$/)).toBeOnTheScreen();
   });
 
+  test('an infrequent ride states its next departure', async () => {
+    await openFirstItinerary({ now: '2027-01-13T01:30:00+08:00' });
+
+    expect(screen.getByText('If you miss it, the next is at 02:33')).toBeOnTheScreen();
+  });
+
+  test('a frequent ride does not state its next departure', async () => {
+    await openFirstItinerary();
+
+    expect(screen.queryByText(/^If you miss it/)).toBeNull();
+  });
+
   test('names the day of a journey that is not today', async () => {
     await openFirstItinerary({ url: `${PLAN_URL}&departAt=2027-01-14T02:00:00Z` });
 

@@ -16,6 +16,7 @@ import { RideChip } from '@/components/plan/RideChip';
 import { GetOffReminderButton } from '@/components/reminder/GetOffReminderButton';
 import { getLegMinutes } from '@/core/journey';
 import type { RideLeg } from '@/core/planner/types';
+import { formatClockTime, MS_PER_MINUTE } from '@/core/time';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openRoute } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
@@ -23,6 +24,9 @@ import { formatDuration } from '@/translations/format';
 import { joinDetails } from '@/translations/joinText';
 
 import { TimelineStep } from './TimelineStep';
+
+/** On a more frequent route, missing a departure costs too little to mention. */
+const MIN_SHOWN_HEADWAY_MS = 10 * MS_PER_MINUTE;
 
 interface RideStepProps extends PropsWithChildren {
   leg: RideLeg;
@@ -68,6 +72,12 @@ export function RideStep({ leg, hasReminderButton, children }: RideStepProps): R
             {t('plan.itinerary.alsoServedBy', { routes: alternativeNames.join(', ') })}
           </AppText>
         )}
+        {leg.nextDepartureMs !== null &&
+          leg.nextDepartureMs - leg.startMs >= MIN_SHOWN_HEADWAY_MS && (
+            <AppText variant="secondary">
+              {t('plan.itinerary.nextDeparture', { time: formatClockTime(leg.nextDepartureMs) })}
+            </AppText>
+          )}
         {children}
         {leg.isLastDeparture && (
           <Notice severity="warning" icon="moon" message={t('plan.itinerary.lastDeparture')} />

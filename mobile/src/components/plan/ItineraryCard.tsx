@@ -54,7 +54,7 @@ export function ItineraryCard({ itinerary, hasDeparted, onPress }: ItineraryCard
       <Touchable aria-label={label} onPress={onPress} style={styles.content}>
         <View style={styles.header}>
           <View style={styles.timesAndTags}>
-            <AppText variant="row" style={styles.times}>
+            <AppText variant="row" maxFontSizeMultiplier={1.5} style={styles.times}>
               {start} – {end}
             </AppText>
             {tags.map((tag) => (

@@ -75,6 +75,7 @@ export const plan = {
     stations_one: '{{count}} station',
     stations_other: '{{count}} stations',
     alsoServedBy: 'Or take {{routes}}',
+    nextDeparture: 'If you miss it, the next is at {{time}}',
     fareIncluded: 'fare included',
     suspended: 'This route is suspended.',
     nextArrival: 'Next at this stop',

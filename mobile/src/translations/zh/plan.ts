@@ -75,6 +75,7 @@ export const plan: Translation<typeof en> = {
     stops_other: '{{count}} 個站',
     stations_other: '{{count}} 個站',
     alsoServedBy: '亦可乘搭 {{routes}}',
+    nextDeparture: '如錯過，下一班在 {{time}}',
     fareIncluded: '已包括車費',
     suspended: '此路線暫停服務。',
     nextArrival: '此站下一班',
