@@ -83,7 +83,7 @@ export const plan = {
     showRoute: 'Show route',
     placesNearby: 'Places nearby',
     estimates:
-      'Times between terminals are estimates. Fares are adult Octopus fares before interchange discounts.',
+      'Times between terminals are estimates. Fares are in Hong Kong dollars, for an adult with an Octopus card, before interchange discounts.',
     shareImage: 'Share the picture only',
   },
   share: {
