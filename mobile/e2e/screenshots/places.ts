@@ -177,7 +177,7 @@ test('place with little data', async ({ page, t }) => {
 test('place with a long name', async ({ page, t }) => {
   await openApp(
     page,
-    '/(places)/places-near?near=22.31879,114.26957&nearName=Haven of Hope Hospital',
+    '/(places)/places-near?near=22.31879,114.26957&nearName=Po Ning Lane&nearNameZh=寶寧里',
   );
   await getPlaceRows(page).first().waitFor();
   await getButton(page, t('places.categories.hospital.many')).click();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
 import { getDistanceM, type Coordinate } from '@/core/geo';
 import { getPlaceName, type Place } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
@@ -12,7 +11,6 @@ import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
 import { joinDetails } from '@/translations/joinText';
 
-import { CATEGORY_ICONS } from '../categoryIcons';
 import { describeRating, getOtherName } from '../placeText';
 import { Stars } from '../reviews/Stars';
 
@@ -49,16 +47,10 @@ export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): 
         {name}
       </AppText>
       {otherName && (
-        <AppText color={colors.secondaryText} selectable>
+        <AppText color={colors.secondaryText} selectable maxFontSizeMultiplier={1.5}>
           {otherName}
         </AppText>
       )}
-      <View style={styles.line}>
-        <Icon
-          name={CATEGORY_ICONS[place.category]}
-          size={15}
-          color={colors.category[place.category]}
-        />
         <AppText variant="secondary" style={styles.details}>
           {joinDetails(
             t(`places.categories.${place.category}.one`),
@@ -66,7 +58,6 @@ export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): 
             place.rating === null && t('places.rating.none'),
           )}
         </AppText>
-      </View>
       {place.rating !== null && (
         <View accessible aria-label={describeRating(t, place)} style={styles.line}>
           <Stars rating={place.rating} size={15} />
@@ -81,5 +72,5 @@ export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): 
 const styles = StyleSheet.create({
   heading: { gap: 2, paddingHorizontal: 16 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 3 },
-  details: { flex: 1 },
+  details: { marginTop: 3 },
 });
