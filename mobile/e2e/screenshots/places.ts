@@ -80,8 +80,8 @@ test('places search', async ({ page, t }) => {
   await page.getByText(t('places.results.emptyMessage')).waitFor();
   await captureScreen(page, 'places-empty');
   await page.getByRole('textbox', { name: t('places.search') }).fill('Big Buddha');
-  await page.getByText(t('places.results.furtherAway')).waitFor();
-  await captureScreen(page, 'places-distant');
+  await page.getByText(t('places.results.otherMatches')).waitFor();
+  await captureScreen(page, 'places-other-matches');
 });
 
 test('places map', async ({ page, t }) => {

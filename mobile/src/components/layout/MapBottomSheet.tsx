@@ -5,11 +5,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
+export const SHEET_HANDLE_HEIGHT = 24;
 const SNAP_POINT_COUNT = 3;
 
 /** A sheet of three heights over a map. The library's own parts have English-only labels. */
@@ -42,8 +44,9 @@ function SheetHandle(): ReactNode {
   const { animatedIndex, snapToIndex } = useBottomSheet();
   return (
     <Pressable
-      role="button"
-      aria-label={t('map.resizeSheet')}
+      accessibilityRole="button"
+      // This Pressable ignores a drag. Its native view does not read `aria-label`.
+      accessibilityLabel={t('map.resizeSheet')}
       onPress={() => snapToIndex((Math.round(animatedIndex.get()) + 1) % SNAP_POINT_COUNT)}
       style={styles.handle}
     >
@@ -58,6 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
   },
-  handle: { alignItems: 'center', padding: 10 },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   indicator: { width: 38, height: 4, borderRadius: 2, backgroundColor: colors.outline },
 }));

@@ -7,7 +7,7 @@ import type { MapViewProps } from '@/components/map/types';
 import { createThemedStyles } from '@/theme/theme';
 
 import { FLOATING_HEADER_HEIGHT, FloatingHeader } from './FloatingHeader';
-import { MapBottomSheet } from './MapBottomSheet';
+import { MapBottomSheet, SHEET_HANDLE_HEIGHT } from './MapBottomSheet';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 const COLLAPSED_SHEET_HEIGHT = 110;
@@ -21,6 +21,8 @@ interface MapSheetLayoutProps extends PropsWithChildren {
   actions?: ReactNode;
   /** The share of the screen that the sheet covers when it opens. */
   sheetFraction?: number;
+  /** The sheet opens no higher than content of this height needs. */
+  contentHeight?: number;
 }
 
 /** A full-screen map under a bottom sheet. `children` use the sheet's own scrollable components. */
@@ -28,13 +30,16 @@ export function MapSheetLayout({
   map,
   actions,
   sheetFraction = 0.6,
+  contentHeight = Infinity,
   children,
 }: MapSheetLayoutProps): ReactNode {
   const styles = useStyles();
   const headerBottom = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
-  const sheetHeight = Math.round(screenHeight * sheetFraction);
+  const sheetHeight = Math.round(
+    Math.min(screenHeight * sheetFraction, contentHeight + SHEET_HANDLE_HEIGHT),
+  );
   const expandedHeight = screenHeight - headerBottom - ATTRIBUTION_HEIGHT;
   const snapHeights = [COLLAPSED_SHEET_HEIGHT, sheetHeight, expandedHeight];
 

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_POSITION, type FakeServices } from '../../fakes/createFakeServices';
 import {
@@ -117,6 +118,14 @@ test('with location denied, a search centre at the place itself is not the origi
   await user.press(getButton('Walk'));
 
   expect(await screen.findByText('Where do you start?')).toBeOnTheScreen();
+});
+
+test('the sheet opens to the height of its content and its 24-point handle', async () => {
+  await renderPlaces([], { url: CENTRAL_URL });
+
+  fireEvent(screen.UNSAFE_getByType(BottomSheetScrollView), 'contentSizeChange', 390, 320);
+
+  expect(screen.UNSAFE_getByType(BottomSheet).props.snapPoints[1]).toBe(344);
 });
 
 test('a link with an unknown mode is not found', async () => {

@@ -22,6 +22,9 @@ import {
 } from '../../support/placeActions';
 import { advanceTime, setConnected } from '../../support/renderApp';
 
+type PlacesApp = Awaited<ReturnType<typeof renderPlaces>>;
+type GeocodeMatch = Coordinate & { nameEn: string };
+
 const PARIS = { lat: 48.8566, lon: 2.3522 };
 const PARIS_URL = `/places-near?near=${PARIS.lat},${PARIS.lon}&nearName=Paris`;
 const LOUVRE = createFakePlace({
@@ -34,10 +37,10 @@ const MANY_PLACES = range(1, PAGE_SIZE + 6).map((index) => createPlaceAt(index, 
 
 const getSearchField = () => screen.getByLabelText('Shop or landmark');
 
-function stubGeocode({ server }: FakeServices, nameEn: string, point: Coordinate) {
+function stubGeocode({ server }: FakeServices, match: GeocodeMatch) {
   const context = { contextEn: 'France', contextZh: '法國' };
   server.handle('GET /geocode', () => ({
-    body: [{ ...point, ...context, nameEn, nameZh: nameEn, kind: 'city' }],
+    body: [{ ...match, ...context, nameZh: match.nameEn, kind: 'city' }],
   }));
 }
 
@@ -180,7 +183,7 @@ describe('the centre', () => {
 
   test('with location denied, a world city found by search becomes the centre', async () => {
     const { user, services } = await renderPlaces([LOUVRE], { prepare: denyLocation });
-    stubGeocode(services, 'Paris', PARIS);
+    stubGeocode(services, { nameEn: 'Paris', ...PARIS });
 
     await user.press(getButton('Choose a location'));
     await user.type(screen.getByLabelText('Search for a place'), 'Paris');
@@ -199,6 +202,16 @@ describe('the centre', () => {
     expect(getResultNames()).toEqual(['Louvre']);
   });
 
+  test('a journey can be planned to a centre in Hong Kong', async () => {
+    const { user } = await renderPlaces([], {
+      url: '/places-near?near=22.27,114.15&nearName=The Peak',
+    });
+
+    await user.press(getButton('Plan a journey to The Peak'));
+
+    expect(await screen.findByLabelText('To')).toHaveDisplayValue('The Peak');
+  });
+
   test('a foreign centre without landmarks says so', async () => {
     await renderPlaces(SAMPLE_PLACES, { url: PARIS_URL });
 
@@ -212,32 +225,44 @@ describe('the centre', () => {
   });
 });
 
-describe('matches outside the circle', () => {
-  async function searchLouvre(point: Coordinate, prepare?: typeof denyLocation) {
-    const app = await renderPlaces([...SAMPLE_PLACES, LOUVRE], { prepare });
-    stubGeocode(app.services, 'Louvre', point);
-    await app.user.paste(getSearchField(), 'louvre');
+describe('other matches of a keyword', () => {
+  async function searchKeyword(
+    { services, user }: PlacesApp,
+    keyword: string,
+    match: GeocodeMatch,
+  ) {
+    stubGeocode(services, match);
+    await user.paste(getSearchField(), keyword);
     await waitForSearch();
     await waitForSearch();
-    return app;
   }
 
   test.each([
     ['granted', undefined],
     ['denied', denyLocation],
   ])('with location %s, a distant match becomes the centre', async (_permission, prepare) => {
-    const { user } = await searchLouvre(PARIS, prepare);
+    const app = await renderPlaces([LOUVRE], { prepare });
+    await searchKeyword(app, 'louvre', { nameEn: 'Louvre', ...PARIS });
 
-    await user.press(getButton(/^Louvre,.*France/));
+    await app.user.press(getButton(/^Louvre,.*France/));
     await waitForSearch();
 
     expect(getResultNames()).toEqual(['Louvre']);
   });
 
-  test('a match inside the circle is not listed as distant', async () => {
-    await searchLouvre(TEST_POSITION);
+  test('a nearby location that is not a place follows the results', async () => {
+    await searchKeyword(await renderPlaces(), 'park', { nameEn: 'Park Pier', ...TEST_POSITION });
 
-    expect(screen.queryByText('Further away')).toBeNull();
+    expect(getButton(/^Park Pier/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['has the name of a result', { nameEn: 'Park Café', ...TEST_POSITION }],
+    ['is abroad while there are results', { nameEn: 'Park City', ...PARIS }],
+  ])('a match that %s is omitted', async (_reason, match) => {
+    await searchKeyword(await renderPlaces(), 'park', match);
+
+    expect(screen.queryByText('Other matches')).toBeNull();
   });
 });
 

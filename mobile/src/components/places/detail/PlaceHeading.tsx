@@ -51,13 +51,13 @@ export function PlaceHeading({ place, near, userPosition }: PlaceHeadingProps): 
           {otherName}
         </AppText>
       )}
-        <AppText variant="secondary" style={styles.details}>
-          {joinDetails(
-            t(`places.categories.${place.category}.one`),
-            distanceM > 0 && distanceText,
-            place.rating === null && t('places.rating.none'),
-          )}
-        </AppText>
+      <AppText variant="secondary" style={styles.details}>
+        {joinDetails(
+          t(`places.categories.${place.category}.one`),
+          distanceM > 0 && distanceText,
+          place.rating === null && t('places.rating.none'),
+        )}
+      </AppText>
       {place.rating !== null && (
         <View accessible aria-label={describeRating(t, place)} style={styles.line}>
           <Stars rating={place.rating} size={15} />

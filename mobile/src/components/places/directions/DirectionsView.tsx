@@ -2,7 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import truncate from 'lodash/truncate';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { MapSheetLayout } from '@/components/layout/MapSheetLayout';
@@ -18,9 +18,8 @@ import { RouteEndpoints } from './RouteEndpoints';
 import { RouteOutcome } from './RouteOutcome';
 import { useDirections } from './useDirections';
 
-/** Fits the modes, the time and both endpoints at the default text size. */
-const SHEET_HEIGHT = 300;
-const MAX_SHEET_FRACTION = 0.5;
+/** The modes, the time and both endpoints at the default text size. */
+const INITIAL_CONTENT_HEIGHT = 228;
 const MAX_PIN_LABEL_LENGTH = 40;
 
 interface DirectionsViewProps {
@@ -34,7 +33,7 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
-  const { height, fontScale } = useWindowDimensions();
+  const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
   const [mode, setMode] = useState(initialMode);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const origin = useChosenCentre('current', near);
@@ -60,7 +59,7 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
 
   return (
     <MapSheetLayout
-      sheetFraction={Math.min((SHEET_HEIGHT * fontScale) / height, MAX_SHEET_FRACTION)}
+      contentHeight={contentHeight}
       map={{
         accessibilityLabel: t('places.directions.mapLabel', { name: destinationName }),
         focus: [from ?? to, to, ...polyline.map(([lat, lon]) => ({ lat, lon }))],
@@ -71,7 +70,11 @@ export function DirectionsView({ initialMode, to, near }: DirectionsViewProps): 
         userPosition: origin.userPosition,
       }}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
+      <BottomSheetScrollView
+        // A hidden screen is laid out with a height of 0.
+        onContentSizeChange={(_width, height) => setContentHeight(height || contentHeight)}
+        contentContainerStyle={styles.content}
+      >
         <SegmentedControl
           segments={TRAVEL_MODES.map((value) => ({
             value,

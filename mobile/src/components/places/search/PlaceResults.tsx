@@ -6,7 +6,6 @@ import type { PlaceCategory } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
 import type { ChosenCentre } from '@/hooks/useChosenCentre';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useDistantMatches } from '@/hooks/useDistantMatches';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { addRecentLocation } from '@/stores/locationsStore';
@@ -14,13 +13,14 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 import { PlaceRefreshControl } from '../PlaceRefreshControl';
 import { CategoryChips, CategoryGrid } from './CategoryPicker';
-import { DistantMatches } from './DistantMatches';
+import { LocationMatches } from './LocationMatches';
 import { MissingCentre } from './MissingCentre';
 import { OfflineResults } from './OfflineResults';
 import { PlaceList } from './PlaceList';
 import { PlacesMap } from './PlacesMap';
 import { ResultControls, type ResultLayout } from './ResultControls';
 import { ResultsFooter } from './ResultsFooter';
+import { useLocationMatches } from './useLocationMatches';
 
 interface PlaceResultsProps {
   chosenCentre: ChosenCentre;
@@ -52,11 +52,11 @@ export function PlaceResults({
   };
   const search = usePlaceSearch(filter);
   const isListComplete = !filter || (search.totalCount !== null && !search.hasNextPage);
-  const distantMatches = useDistantMatches(isListComplete ? keyword : '', filter);
-  const hasDistantMatches = distantMatches.length > 0;
+  const locationMatches = useLocationMatches(isListComplete ? keyword : '', search.places);
+  const hasLocationMatches = locationMatches.length > 0;
 
   /** With no filter left, the match itself is the first result. */
-  function selectDistantMatch(matchCentre: SearchCentre): void {
+  function selectLocationMatch(matchCentre: SearchCentre): void {
     Keyboard.dismiss();
     addRecentLocation(matchCentre);
     chosenCentre.setChoice(matchCentre);
@@ -64,11 +64,11 @@ export function PlaceResults({
     onClearInput();
   }
 
-  const matchList = hasDistantMatches && (
-    <DistantMatches
-      title={t(filter ? 'places.results.furtherAway' : 'places.centre.title')}
-      matches={distantMatches}
-      onSelect={selectDistantMatch}
+  const matchList = hasLocationMatches && (
+    <LocationMatches
+      title={t(filter ? 'places.results.otherMatches' : 'places.centre.title')}
+      matches={locationMatches}
+      onSelect={selectLocationMatch}
     />
   );
 
@@ -82,7 +82,7 @@ export function PlaceResults({
   const chips = !keyword && <CategoryChips category={category} onChange={setCategory} />;
   const footer = (
     <>
-      <ResultsFooter {...{ filter, search, hasDistantMatches, onChooseCentre }} />
+      <ResultsFooter {...{ filter, search, hasLocationMatches, onChooseCentre }} />
       {matchList}
     </>
   );

@@ -17,8 +17,8 @@ import { FailureNotice } from '../FailureNotice';
 interface ResultsFooterProps {
   filter: PlaceFilter | null;
   search: PlaceSearch;
-  /** Whether rows for the keyword's matches outside the circle follow. */
-  hasDistantMatches: boolean;
+  /** Whether `LocationMatches` follows, which leaves no height for the illustration. */
+  hasLocationMatches: boolean;
   onChooseCentre: () => void;
 }
 
@@ -26,7 +26,7 @@ interface ResultsFooterProps {
 export function ResultsFooter({
   filter,
   search,
-  hasDistantMatches,
+  hasLocationMatches,
   onChooseCentre,
 }: ResultsFooterProps): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function ResultsFooter({
     onPress: () => updateSettings({ radiusM: widerRadiusM }),
   };
 
-  if (totalCount === 0 && !hasDistantMatches) {
+  if (totalCount === 0 && !hasLocationMatches) {
     const isAbroad = !isInHongKong(filter);
     return (
       <EmptyState
@@ -70,9 +70,9 @@ export function ResultsFooter({
   }
   return (
     <View style={styles.end}>
-      <AppText variant="secondary">
-        {t(totalCount === 0 ? 'places.results.emptyTitle' : 'places.results.end', { radius })}
-      </AppText>
+      {totalCount > 0 && (
+        <AppText variant="secondary">{t('places.results.end', { radius })}</AppText>
+      )}
       {widenAction && <PillButton variant="tonal" icon="expand" {...widenAction} />}
     </View>
   );

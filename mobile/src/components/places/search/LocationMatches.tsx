@@ -6,14 +6,14 @@ import { SuggestionRow } from '@/components/locations/SuggestionRow';
 import type { LocationSuggestion } from '@/core/locations/suggestLocations';
 import type { SearchCentre } from '@/core/searchCentre';
 
-interface DistantMatchesProps {
+interface LocationMatchesProps {
   title: string;
   matches: LocationSuggestion[];
   onSelect: (centre: SearchCentre) => void;
 }
 
 /** Locations that match the keyword, each offered as a new search centre. */
-export function DistantMatches({ title, matches, onSelect }: DistantMatchesProps): ReactNode {
+export function LocationMatches({ title, matches, onSelect }: LocationMatchesProps): ReactNode {
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
