@@ -25,7 +25,7 @@ test('finds a route with the keypad, stars it, and swipes it out of Frequent', a
 test('goes from Nearby to a stop, a route and its timetable', async ({ page }) => {
   await openApp(page, '/nearby');
   await expect(page.getByRole('button', { name: /live, / }).first()).toBeVisible();
-  await page.getByRole('textbox', { name: 'Stop name or route number' }).fill('middle');
+  await page.getByRole('textbox', { name: 'Stop name or route no.' }).fill('middle');
   await page.getByRole('button', { name: /^Middle Road, YT570/ }).click();
 
   await page.getByRole('textbox', { name: 'Filter routes' }).fill('1a');

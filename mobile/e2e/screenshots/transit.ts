@@ -7,6 +7,7 @@ import { expect, openApp, test } from '../support/fixtures';
 const MONG_KOK = { latitude: 22.3193, longitude: 114.1694 };
 const TAI_MO_SHAN_SLOPE = { latitude: 22.4105, longitude: 114.1245 };
 const CLEAR_WATER_BAY_HILLSIDE = { latitude: 22.2955, longitude: 114.2845 };
+const AIRPORT = { latitude: 22.315, longitude: 113.9365 };
 const LONDON = { latitude: 51.5072, longitude: -0.1276 };
 
 async function waitForLiveTime(page: Page): Promise<void> {
@@ -84,6 +85,7 @@ test('route detail', async ({ page, t }) => {
 
 test('special departures', async ({ page, t }) => {
   await openApp(page, '/(tabs)/(routes)/route/1371');
+  await waitForLiveTime(page);
   await page.getByRole('button', { name: /special|特別/ }).click();
   await captureScreen(page, 'route-special-departures');
   await page.getByRole('radio').last().click();
@@ -96,6 +98,7 @@ for (const [name, url] of Object.entries({
   'route-rail': '/(tabs)/(routes)/route/MTR-EAL',
   'route-long-names': '/(tabs)/(routes)/route/2007435',
   'timetable-ferry': '/(tabs)/(routes)/timetable/7005',
+  'timetable-rail': '/(tabs)/(routes)/timetable/MTR-EAL',
   'stop-station': '/(tabs)/(routes)/stop/MTR-TST',
   'stop-long-name': '/(tabs)/(routes)/stop/20016538',
 })) {
@@ -145,6 +148,7 @@ test('nearby', async ({ page, context, t }) => {
   await captureScreen(page, 'nearby');
   for (const [name, position] of Object.entries({
     'nearby-mong-kok': MONG_KOK,
+    'nearby-drop-off': AIRPORT,
     'nearby-widened': CLEAR_WATER_BAY_HILLSIDE,
     'nearby-none': TAI_MO_SHAN_SLOPE,
     'nearby-abroad': LONDON,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { FilterChips } from '@/components/common/FilterChips';
+import { FilterChips, type Chip } from '@/components/common/FilterChips';
 import { SearchField } from '@/components/common/SearchField';
 import { BandLayout } from '@/components/layout/BandLayout';
 import { NearbyList } from '@/components/nearby/NearbyList';
@@ -24,16 +24,29 @@ export function NearbyScreen(): ReactNode {
   const { status, position } = useCurrentLocation({ shouldRequestPermission: useIsFocused() });
   const [typedKeyword, setTypedKeyword] = useState('');
   const [mode, setMode] = useState<Mode | null>(null);
+  const [isRunningOnly, setIsRunningOnly] = useState(false);
   const keyword = useDebouncedValue(typedKeyword);
   const filter = useMemo(() => ({ keyword, mode }), [keyword, mode]);
+  const localPosition = position && isInHongKong(position) ? position : null;
+  const hasFilters = localPosition !== null || status === 'locating';
+
+  function clearChips(): void {
+    setMode(null);
+    setIsRunningOnly(false);
+  }
 
   function clearFilter(): void {
     setTypedKeyword('');
-    setMode(null);
+    clearChips();
   }
 
-  const chips = [
-    { label: t('common.all'), isSelected: mode === null, onPress: () => setMode(null) },
+  const chips: Chip[] = [
+    { label: t('common.all'), isSelected: mode === null && !isRunningOnly, onPress: clearChips },
+    {
+      label: t('transit.nearby.runningNow'),
+      isSelected: isRunningOnly,
+      onPress: () => setIsRunningOnly(!isRunningOnly),
+    },
     ...MODES.map((value) => ({
       label: t(`common.modes.${value}`),
       icon: MODE_ICONS[value],
@@ -46,24 +59,29 @@ export function NearbyScreen(): ReactNode {
     <BandLayout
       title={t('common.tabs.nearby')}
       bandContent={
-        <Card>
-          <SearchField
-            label={t('transit.nearby.field')}
-            value={typedKeyword}
-            onChangeText={setTypedKeyword}
-          />
-        </Card>
+        hasFilters && (
+          <Card>
+            <SearchField
+              label={t('transit.nearby.field')}
+              value={typedKeyword}
+              onChangeText={setTypedKeyword}
+            />
+          </Card>
+        )
       }
     >
-      <View style={styles.chips}>
-        <FilterChips chips={chips} />
-      </View>
-      {position && isInHongKong(position) ? (
+      {hasFilters && (
+        <View style={styles.chips}>
+          <FilterChips chips={chips} />
+        </View>
+      )}
+      {localPosition ? (
         // A new filter starts at the top.
         <NearbyList
-          key={`${mode} ${keyword}`}
-          position={position}
+          key={`${mode} ${keyword} ${isRunningOnly}`}
+          position={localPosition}
           filter={filter}
+          isRunningOnly={isRunningOnly}
           onClearFilter={clearFilter}
         />
       ) : (

@@ -15,11 +15,10 @@ import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
 import { RouteHeading } from '@/components/transit/RouteHeading';
 import { getArrivalBoard } from '@/core/arrivals/arrivalBoard';
 import { isEntryOf } from '@/core/frequentRoutes';
-import { getDistanceM } from '@/core/geo';
-import { WIDE_NEARBY_RADIUS_M } from '@/core/timetable/nearby';
+import { getDistanceM, type Coordinate } from '@/core/geo';
 import { findNearestVisit, findVisit } from '@/core/timetable/routeDetail';
 import { getPatternServices } from '@/core/timetable/stopServices';
-import type { Pattern } from '@/core/timetable/types';
+import type { Pattern, Timetable } from '@/core/timetable/types';
 import { useArrivals } from '@/hooks/useArrivals';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLocalPosition } from '@/hooks/useLocalPosition';
@@ -27,11 +26,14 @@ import { usePatternChoice } from '@/hooks/usePatternChoice';
 import { useTimetable } from '@/hooks/useTimetable';
 import { parseRouteParams } from '@/navigation/routeParams';
 import { useLinkParams } from '@/navigation/useLinkParams';
-import { recordRouteUse, useFrequentStore } from '@/stores/frequentStore';
+import { moveRouteUse, recordRouteUse, useFrequentStore } from '@/stores/frequentStore';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 import { NotFoundScreen } from './NotFoundScreen';
+
+/** Beyond this distance no stop is marked as nearest, and the list opens at the origin. */
+const MAX_NEAREST_DISTANCE_M = 2000;
 
 export function RouteScreen(): ReactNode {
   const timetable = useTimetable();
@@ -71,17 +73,17 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
   }));
   const fares = useBoardingFares(pattern);
 
-  const nearestVisit = findNearestVisit(timetable, pattern, position);
-  const nearest =
-    nearestVisit && position
-      ? { seq: nearestVisit.seq, distanceM: getDistanceM(position, nearestVisit.stop) }
-      : undefined;
+  const nearest = findNearestStop(timetable, pattern, position);
   const linkedSeq = findVisit(timetable, pattern, linkedStopId)?.seq;
   const focusSeq = linkedSeq ?? nearest?.seq;
-  const isRiderNearRoute = nearest !== undefined && nearest.distanceM <= WIDE_NEARBY_RADIUS_M;
-  const map = useRouteMap(pattern, lineColor, isRiderNearRoute ? focusSeq : linkedSeq);
+  const map = useRouteMap(pattern, lineColor, focusSeq);
 
   useEffect(() => recordRouteUse(timetable, linkedPattern), [linkedPattern, timetable]);
+
+  function switchDirection(oppositePattern: Pattern): void {
+    moveRouteUse(timetable, pattern, oppositePattern);
+    setPattern(oppositePattern);
+  }
 
   return (
     <MapSheetLayout
@@ -92,7 +94,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
           <GetOffReminderButton
             variant="floating"
             pattern={pattern}
-            fromSeq={(isRiderNearRoute ? nearest.seq : linkedSeq) ?? 1}
+            fromSeq={nearest?.seq ?? linkedSeq ?? 1}
           />
           <PinButton pattern={pattern} frequentEntry={frequentEntry} />
         </>
@@ -102,7 +104,7 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
         <RouteHeading
           pattern={pattern}
           note={fares[0] || t('transit.route.fareUnknown')}
-          onChangePattern={setPattern}
+          onSwitchDirection={switchDirection}
         />
         <RouteChips
           pattern={pattern}
@@ -130,6 +132,19 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
       />
     </MapSheetLayout>
   );
+}
+
+function findNearestStop(
+  timetable: Timetable,
+  pattern: Pattern,
+  position: Coordinate | null,
+): { seq: number; distanceM: number } | undefined {
+  const visit = findNearestVisit(timetable, pattern, position);
+  if (!visit || !position) {
+    return undefined;
+  }
+  const distanceM = getDistanceM(position, visit.stop);
+  return distanceM <= MAX_NEAREST_DISTANCE_M ? { seq: visit.seq, distanceM } : undefined;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -59,7 +59,12 @@ export function RoutesScreen(): ReactNode {
         icon="star"
         title={t('transit.frequent.hint')}
         message={t('transit.frequent.hintDetail')}
-        action={{ label: t('transit.frequent.findNearby'), onPress: openNearbyTab }}
+        // The keypad would cover half of the button.
+        action={
+          hasKeypad
+            ? undefined
+            : { label: t('transit.frequent.findNearby'), onPress: openNearbyTab }
+        }
       />
     );
   }

@@ -12,8 +12,10 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { BandLayout } from '@/components/layout/BandLayout';
 import { ScheduleCard } from '@/components/timetable/ScheduleCard';
+import { ShortWorkingsCard } from '@/components/timetable/ShortWorkingsCard';
 import { joinNames } from '@/components/transit/joinNames';
 import { RouteHeading } from '@/components/transit/RouteHeading';
+import { formatTerminals } from '@/components/transit/routeText';
 import type { Language } from '@/core/language';
 import { getDayStartMs, isDeviceInOtherTimeZone, parseDayNumber } from '@/core/time';
 import { getPatternChoices } from '@/core/timetable/routeDetail';
@@ -24,6 +26,7 @@ import {
   DAY_TYPES,
   getDaySchedules,
   getServiceTime,
+  getShortWorkings,
 } from '@/core/timetable/weeklySchedule';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -59,6 +62,17 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
       ),
     [dayType, mainPattern, timetable],
   );
+  const shortWorkings = useMemo(
+    () => getShortWorkings(timetable, mainPattern, dayType),
+    [dayType, mainPattern, timetable],
+  );
+
+  function formatPatternTitle(pattern: Pattern): string {
+    // Beside short workings, the origin alone does not identify the trains of a card.
+    return shortWorkings.length > 0
+      ? formatTerminals(t, language, pattern)
+      : t('transit.timetable.departuresFrom', { origin: pattern.origin[language] });
+  }
 
   return (
     <BandLayout
@@ -66,7 +80,7 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
       hasBackButton
       bandContent={
         <Card style={styles.card}>
-          <RouteHeading pattern={mainPattern} onChangePattern={setMainPattern} />
+          <RouteHeading pattern={mainPattern} onSwitchDirection={setMainPattern} />
           <SegmentedControl
             segments={DAY_TYPES.map((value) => ({
               value,
@@ -96,8 +110,7 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
             <View key={`${pattern.index} ${schedule.dayMask}`}>
               <SectionTitle>
                 {joinDetails(
-                  pattern.label?.[language] ??
-                    t('transit.timetable.departuresFrom', { origin: pattern.origin[language] }),
+                  pattern.label?.[language] ?? formatPatternTitle(pattern),
                   schedule.dayMask !== DAY_TYPE_MASKS[dayType] &&
                     formatDays(t, language, schedule.dayMask),
                 )}
@@ -109,11 +122,19 @@ function RouteTimetable({ linkedPattern }: { linkedPattern: Pattern }): ReactNod
             </View>
           );
         })}
-        <AppText variant="secondary" style={styles.source}>
-          {t('transit.timetable.source', {
-            date: formatDate(t, getDayStartMs(parseDayNumber(timetable.feedDate))),
-          })}
-        </AppText>
+        {shortWorkings.length > 0 && (
+          <>
+            <SectionTitle>{t('transit.timetable.shortWorkings')}</SectionTitle>
+            <ShortWorkingsCard shortWorkings={shortWorkings} />
+          </>
+        )}
+        {sections.length > 0 && (
+          <AppText variant="secondary" style={styles.source}>
+            {t('transit.timetable.source', {
+              date: formatDate(t, getDayStartMs(parseDayNumber(timetable.feedDate))),
+            })}
+          </AppText>
+        )}
       </ScrollView>
     </BandLayout>
   );

@@ -31,6 +31,15 @@ export function recordRouteUse(timetable: Timetable, pattern: Pattern): void {
   changeEntry(timetable, pattern, ({ useCount }) => ({ useCount: useCount + 1 }));
 }
 
+/** Moves one use from `fromPattern` to `toPattern`. An unpinned entry without uses is removed. */
+export function moveRouteUse(timetable: Timetable, fromPattern: Pattern, toPattern: Pattern): void {
+  changeEntry(timetable, fromPattern, ({ useCount }) => ({ useCount: Math.max(0, useCount - 1) }));
+  useFrequentStore.setState(({ entries }) => ({
+    entries: entries.filter(({ pinned, useCount }) => pinned || useCount > 0),
+  }));
+  recordRouteUse(timetable, toPattern);
+}
+
 /** A null `stopId` shows the stop nearest to the rider. */
 export function pinRoute(timetable: Timetable, pattern: Pattern, stopId: string | null): void {
   changeEntry(timetable, pattern, () => ({ pinned: true, stopId }));

@@ -10,6 +10,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { ArrivalNotices } from '@/components/transit/ArrivalNotices';
 import { listNotices } from '@/core/arrivals/liveData';
 import { getDistanceM, type Coordinate } from '@/core/geo';
+import { MS_PER_MINUTE } from '@/core/time';
 import {
   filterNearbyStops,
   findNearbyStops,
@@ -20,11 +21,13 @@ import type { StopWithDistance } from '@/core/timetable/stopsWithin';
 import { createStopsQuery, useArrivals } from '@/hooks/useArrivals';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useHeldValue } from '@/hooks/useHeldValue';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useTimetable } from '@/hooks/useTimetable';
 import { useTabNavigation } from '@/navigation/useTabNavigation';
 import { metrics } from '@/theme/metrics';
 import { formatDistance } from '@/translations/format';
 
+import { listCardServices } from './listCardServices';
 import { NearbyCard } from './NearbyCard';
 
 /** The cards that fit on a screen, polled until the list reports which are visible. */
@@ -37,6 +40,8 @@ const MOVEMENT_THRESHOLD_M = 50;
 interface NearbyListProps {
   position: Coordinate;
   filter: NearbyFilter;
+  /** Leaves out the routes without a departure soon, and the stops that then have none. */
+  isRunningOnly: boolean;
   onClearFilter: () => void;
 }
 
@@ -44,6 +49,7 @@ interface NearbyListProps {
 export function NearbyList({
   position: latestPosition,
   filter,
+  isRunningOnly,
   onClearFilter,
 }: NearbyListProps): ReactNode {
   const { t } = useTranslation();
@@ -55,9 +61,16 @@ export function NearbyList({
 
   const position = useHeldValue(latestPosition, isTouched || isScrolled);
   const nearby = useMemo(() => findNearbyStops(timetable, position), [position, timetable]);
+  const minuteStartMs = Math.floor(useNowMs() / MS_PER_MINUTE) * MS_PER_MINUTE;
+  const runningAtMs = useHeldValue(isRunningOnly ? minuteStartMs : null, isTouched || isScrolled);
   const stops = useMemo(
-    () => filterNearbyStops(timetable, nearby.stops, filter),
-    [filter, nearby, timetable],
+    () =>
+      filterNearbyStops(timetable, nearby.stops, filter).filter(
+        ({ stop }) =>
+          runningAtMs === null ||
+          listCardServices(timetable, stop, filter.keyword, runningAtMs).length > 0,
+      ),
+    [filter, nearby, runningAtMs, timetable],
   );
   const visibleStops = useDebouncedValue(visibleIndexes).flatMap(
     (index) => stops.at(index)?.stop ?? [],
@@ -101,7 +114,13 @@ export function NearbyList({
         data={stops}
         keyExtractor={({ stop }) => stop.id}
         renderItem={({ item }) => (
-          <NearbyCard {...item} position={position} keyword={filter.keyword} context={context} />
+          <NearbyCard
+            {...item}
+            position={position}
+            keyword={filter.keyword}
+            runningAtMs={runningAtMs}
+            context={context}
+          />
         )}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={

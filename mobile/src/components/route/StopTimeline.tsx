@@ -5,6 +5,7 @@ import { RefreshControl, type ScrollView } from 'react-native-gesture-handler';
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import { getDayNumber, getDayStartMs } from '@/core/time';
 import type { Arrivals } from '@/hooks/useArrivals';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
@@ -35,8 +36,9 @@ export function StopTimeline({
 }: StopTimelineProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  const isShortScreen = useIsShortScreen();
   // Where there is room, the previous stop stays in view.
-  const scrollMargin = useIsShortScreen() ? 0 : metrics.rowHeight;
+  const scrollMargin = useIsLargeText() || isShortScreen ? 0 : metrics.rowHeight;
   const focusOffset = useRef(0);
   const hasBeenTouched = useRef(false);
   // A row needs only the date, to say "tomorrow".

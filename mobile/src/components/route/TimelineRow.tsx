@@ -33,7 +33,7 @@ interface TimelineRowProps {
 
 /** A route has up to 100 rows and rebuilds their boards on each clock tick, mostly unchanged. */
 export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): ReactNode {
-  const { serviceBoard, nowMs, fare, isLast, isFocused, isPinned, distanceM } = props;
+  const { serviceBoard, nowMs, fare, isFirst, isLast, isFocused, isPinned, distanceM } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useColors();
@@ -61,7 +61,8 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
       }
       subtitle={details}
       serviceBoard={isLast ? undefined : serviceBoard}
-      hasLaterArrivals={isRealtime}
+      // Three clock times on every row would crowd the list.
+      maxArrivalCount={isRealtime || isFocused || isFirst ? undefined : 1}
       nowMs={nowMs}
       label={joinPhrases(
         stop.name[language],

@@ -1,5 +1,6 @@
+import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChips } from '@/components/common/FilterChips';
@@ -14,11 +15,14 @@ export function CompanyChips(): ReactNode {
   const language = useLanguage();
   const { agencies } = useTimetable();
   const agencyIds = useCompanyFilter();
+  // A filter stored on an earlier launch comes first, or its chip could be out of view.
+  const [initialIds] = useState(agencyIds);
+  const sortedAgencies = sortBy(agencies, ({ id }) => !initialIds.includes(id));
   return (
     <FilterChips
       chips={[
         { label: t('common.all'), isSelected: agencyIds.length === 0, onPress: clearCompanyFilter },
-        ...agencies.map(({ id, name }) => ({
+        ...sortedAgencies.map(({ id, name }) => ({
           label: name[language],
           isSelected: agencyIds.includes(id),
           onPress: () => updateSettings({ companyFilter: xor(agencyIds, [id]) }),

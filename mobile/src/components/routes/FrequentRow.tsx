@@ -71,7 +71,8 @@ export function FrequentRow({ row, nowMs, hasTime, isDisabled }: FrequentRowProp
         </>
       }
       serviceBoard={hasTime ? serviceBoard : undefined}
-      hasLaterArrivals={serviceBoard?.board.arrivals.at(0)?.source === 'realtime'}
+      // Three clock times would leave no room for the stop's name.
+      maxArrivalCount={serviceBoard?.board.arrivals.at(0)?.source === 'scheduled' ? 2 : undefined}
       nowMs={nowMs}
       label={joinPhrases(
         formatRouteTitle(t, language, route, destination),

@@ -10,7 +10,8 @@ import { useTimetable } from '@/hooks/useTimetable';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 
-const KEY_HEIGHT = 52;
+/** Four rows of digits are as high as five rows of letters. */
+const KEY_HEIGHT = (5 * metrics.touchTarget) / 4;
 const KEY_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -155,10 +156,9 @@ const useStyles = createThemedStyles((colors) => ({
   key: { height: KEY_HEIGHT, alignItems: 'center', justifyContent: 'center', padding: 3 },
   compactKey: { height: metrics.touchTarget },
   digit: { flex: 1 },
-  // The last row is cut short, which shows that the letters scroll.
   letterGrid: { flex: 1, height: KEY_ROWS.length * KEY_HEIGHT },
   letterGridContent: { flexDirection: 'row', flexWrap: 'wrap' },
-  gridLetter: { width: '33.3%', height: 46 },
+  gridLetter: { width: '33.3%', height: metrics.touchTarget },
   letterRow: { flexGrow: 0, height: metrics.touchTarget },
   rowLetter: { width: 47 },
   face: {

@@ -43,7 +43,7 @@ export function StopHeader({ stop, position }: StopHeaderProps): ReactNode {
         >
           {stop.name[language]}
         </AppText>
-        <AppText variant="secondary">
+        <AppText variant="secondary" maxFontSizeMultiplier={1.5}>
           {joinDetails(
             stop.name[language === 'en' ? 'zh' : 'en'],
             code

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { formatHeadway } from '@/components/transit/routeText';
-import { formatClockTime, getDayStartMs } from '@/core/time';
 import type { HeadwayRange } from '@/core/timetable/servicePeriods';
 import { findCurrentPeriod, type DaySchedule } from '@/core/timetable/weeklySchedule';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { joinPhrases } from '@/translations/joinText';
+
+import { formatServiceTime, formatServiceTimeRange } from './serviceTimeText';
 
 interface ScheduleCardProps {
   schedule: DaySchedule;
@@ -43,6 +44,9 @@ export function ScheduleCard({ schedule, nowSeconds }: ScheduleCardProps): React
           />
         ) : (
           <View key={period.departures[0]} style={[styles.row, styles.times]}>
+            {period.departures[0] < firstSeconds && (
+              <AppText variant="secondary">{t('transit.timetable.earlyHours')}</AppText>
+            )}
             {period.departures.map((seconds) => (
               <DepartureTime key={seconds} seconds={seconds} isNext={seconds === nextSeconds} />
             ))}
@@ -51,10 +55,6 @@ export function ScheduleCard({ schedule, nowSeconds }: ScheduleCardProps): React
       )}
     </Card>
   );
-}
-
-function formatServiceTime(seconds: number): string {
-  return formatClockTime(getDayStartMs(1) + seconds * 1000);
 }
 
 function LabelledTime({ label, seconds }: { label: string; seconds: number }): ReactNode {
@@ -78,9 +78,7 @@ function HeadwayRow({ departures, headway, isCurrent }: HeadwayRowProps): ReactN
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
-  const timeRange = [departures[0], departures[departures.length - 1]]
-    .map(formatServiceTime)
-    .join(' – ');
+  const timeRange = formatServiceTimeRange(departures[0], departures[departures.length - 1]);
   const nowLabel = t('transit.timetable.now');
   return (
     <View

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import groupBy from 'lodash/groupBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import type { ServiceAlert } from '@/core/arrivals/types';
+import type { Language } from '@/core/language';
 import { isDeviceInOtherTimeZone } from '@/core/time';
+import type { Route } from '@/core/timetable/types';
 import type { Arrivals } from '@/hooks/useArrivals';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTimetable } from '@/hooks/useTimetable';
@@ -56,7 +59,7 @@ function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): ReactNod
 
   return Object.entries(alertsByText).map(([text, group]) => {
     const routes = group.flatMap(({ routeId }) => routesById.get(routeId) ?? []);
-    const routeNames = listRouteNames(routes, language);
+    const routeNames = formatAlertRoutes(t, language, routes);
     const { kind, url } = group[0];
     return (
       <Notice
@@ -69,6 +72,14 @@ function AlertNotices({ alerts }: { alerts: (ServiceAlert | null)[] }): ReactNod
       />
     );
   });
+}
+
+/** For example `Routes 1, 1A` or `Tsuen Wan Line`. */
+function formatAlertRoutes(t: TFunction, language: Language, routes: Route[]): string {
+  const names = listRouteNames(routes, language);
+  return routes.every(({ shortName }) => shortName !== '')
+    ? t('transit.arrivals.routeNumbers', { count: new Set(routes).size, numbers: names })
+    : names;
 }
 
 const styles = StyleSheet.create({

@@ -1,87 +1,109 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { metrics } from '@/theme/metrics';
 
-import { ArrivalCaption, ArrivalHeadline, ArrivalTime } from './ArrivalTime';
+import { ArrivalCaption, ArrivalHeadline } from './ArrivalTime';
 
-/** With less room beside it, the time moves to its own line. Large text needs disproportionately more. */
-const MIN_TEXT_WIDTH = 52;
+/** With less width left for the text beside it, a time wraps to its own line. */
+const MIN_TEXT_WIDTH = 64;
 
 interface ArrivalRowProps extends Omit<PressableProps, 'style' | 'children'> {
   leading?: ReactNode;
   title: ReactNode;
-  /** Without one, the row is lower and shows only the next arrival. */
+  /** Without one, the row is lower. */
   subtitle?: ReactNode;
   /** Without one, the row shows no time. */
   serviceBoard?: ServiceBoard;
   nowMs: number;
-  hasLaterArrivals?: boolean;
+  maxArrivalCount?: number;
   /** The row as one sentence, for screen readers. */
   label: string;
 }
 
-/** The title shares a line with the next arrival, and the subtitle with the later ones. */
 export function ArrivalRow({
   leading,
   title,
   subtitle,
   serviceBoard,
   nowMs,
-  hasLaterArrivals,
+  maxArrivalCount,
   label,
   ...pressableProps
 }: ArrivalRowProps): ReactNode {
-  const textStyle = [
-    styles.text,
-    { flexBasis: MIN_TEXT_WIDTH * useWindowDimensions().fontScale ** 2 },
-  ];
-  const isCompact = subtitle === undefined;
+  const isLargeText = useIsLargeText();
+  const FullLayout = isLargeText ? StackedLayout : GridLayout;
+  const Layout = subtitle === undefined ? CompactLayout : FullLayout;
   return (
-    <Touchable
-      aria-label={label}
-      {...pressableProps}
-      style={[styles.row, isCompact && styles.compactRow]}
-    >
+    <Touchable aria-label={label} {...pressableProps} style={styles.row}>
       {leading}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="row" style={textStyle}>
-            {title}
-          </AppText>
-          {serviceBoard && !isCompact && <ArrivalHeadline {...serviceBoard} />}
-          {serviceBoard && isCompact && (
-            <ArrivalTime {...serviceBoard} nowMs={nowMs} hasLaterArrivals={false} />
-          )}
-        </View>
-        {!isCompact && (
-          <View style={[styles.line, styles.secondLine]}>
-            <AppText variant="secondary" style={textStyle}>
-              {subtitle}
-            </AppText>
-            {serviceBoard && (
-              <ArrivalCaption {...serviceBoard} nowMs={nowMs} hasLaterArrivals={hasLaterArrivals} />
-            )}
-          </View>
-        )}
-      </View>
+      <Layout
+        title={<AppText variant="row">{title}</AppText>}
+        subtitle={Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+        headline={serviceBoard && <ArrivalHeadline {...serviceBoard} />}
+        caption={
+          serviceBoard && (
+            <ArrivalCaption {...serviceBoard} nowMs={nowMs} maxArrivalCount={maxArrivalCount} />
+          )
+        }
+      />
     </Touchable>
   );
 }
 
+type LayoutProps = Record<'title' | 'subtitle' | 'headline' | 'caption', ReactNode>;
+
+/** The title shares a line with the next arrival, and the subtitle with the later ones. */
+function GridLayout({ title, subtitle, headline, caption }: LayoutProps): ReactNode {
+  return (
+    <View style={styles.content}>
+      <View style={styles.line}>
+        <View style={styles.text}>{title}</View>
+        {headline}
+      </View>
+      <View style={[styles.line, styles.secondLine]}>
+        <View style={styles.text}>{subtitle}</View>
+        {caption}
+      </View>
+    </View>
+  );
+}
+
+function CompactLayout({ title, headline, caption }: LayoutProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.line, styles.compactContent]}>
+      <View style={[styles.text, isLargeText && styles.largeText]}>{title}</View>
+      <View style={styles.time}>
+        {headline}
+        {caption}
+      </View>
+    </View>
+  );
+}
+
+/** Gives the title and the subtitle the full width, with the arrivals between them. */
+function StackedLayout({ title, subtitle, headline, caption }: LayoutProps): ReactNode {
+  return (
+    <View style={styles.content}>
+      {title}
+      <View style={[styles.line, styles.stackedLine]}>
+        {headline}
+        {caption}
+      </View>
+      {subtitle}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: metrics.rowHeight,
-    paddingHorizontal: metrics.margin,
-  },
-  compactRow: { minHeight: 58 },
-  lines: { flex: 1, paddingVertical: 7 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: metrics.margin },
+  content: { flex: 1, justifyContent: 'center', minHeight: metrics.rowHeight, paddingVertical: 9 },
+  compactContent: { flex: 1, alignContent: 'center', minHeight: 58, paddingVertical: 7 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -90,5 +112,9 @@ const styles = StyleSheet.create({
     columnGap: 10,
   },
   secondLine: { alignItems: 'flex-start' },
-  text: { flexGrow: 1, flexShrink: 1 },
+  stackedLine: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  // The time wraps to its own line before the title does.
+  largeText: { flexBasis: 'auto' },
+  time: { alignItems: 'flex-end' },
 });

@@ -13,8 +13,8 @@ import { formatLaterArrivals, formatNextRun, formatStatus } from './arrivalText'
 
 interface ArrivalTimeProps extends ServiceBoard {
   nowMs: number;
-  /** False leaves out the second and third arrival. */
-  hasLaterArrivals?: boolean;
+  /** Includes the arrival in the headline. Defaults to all of the board's. */
+  maxArrivalCount?: number;
 }
 
 /** The next arrival above its caption. The enclosing row carries the label (`describeBoard`). */
@@ -58,13 +58,13 @@ export function ArrivalHeadline({ service, board }: ServiceBoard): ReactNode {
 export function ArrivalCaption({
   board: { arrivals, status },
   nowMs,
-  hasLaterArrivals = true,
+  maxArrivalCount = arrivals.length,
 }: ArrivalTimeProps): ReactNode {
   const { t } = useTranslation();
   const first = arrivals.at(0);
   const isScheduled = first?.source === 'scheduled' && !first.hasDeparted;
   // After "Departed", the following vehicle is what the rider waits for.
-  const shownCount = hasLaterArrivals ? arrivals.length : first?.hasDeparted ? 2 : 1;
+  const shownCount = first?.hasDeparted ? Math.max(2, maxArrivalCount) : maxArrivalCount;
   const text = first
     ? formatLaterArrivals(t, arrivals.slice(0, shownCount))
     : formatNextRun(t, status, nowMs);
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
   column: { alignItems: 'flex-end' },
   countdown: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   word: { fontSize: 17, lineHeight: 26, fontWeight: '700' },
-  status: { fontSize: 13, fontWeight: '500', textAlign: 'right' },
-  caption: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+  status: { fontSize: 13, fontWeight: '500' },
+  caption: { fontVariant: ['tabular-nums'] },
 });

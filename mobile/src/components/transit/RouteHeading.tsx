@@ -19,11 +19,11 @@ interface RouteHeadingProps {
   pattern: Pattern;
   /** Ends the secondary line. */
   note?: string;
-  onChangePattern: (pattern: Pattern) => void;
+  onSwitchDirection: (oppositePattern: Pattern) => void;
 }
 
 /** The badge, destination, operator and origin, with the direction switch of a two-way route. */
-export function RouteHeading({ pattern, note, onChangePattern }: RouteHeadingProps): ReactNode {
+export function RouteHeading({ pattern, note, onSwitchDirection }: RouteHeadingProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const timetable = useTimetable();
@@ -54,7 +54,7 @@ export function RouteHeading({ pattern, note, onChangePattern }: RouteHeadingPro
           variant="tonal"
           icon="swap-vertical"
           label={t('transit.route.switchDirection')}
-          onPress={() => onChangePattern(oppositePattern)}
+          onPress={() => onSwitchDirection(oppositePattern)}
         />
       )}
     </View>

@@ -11,7 +11,7 @@ import { ArrivalRow } from './ArrivalRow';
 import { describeBoard, formatArrivalNotes, getNextDestination } from './arrivalText';
 import { DestinationText } from './DestinationText';
 import { RouteBadge } from './RouteBadge';
-import { formatOperator, formatRouteTitle } from './routeText';
+import { formatOperator, formatRouteTitle, getRouteName } from './routeText';
 
 interface ServiceRowProps {
   serviceBoard: ServiceBoard;
@@ -27,8 +27,8 @@ export function ServiceRow({ serviceBoard, nowMs, isCompact = false }: ServiceRo
   const timetable = useTimetable();
   const { route, pattern, stop } = serviceBoard.service;
   const destination = getNextDestination(serviceBoard)[language];
+  const operator = formatOperator(language, timetable, route);
   const details = joinDetails(
-    formatOperator(language, timetable, route),
     route.isCircular && t('transit.circular'),
     pattern.destination[language] === destination && pattern.label?.[language],
     formatArrivalNotes(t, language, serviceBoard),
@@ -38,11 +38,13 @@ export function ServiceRow({ serviceBoard, nowMs, isCompact = false }: ServiceRo
     <ArrivalRow
       leading={<RouteBadge route={route} />}
       title={<DestinationText destination={destination} />}
-      subtitle={isCompact ? undefined : details}
+      subtitle={isCompact ? undefined : joinDetails(operator, details)}
       serviceBoard={serviceBoard}
+      maxArrivalCount={isCompact ? 1 : undefined}
       nowMs={nowMs}
       label={joinPhrases(
         formatRouteTitle(t, language, route, destination),
+        operator !== getRouteName(route, language) && operator,
         details,
         describeBoard(t, serviceBoard, nowMs),
       )}

@@ -1,5 +1,6 @@
 /** The wording of an arrival board. */
 import type { TFunction } from 'i18next';
+import groupBy from 'lodash/groupBy';
 
 import type { ServiceBoard } from '@/core/arrivals/boardOrder';
 import type { Arrival, BoardStatus } from '@/core/arrivals/types';
@@ -40,19 +41,19 @@ export function formatNextDeparture(
     : t('transit.arrivals.nextAt', { time: formatDayAndTime(t, departureMs, nowMs) });
 }
 
-/** For example `9, 17 min`, `09:58, 10:07` or `9 min, 10:07 scheduled`. */
+/** For example `9, 17 min`, `09:58, 10:07` or `9 min · 10:07 scheduled`. */
 export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]): string {
-  return later
-    .map((arrival, index) => {
-      if (arrival.source === 'realtime') {
-        const isUnitShared = later[index + 1]?.source === 'realtime';
-        return isUnitShared ? arrival.minutes : t('common.minutes', { count: arrival.minutes });
-      }
-      const time = formatClockTime(arrival.etaMs);
-      const isLabelled = first.source === 'scheduled' || later[index + 1]?.source === 'scheduled';
-      return isLabelled ? time : t('transit.arrivals.scheduledAt', { time });
-    })
-    .join(', ');
+  const formatGroup = (arrivals: Arrival[]): string => {
+    if (arrivals[0].source === 'realtime') {
+      const minutes = arrivals.map((arrival) => arrival.minutes).join(', ');
+      return t('transit.arrivals.inMinutes', { minutes });
+    }
+    const time = arrivals.map(({ etaMs }) => formatClockTime(etaMs)).join(', ');
+    // The caption of a scheduled first arrival already has the label.
+    return first.source === 'scheduled' ? time : t('transit.arrivals.scheduledAt', { time });
+  };
+  // There are at most two later arrivals, so grouping keeps their order.
+  return joinDetails(...Object.values(groupBy(later, 'source')).map(formatGroup));
 }
 
 /** The next vehicle's own terminus, which on a branching line need not be the usual one. */

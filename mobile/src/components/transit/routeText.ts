@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '@/core/language';
 import type { HeadwayRange } from '@/core/timetable/servicePeriods';
-import type { Route, Timetable } from '@/core/timetable/types';
+import type { Pattern, Route, Timetable } from '@/core/timetable/types';
 
 import { joinNames } from './joinNames';
 
@@ -22,6 +22,14 @@ export function formatRouteTitle(
   destination: string,
 ): string {
   return `${getRouteName(route, language)} ${t('transit.toDestination', { destination })}`;
+}
+
+/** For example `Admiralty to Lo Wu`. */
+export function formatTerminals(t: TFunction, language: Language, pattern: Pattern): string {
+  return t('transit.terminals', {
+    origin: pattern.origin[language],
+    destination: pattern.destination[language],
+  });
 }
 
 /** The first few distinct names of `routes`: `1, 1A, 2, 6…`. */

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { synchronizeClock } from '@/services/clock';
+import { updateSettings } from '@/stores/settingsStore';
 import { lightColors } from '@/theme/colors';
 
 import type { FakeArrivalsSource } from '../../fakes/FakeArrivalsSource';
@@ -36,6 +38,18 @@ describe('live times', () => {
     await openStop({ predictions: [records.predict(360, { source: 'scheduled' })] });
 
     expect(getRow()).toHaveTextContent(/09:47.*scheduled/);
+  });
+
+  test.each([
+    ['en', '09:51, 10:01 scheduled'],
+    ['zh', '預定 09:51, 10:01'],
+  ] as const)('labels both later scheduled times together in %s', async (language, expected) => {
+    updateSettings({ language });
+    const later = [600, 1200].map((seconds) => records.predict(seconds, { source: 'scheduled' }));
+
+    await openStop({ predictions: [records.predict(120), ...later] });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('greys a value older than 2 minutes', async () => {
@@ -129,7 +143,7 @@ describe('a service that is not running', () => {
   test('shows a suspension and no time', async () => {
     await openStop({ predictions: [records.predict(300)], alerts: [records.alert('suspension')] });
 
-    expect(screen.getByText('1: Typhoon signal No. 8 is in force')).toBeOnTheScreen();
+    expect(screen.getByText('Route 1: Typhoon signal No. 8 is in force')).toBeOnTheScreen();
     expect(getRow()).toHaveAccessibleName('1 to Star Ferry, KMB, Suspended');
   });
 
@@ -154,6 +168,23 @@ describe('a service that is not running', () => {
     expect(screen.getByRole('button', { name: /^287P to/ })).toHaveTextContent(
       /Not running today.*Next: Mon 07:20/,
     );
+  });
+});
+
+describe('text size', () => {
+  const initialWindow = Dimensions.get('window');
+
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  test.each([
+    [1, 'beside the operator', /1 min.*KMB.*9 min/],
+    [2, 'above the operator', /1 min.*9 min.*KMB/],
+  ])('at font scale %i, the later arrivals are %s', async (fontScale, _, expectedOrder) => {
+    Dimensions.set({ window: { ...initialWindow, fontScale } });
+
+    await openStop({ predictions: [records.predict(70), records.predict(550)] });
+
+    expect(getRow()).toHaveTextContent(expectedOrder);
   });
 });
 

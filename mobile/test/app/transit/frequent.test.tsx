@@ -38,14 +38,30 @@ test('opening a route adds 1 to its count', async () => {
   expect(useFrequentStore.getState().entries).toMatchObject([{ routeId: '1053', useCount: 4 }]);
 });
 
-test('switching direction in a route opened from Frequent changes no count', async () => {
-  await storeEntries({ routeId: '1053', useCount: 3 });
-  const { user } = await renderApp();
-  await pressButton(user, /^1A to/);
+test('switching direction moves the use to the direction shown', async () => {
+  const { user } = await renderApp({ url: '/route/1001' });
 
   await pressButton(user, 'Switch direction');
 
-  expect(useFrequentStore.getState().entries).toMatchObject([{ direction: 1, useCount: 4 }]);
+  expect(useFrequentStore.getState().entries).toMatchObject([{ direction: 2, useCount: 1 }]);
+});
+
+test('switching direction keeps the earlier uses of the previous direction', async () => {
+  await storeEntries({ routeId: '1001', useCount: 3 });
+  const { user } = await renderApp({ url: '/route/1001' });
+
+  await pressButton(user, 'Switch direction');
+
+  expect(useFrequentStore.getState().entries[0]).toMatchObject({ direction: 1, useCount: 3 });
+});
+
+test('switching direction keeps a direction that was just pinned', async () => {
+  const { user } = await renderApp({ url: '/route/1001' });
+  await pressButton(user, 'Pin to Frequent');
+
+  await pressButton(user, 'Switch direction');
+
+  expect(useFrequentStore.getState().entries[0]).toMatchObject({ direction: 1, pinned: true });
 });
 
 test('lists pinned routes above more used ones', async () => {
@@ -80,6 +96,15 @@ test('shows the stop that the rider pinned instead of the nearest', async () => 
   expect(getButtonLabels(FREQUENT_ROW)).toEqual([
     expect.stringMatching(/pinned, La Salle Road.*scheduled/),
   ]);
+});
+
+test('shows the following departure after a scheduled one', async () => {
+  await storeEntries({ routeId: '1001', stopId: '4001' });
+  await renderApp();
+
+  expect(screen.getByRole('button', { name: /^1 to / })).toHaveTextContent(
+    /09:45.*scheduled · 09:50(?!,)/,
+  );
 });
 
 test('shows no arrivals without a location or a pinned stop', async () => {

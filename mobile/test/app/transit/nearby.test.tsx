@@ -67,6 +67,16 @@ describe('the list', () => {
     expect(await screen.findByText(/^Tsuen Wan Line: Typhoon signal/)).toBeOnTheScreen();
   });
 
+  test("names a stop's other trams by destination", async () => {
+    const { user } = await openNearby({ position: { lat: 22.2763, lon: 114.1733 } });
+
+    await pressButton(user, 'Tram');
+
+    expect(screen.getByRole('button', { name: /^2 more routes/ })).toHaveTextContent(
+      /to [A-Z][\w ]+, to [A-Z]/,
+    );
+  });
+
   test('polls only the first cards, in one request', async () => {
     const { services } = await openNearby();
 
@@ -92,7 +102,7 @@ describe('filters', () => {
   test('by stop name', async () => {
     const { user } = await openNearby();
 
-    await typeAndWaitForDebounce(user, 'Stop name or route number', 'middle');
+    await typeAndWaitForDebounce(user, 'Stop name or route no.', 'middle');
 
     expect(getStopNames()).toEqual(['Middle Road', 'Middle Road']);
   });
@@ -100,7 +110,7 @@ describe('filters', () => {
   test('by route number, listing only that route', async () => {
     const { user } = await openNearby();
 
-    await typeAndWaitForDebounce(user, 'Stop name or route number', '1a');
+    await typeAndWaitForDebounce(user, 'Stop name or route no.', '1a');
 
     expect(new Set(getButtonLabels(/^\w+ to /).map((label) => label.split(' ')[0]))).toEqual(
       new Set(['1A']),
@@ -113,6 +123,29 @@ describe('filters', () => {
     await pressButton(user, 'MTR');
 
     expect(getStopNames()).toEqual(['Tsim Sha Tsui', 'East Tsim Sha Tsui']);
+  });
+
+  describe('"Running now" at 01:30', () => {
+    async function selectRunningNow() {
+      const { user } = await renderApp({ url: '/nearby', now: '2027-01-14T01:30:00+08:00' });
+      await pressButton(user, 'Running now');
+    }
+
+    test('leaves out the stops whose services have ended', async () => {
+      await selectRunningNow();
+
+      expect(new Set(getStopNames())).toEqual(
+        new Set(['Kowloon Mosque', 'Star Ferry Bus Terminus']),
+      );
+    });
+
+    test('leaves out the routes that have ended', async () => {
+      await selectRunningNow();
+
+      const routeNumbers = getButtonLabels(/^\w+ to /).map((label) => label.split(' ')[0]);
+
+      expect(new Set(routeNumbers)).toEqual(new Set(['N21']));
+    });
   });
 
   test('can be cleared when nothing matches', async () => {
@@ -178,6 +211,13 @@ describe('without a position in Hong Kong', () => {
     await pressButton(user, 'Open settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('hides the filters', async () => {
+    await openNearby({ permission: 'denied' });
+
+    expect(screen.queryByLabelText('Stop name or route no.')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Bus' })).toBeNull();
   });
 
   test('shows an empty state when the device has no position', async () => {

@@ -69,6 +69,15 @@ test("highlights the rider's nearest stop", async () => {
   expect(screen.getByRole('button', { name: /^Middle Road, Nearest, \d+ m/ })).toBeSelected();
 });
 
+test('marks no stop as nearest when all are over 2 km away', async () => {
+  await renderApp({
+    url: '/route/1001',
+    prepare: ({ location }) => (location.position = { lat: 22.2025, lon: 114.0285 }),
+  });
+
+  expect(getButtonLabels(/Nearest/)).toEqual([]);
+});
+
 test('highlights the stop that the rider came from', async () => {
   const { user } = await renderApp({ url: '/stop/4006' });
 
@@ -87,6 +96,12 @@ test('shows the live arrival at a stop', async () => {
   expect(
     await screen.findByRole('button', { name: /^La Salle Road.*live, in 4 min/ }),
   ).toBeOnTheScreen();
+});
+
+test('shows the later scheduled departures at the origin', async () => {
+  await renderApp({ url: '/route/1001' });
+
+  expect(screen.getByRole('button', { name: /^Chuk Yuen/ })).toHaveTextContent(/09:50, 09:55/);
 });
 
 test('shows the fare from a stop', async () => {

@@ -29,7 +29,7 @@ describe('search', () => {
 
     await typeAndWaitForDebounce(user, 'Route number', '1');
 
-    expect(screen.getByRole('button', { name: /^1, The Peak/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /^1, between The Peak/ })).toHaveTextContent(
       /Minibus · Hong Kong Island/,
     );
   });
@@ -41,6 +41,16 @@ describe('search', () => {
 
     expect(screen.getByRole('button', { name: /^N21, / })).toHaveTextContent(
       /Not running now · Next: tomorrow 00:30/,
+    );
+  });
+
+  test('titles an MTR line by its name', async () => {
+    const { user } = await renderApp();
+
+    await pressButton(user, 'MTR');
+
+    expect(screen.getByRole('button', { name: /Tsuen Wan Line$/ })).toHaveTextContent(
+      /Tsuen Wan Line.*Central.*Tsuen Wan$/,
     );
   });
 
@@ -69,7 +79,9 @@ describe('search', () => {
 
     await typeAndWaitForDebounce(user, 'Stop, station or line name', 'star ferry');
 
-    expect(getButtonLabels(/Star Ferry/)[0]).toMatch(/^Tsim Sha Tsui and Central, Star Ferry/);
+    expect(getButtonLabels(/Star Ferry/)[0]).toMatch(
+      /^between Tsim Sha Tsui and Central, Star Ferry/,
+    );
   });
 });
 
@@ -98,6 +110,13 @@ describe('company chips', () => {
     await pressButton(user, 'Show all companies');
 
     expect(getButtonLabels(/^1A, /)).toHaveLength(1);
+  });
+
+  test('start with the company stored on an earlier launch', async () => {
+    updateSettings({ companyFilter: ['NLB'] });
+    await renderApp();
+
+    expect(getButtonLabels(/^(KMB|Lantao Bus)$/).slice(0, 2)).toEqual(['Lantao Bus', 'KMB']);
   });
 
   test('ignore a stored company that has left the timetable', async () => {

@@ -39,3 +39,15 @@ test('shows an empty state for a type of day without departures', async () => {
 
   expect(screen.getByText('No departures on these days')).toBeOnTheScreen();
 });
+
+test("lists a railway's short workings with their first and last departure", async () => {
+  await renderApp({ url: '/timetable/MTR-EAL' });
+
+  expect(screen.getByLabelText('Hung Hom to Sha Tin, 05:30 – 05:54')).toBeOnTheScreen();
+});
+
+test('titles the card of a line with short workings by both terminals', async () => {
+  await renderApp({ url: '/timetable/MTR-EAL' });
+
+  expect(screen.getByRole('heading', { name: 'Admiralty to Sha Tin' })).toBeOnTheScreen();
+});
