@@ -23,6 +23,7 @@ const MAX_LOCAL_COUNT = 8;
 const MAX_MERGED_COUNT = 15;
 const MAX_STOP_CANDIDATE_COUNT = 30;
 const DUPLICATE_DISTANCE_M = 500;
+const STATION_AREA_RADIUS_M = 800;
 const MAX_CONTEXT_DISTANCE_M = 2500;
 
 /** Street stops are many and share names with what they serve, so they rank one step lower. */
@@ -32,6 +33,9 @@ const PARTIAL_ALIAS_PENALTY = 2;
 
 const getMtrStations = cachePerTimetable(({ stops }) =>
   stops.filter((stop) => stop.id.startsWith('MTR-')),
+);
+const getDistricts = cachePerTimetable(({ landmarks }) =>
+  landmarks.filter(({ kind }) => kind === 'district'),
 );
 
 /** 0 for a whole name or alias, 1 for the start of a name, 2 for any other part of it. */
@@ -55,11 +59,17 @@ function suggestLandmark({ name, kind, lat, lon }: Landmark): LocationSuggestion
   return { centre: { label: name, lat, lon }, kind };
 }
 
-/** The name of the nearest MTR station, by which people in Hong Kong name an area. */
+/** People in Hong Kong name an area by its MTR station or, away from one, by its district. */
 function findArea(timetable: Timetable, centre: SearchCentre): BilingualText | undefined {
-  const station = minBy(getMtrStations(timetable), (stop) => getDistanceM(stop, centre));
-  if (!station || getDistanceM(station, centre) > MAX_CONTEXT_DISTANCE_M) return undefined;
-  return station.name.en === centre.label.en ? undefined : station.name;
+  const findNearest = (areas: (Stop | Landmark)[], radiusM: number) => {
+    const nearest = minBy(areas, (area) => getDistanceM(area, centre));
+    return nearest && getDistanceM(nearest, centre) <= radiusM ? nearest : undefined;
+  };
+  const stations = getMtrStations(timetable);
+  const area =
+    findNearest(stations, STATION_AREA_RADIUS_M) ??
+    findNearest([...stations, ...getDistricts(timetable)], MAX_CONTEXT_DISTANCE_M);
+  return area?.name.en === centre.label.en ? undefined : area?.name;
 }
 
 /** Stations, landmarks and stops that match `searchText`, best first. */

@@ -20,6 +20,9 @@ const timetable = buildTimetable({
     createLandmark('Razor Hill', ['Tai Po Tsai Shan'], 1000),
     createLandmark('LKF Tower', [], 9100),
     createLandmark('Lan Kwai Fong', ['LKF'], 9200),
+    createLandmark('Peak Tower', [], 11_000),
+    { ...createLandmark('Soho', [], 9300), kind: 'district' },
+    { ...createLandmark('Mid-Levels', [], 11_500), kind: 'district' },
   ],
 });
 
@@ -36,6 +39,7 @@ it('ranks a whole alias above a part of a name', () => {
 
 it.each([
   ['lan kwai fong', 'Central'],
+  ['peak tower', 'Mid-Levels'],
   ['razor hill', undefined],
   ['central', undefined],
 ])('gives "%s" the area %s', (searchText, expected) => {
