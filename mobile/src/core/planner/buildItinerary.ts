@@ -46,12 +46,15 @@ function createItineraryFromLegs(id: string, legs: Leg[], fareHkd: number | null
   const { startMs } = legs[0];
   const { endMs } = legs[legs.length - 1];
   const walks = legs.filter((leg) => leg.mode === 'walk');
+  const walkMin = convertToMinutes(sum(walks.map((leg) => leg.endMs - leg.startMs)));
+  // Clock times are shown without their seconds, and the duration must agree with them.
+  const clockMinutes = Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
   return {
     id,
     startMs,
     endMs,
-    durationMin: convertToMinutes(endMs - startMs),
-    walkMin: convertToMinutes(sum(walks.map((leg) => leg.endMs - leg.startMs))),
+    durationMin: walks.length === legs.length ? walkMin : Math.max(clockMinutes, 1),
+    walkMin,
     transfers: Math.max(legs.length - walks.length - 1, 0),
     fareHkd,
     tags: [],

@@ -57,7 +57,7 @@ export function selectJourneys(
   const ranked = journeys
     .filter((journey) => !journeys.some((other) => isRedundant(journey, other)))
     .sort(compareScores);
-  if (ranked.length === 0) return [];
+  if (ranked.length === 0) return earliest ? [earliest] : [];
 
   const [best] = ranked;
   const candidates = ranked.filter((journey) => !journey.hasShortHop && !journey.hasDoubtfulWalk);
@@ -90,7 +90,15 @@ function addEarlyJourney(selection: Selection, journeys: Journey[]): void {
 }
 
 function addAdvantages(selection: Selection): void {
-  const comparisons = [hasFewerTransfers, hasOtherMode, hasLessWalking, hasOtherMode, isCheaper];
+  // A repeated comparison adds the next step, such as the direct bus after a single transfer.
+  const comparisons = [
+    hasFewerTransfers,
+    hasFewerTransfers,
+    hasOtherMode,
+    hasLessWalking,
+    hasOtherMode,
+    isCheaper,
+  ];
   for (const comparison of comparisons) {
     addJourney(selection, findAlternatives(selection, comparison, ADVANTAGE_MARGIN)[0]);
   }

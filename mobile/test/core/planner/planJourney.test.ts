@@ -44,6 +44,16 @@ describe('rides', () => {
     ]);
   });
 
+  test('gives the duration between the clock times that are shown', async () => {
+    const routes = [createRoute('1', ['A', 'C'], { offsetsMin: [0, 5.75] })];
+    const [first] = await planOnNetwork({ stops, routes });
+    expect([
+      formatClockTime(first.startMs),
+      formatClockTime(first.endMs),
+      first.durationMin,
+    ]).toEqual(['10:00', '10:05', 5]);
+  });
+
   test('makes up to 3 transfers', async () => {
     const [first] = await planOnNetwork(createChain(4));
     expect(first.transfers).toBe(3);

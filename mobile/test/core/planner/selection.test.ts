@@ -38,6 +38,25 @@ describe('alternatives', () => {
     expect(listRoutes(await planWithConnection(35))).toEqual(['1+2', 'direct']);
   });
 
+  test('offers the direct ride beside journeys with two transfers and with one', async () => {
+    const rail = { mode: 'rail' } as const;
+    const itineraries = await planOnNetwork({
+      stops: createStops({ A: 0, B: 2000, D: 4000, C: 6000 }),
+      routes: [
+        createTrip('1', ['A', 'B'], 3, {}, rail),
+        createTrip('2', ['B', 'D'], 3, { departures: ['10:05'] }, rail),
+        createTrip('3', ['D', 'C'], 3, { departures: ['10:10', '10:18'] }, rail),
+        createTrip('feeder', ['A', 'D'], 16),
+        createTrip('direct', ['A', 'C'], 30),
+        createTrip('express', ['A', 'B'], 8),
+        createTrip('local', ['B', 'C'], 8, { departures: ['10:10'] }),
+      ],
+    });
+    expect(itineraries.map(({ transfers }) => transfers)).toEqual(
+      expect.arrayContaining([0, 1, 2]),
+    );
+  });
+
   test('offers a slower journey that walks much less', async () => {
     const itineraries = await planOnNetwork({
       stops: [...stops, { id: 'far', ...createCoordinate(6000, 700) }],

@@ -36,6 +36,14 @@ describe('walks to and from stops', () => {
     expect(getRideLegs(first)[0].fromStop.id).toBe('near');
   });
 
+  test('boards at the farther stop when the nearer one would mean a wait of over 2 hours', async () => {
+    const itineraries = await planOnNetwork({
+      stops: createStops({ far: -500, near: 100, C: 6000 }),
+      routes: [createRoute('1', ['far', 'near', 'C'], { departures: ['12:05'] })],
+    });
+    expect(itineraries.map(describeRides)).toEqual([['1 far 12:05 C 12:15']]);
+  });
+
   test('stays on board to the nearer stop, although walking would save a minute', async () => {
     const itineraries = await planOnNetwork({
       stops: createStops({ A: 0, far: 5680, near: 6000 }),
