@@ -16,16 +16,17 @@ _COUNTS_BY_KIND = {
     LocationKind.AIRPORT: 1,
     LocationKind.BUILDING: 130,
     LocationKind.DISTRICT: 260,
-    LocationKind.ESTATE: 620,
+    LocationKind.ESTATE: 930,
     LocationKind.HOSPITAL: 65,
     LocationKind.HOTEL: 380,
     LocationKind.LANDMARK: 280,
     LocationKind.MALL: 300,
     LocationKind.NATURE: 80,
     LocationKind.PARK: 110,
-    LocationKind.STREET: 100,
+    LocationKind.STREET: 3880,
     LocationKind.UNIVERSITY: 20,
     LocationKind.VENUE: 80,
+    LocationKind.VILLAGE: 1260,
 }
 
 
