@@ -27,6 +27,14 @@ def search_names(search):
 
 
 @pytest.fixture
+def geocode(client):
+    def request_geocode(query, **parameters):
+        return client.get("/geocode", params={"q": query, **parameters}).raise_for_status().json()
+
+    return request_geocode
+
+
+@pytest.fixture
 def run_command(database_url, tmp_path):
     environment = {"DATABASE_URL": database_url, "DATA_DIR": str(tmp_path)}
     return lambda *arguments: CliRunner().invoke(cli, list(map(str, arguments)), env=environment)

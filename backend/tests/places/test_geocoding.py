@@ -33,14 +33,6 @@ def import_locations(sources):
     sources.run_import()
 
 
-@pytest.fixture
-def geocode(client):
-    def request_geocode(query, **parameters):
-        return client.get("/geocode", params={"q": query, **parameters}).raise_for_status().json()
-
-    return request_geocode
-
-
 @pytest.mark.parametrize(
     ("query", "expected_label"),
     [
@@ -78,7 +70,9 @@ def test_finds_a_hotel_as_people_call_it(geocode, query):
     assert geocode(query)[0]["placeId"] == "lands-1"
 
 
-@pytest.mark.parametrize("query", ["paris tx", "Paris, United States", "美國巴黎"])
+@pytest.mark.parametrize(
+    "query", ["paris tx", "paris texas", "paris usa", "Paris, United States", "美國巴黎"]
+)
 def test_a_qualifier_selects_among_namesakes(geocode, query):
     assert [result["countryCode"] for result in geocode(query)] == ["US"]
 

@@ -152,11 +152,16 @@ def test_hiding_an_unknown_review_fails(run_command):
     assert run_command("hide-comment", UNKNOWN_REVIEW_ID).exit_code == 2
 
 
+def test_a_place_that_leaves_the_sources_is_not_found(client, sources):
+    sources.nodes.clear()
+    sources.run_import()
+    assert client.get(PLACE_PATH).status_code == 404
+
+
 def test_a_review_survives_the_absence_of_its_place(client, sources):
     put_review(client)
     node = sources.nodes.pop(1)
     sources.run_import()
-    assert client.get(PLACE_PATH).status_code == 404
     sources.nodes[1] = node
     sources.run_import()
     assert get_place(client)["rating"] == 4
@@ -178,6 +183,18 @@ def test_reviews_and_links_follow_a_merge(client, sources):
     sources.run_import()
     place = get_place(client, path=licence_path)
     assert (place["id"], place["rating"]) == ("osm-n1", 4)
+
+
+def test_a_link_follows_a_second_merge_after_its_source_is_gone(client, sources):
+    sources.add_node("Tea Terrace", amenity="cafe")
+    licence_path = f"/places/{sources.add_licence('海港咖啡')}"
+    sources.run_import()
+    sources.nodes[2][1]["name:zh"] = "海港咖啡"
+    sources.run_import()
+    sources.licences.clear()
+    sources.nodes[2][1]["name"] = "Harbour Beans"
+    sources.run_import()
+    assert get_place(client, path=licence_path)["id"] == "osm-n1"
 
 
 def test_the_original_source_keeps_the_id_when_a_place_splits(sources, search):

@@ -99,6 +99,24 @@ def test_matches_the_cuisine(shops, search_names, keyword):
     assert search_names(keyword=keyword) == ["Umi"]
 
 
+@pytest.mark.parametrize("keyword", ["dim sum", "yum cha", "点心"])
+def test_infers_the_speciality_from_a_chinese_name(sources, search_names, keyword):
+    sources.add_licence("彩龍大酒樓")
+    sources.run_import()
+    assert search_names(keyword=keyword) == ["彩龍大酒樓"]
+
+
+def test_a_school_has_no_speciality(sources, search_names):
+    sources.add_node("海鮮業商會學校", amenity="school")
+    sources.run_import()
+    assert search_names(keyword="seafood") == []
+
+
+@pytest.mark.parametrize("keyword", ["banks", "atm", "提款機"])
+def test_matches_the_plural_and_the_synonyms_of_a_category(cafes, search_names, keyword):
+    assert search_names(keyword=keyword) == ["Savings Bank"]
+
+
 @pytest.mark.parametrize("keyword", ["%", "_", "'; DROP TABLE place; --", "\\"])
 def test_a_keyword_is_neither_a_pattern_nor_sql(shops, search_names, keyword):
     assert search_names(keyword=keyword) == []

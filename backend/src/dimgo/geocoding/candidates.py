@@ -1,13 +1,16 @@
 """The ways in which a query finds entries. Each returns a score by entry id."""
 
+from sqlalchemy import TextClause
 from sqlmodel import Session, col, select, text
 
+from dimgo.geocoding.addresses import list_street_addresses
 from dimgo.geocoding.keys import MAX_KEY_LENGTH, MAX_WEIGHT
 from dimgo.geocoding.models import GeocodeEntry
 from dimgo.places.chains import find_chain
-from dimgo.places.names import split_tokens
 from dimgo.places.parameters import PlaceSearchQuery
 from dimgo.places.search import find_nearest_places
+from dimgo.places.tokens import split_tokens
+from dimgo.search_key import make_search_key
 
 Scores = dict[int, float]
 
@@ -56,11 +59,19 @@ _QUALIFIED_QUERY = text(f"""
     GROUP BY entry_id ORDER BY score DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
 """)
 
+_EXACT_QUERY = text(f"""
+    SELECT entry_id, weight FROM geocode_key WHERE key = :key
+    ORDER BY weight DESC, entry_id LIMIT {MAX_CANDIDATE_COUNT}
+""")
 
-def match_prefix(session: Session, key: str) -> Scores:
+
+def fetch_scores(session: Session, statement: TextClause, **parameters: object) -> Scores:
+    return dict(session.connection().execute(statement, parameters).tuples().all())
+
+
+def match_prefix(session: Session, query_text: str) -> Scores:
     """Match the start of a name, of an alias or of any word of a name."""
-    rows = session.connection().execute(_PREFIX_QUERY, {"key": key[:MAX_KEY_LENGTH]})
-    return dict(rows.tuples().all())
+    return fetch_scores(session, _PREFIX_QUERY, key=_make_query_key(query_text))
 
 
 def match_qualified_name(session: Session, query_text: str) -> Scores:
@@ -75,12 +86,21 @@ def match_qualified_name(session: Session, query_text: str) -> Scores:
     ]
     if not splits:
         return {}
-    parameters = {
-        "names": [name for name, _ in splits],
-        "qualifiers": [f" {qualifier}" for _, qualifier in splits],
-        "keys_per_split": MAX_QUALIFIED_KEY_COUNT // len(splits),
-    }
-    return dict(session.connection().execute(_QUALIFIED_QUERY, parameters).tuples().all())
+    return fetch_scores(
+        session,
+        _QUALIFIED_QUERY,
+        names=[name for name, _ in splits],
+        qualifiers=[f" {qualifier}" for _, qualifier in splits],
+        keys_per_split=MAX_QUALIFIED_KEY_COUNT // len(splits),
+    )
+
+
+def match_street_address(session: Session, query_text: str) -> Scores:
+    """Match the building at an address within a longer text, or else its street."""
+    for address in list_street_addresses(query_text):
+        if street_scores := _match_exact_key(session, address.street):
+            return _match_exact_key(session, address.text) or street_scores
+    return {}
 
 
 def match_nearest_branches(session: Session, query_text: str, lat: float, lon: float) -> Scores:
@@ -93,3 +113,11 @@ def match_nearest_branches(session: Session, query_text: str, lat: float, lon: f
         select(GeocodeEntry.id).where(col(GeocodeEntry.place_id).in_(place_ids))
     )
     return dict.fromkeys(entry_ids, MAX_WEIGHT)
+
+
+def _match_exact_key(session: Session, query_text: str) -> Scores:
+    return fetch_scores(session, _EXACT_QUERY, key=_make_query_key(query_text))
+
+
+def _make_query_key(query_text: str) -> str:
+    return make_search_key(query_text)[:MAX_KEY_LENGTH]

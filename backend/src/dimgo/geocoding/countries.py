@@ -8,6 +8,7 @@ from dimgo.search_key import make_search_key
 from dimgo.text import BilingualText
 
 HONG_KONG_CODE = "HK"
+COUNTRY_ALIASES = {"AE": ["UAE"], "GB": ["UK", "Britain"], "US": ["USA", "America"]}
 
 _NAMES_EN: dict[str, str] = dict(Locale("en").territories)
 _NAMES_ZH: dict[str, str] = dict(Locale.parse("zh_Hant_HK").territories)

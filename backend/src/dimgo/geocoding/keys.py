@@ -4,9 +4,11 @@ import re
 from collections.abc import Iterator
 from functools import lru_cache
 
-from dimgo.geocoding.kinds import LocationKind
-from dimgo.places.names import HAN_RANGES, list_suffix_keys
+from dimgo.geocoding.addresses import StreetAddress, list_street_addresses
+from dimgo.geocoding.countries import COUNTRY_ALIASES
+from dimgo.geocoding.kinds import OUTLET_KINDS, LocationKind
 from dimgo.places.records import LocationRecord
+from dimgo.places.tokens import list_suffix_keys, split_tokens
 from dimgo.search_key import make_search_key
 
 MAX_WEIGHT = 99
@@ -17,25 +19,37 @@ ALIAS_PENALTY = 4
 INNER_WORD_PENALTY = 16
 # A city's other Latin names include nicknames and other languages' spellings.
 CITY_ALIAS_PENALTY = 18
-ADDRESS_WEIGHT = 30
+ABBREVIATION_PENALTY = 12
+MIN_ABBREVIATED_PROMINENCE = 60
+MIN_INITIAL_COUNT = 3
+# An address weighs this plus a fifth of the prominence, so that a mall precedes its cinema.
+MIN_ADDRESS_WEIGHT = 20
 
+_ABBREVIATED_KINDS = (
+    LocationKind.AIRPORT,
+    LocationKind.HOSPITAL,
+    LocationKind.UNIVERSITY,
+    LocationKind.VENUE,
+)
+_MINOR_WORDS = ("the", "of", "and", "for")
+_CHINESE_UNIVERSITY_KEY = re.compile("香港(.).+大学")
 # Endings that thousands of names share, and that identify none.
 _GENERIC_ENDING = re.compile(
     r".|road|street|path|building|house|court|mansion|centre|restaurant|school|kindergarten|"
     "limited|大厦|餐厅|中心|幼稚园|学校|有限公司"
 )
-# What people leave out of "The Peninsula Hong Kong" and "香港迪士尼樂園".
-_OMITTED_WORDS = re.compile("^(the)?(hongkong|香港)?|hongkong$")
-_STREET_ADDRESS_EN = re.compile(r"\b\d+[A-Z]? (?P<street>[A-Za-z' ]+? (Road|Street|Avenue|Lane))\b")
-_STREET_ADDRESS_ZH = re.compile(
-    rf"(?P<street>[{HAN_RANGES}]{{1,5}}[道路街里][東南西北中]?) ?(\d+[A-Z]?號)"
-)
+_TERRITORY_AFFIX = re.compile("^(hongkong|香港)|hongkong$")
 
 
 def list_weighted_keys(record: LocationRecord) -> dict[str, int]:
     prominence = min(record.prominence, MAX_WEIGHT)
     weighted_keys = [(prominence - penalty, key) for penalty, key in _list_penalised_keys(record)]
-    weighted_keys += [(ADDRESS_WEIGHT, key) for key in _list_address_keys(record)]
+    # `100 Nathan Road` finds the building there, not each of its shops.
+    if record.kind not in OUTLET_KINDS:
+        weighted_keys += [
+            (MIN_ADDRESS_WEIGHT + prominence // 5, make_search_key(address.text))
+            for address in _list_addresses(record)
+        ]
     # In ascending order, so that a key's highest weight remains.
     return {key[:MAX_KEY_LENGTH]: max(weight, 0) for weight, key in sorted(weighted_keys) if key}
 
@@ -43,10 +57,8 @@ def list_weighted_keys(record: LocationRecord) -> dict[str, int]:
 def build_context_keys(record: LocationRecord) -> str:
     """Return the keys that may accompany part of the name: area, street, kind and other words."""
     texts = [*record.context, *record.context_aliases, record.kind]
-    if match := _STREET_ADDRESS_EN.search(record.address.en):
-        texts.append(match["street"])
-    if match := _STREET_ADDRESS_ZH.search(record.address.zh):
-        texts.append(match["street"])
+    texts += COUNTRY_ALIASES.get(record.country_code, [])
+    texts += [address.street for address in _list_addresses(record)]
     keys = [key for text in texts for key in _list_context_keys(text)]
     if record.kind is not LocationKind.CITY:
         keys += [key[:MAX_KEY_LENGTH] for name in record.name for key in list_suffix_keys(name)]
@@ -56,6 +68,10 @@ def build_context_keys(record: LocationRecord) -> str:
 def _list_penalised_keys(record: LocationRecord) -> Iterator[tuple[int, str]]:
     for name in filter(None, record.name):
         yield from _list_name_keys(name, 0)
+    if record.kind is LocationKind.HOTEL and record.name.en and "Hotel" not in record.name.en:
+        yield SHORT_FORM_PENALTY, f"{_make_short_key(record.name.en)}hotel"
+    if record.kind in _ABBREVIATED_KINDS and record.prominence >= MIN_ABBREVIATED_PROMINENCE:
+        yield from ((ABBREVIATION_PENALTY, key) for key in _list_abbreviations(record))
     for alias in set(record.aliases).difference(record.name):
         if record.kind is not LocationKind.CITY:
             yield from _list_name_keys(alias, ALIAS_PENALTY)
@@ -67,11 +83,25 @@ def _list_penalised_keys(record: LocationRecord) -> Iterator[tuple[int, str]]:
 def _list_name_keys(name: str, penalty: int) -> Iterator[tuple[int, str]]:
     full_key, *inner_keys = list_suffix_keys(name) or [""]
     yield penalty, full_key
-    if len(short_key := _OMITTED_WORDS.sub("", full_key)) > 1:
+    if len(short_key := _make_short_key(name)) > 1:
         yield penalty + SHORT_FORM_PENALTY, short_key
     for key in inner_keys:
         if not _GENERIC_ENDING.fullmatch(key):
             yield penalty + INNER_WORD_PENALTY, key
+
+
+def _make_short_key(name: str) -> str:
+    """Omit what people leave out of `The Peninsula Hong Kong` and `香港迪士尼樂園`."""
+    return _TERRITORY_AFFIX.sub("", make_search_key(name.lower().removeprefix("the ")))
+
+
+def _list_abbreviations(record: LocationRecord) -> Iterator[str]:
+    """The Chinese University of Hong Kong, 香港中文大學, is `CUHK` and `中大`."""
+    initials = [word[0] for word in split_tokens(record.name.en) if word not in _MINOR_WORDS]
+    if len(initials) >= MIN_INITIAL_COUNT:
+        yield "".join(initials)
+    if match := _CHINESE_UNIVERSITY_KEY.fullmatch(make_search_key(record.name.zh)):
+        yield f"{match[1]}大"
 
 
 @lru_cache(maxsize=4096)
@@ -79,13 +109,5 @@ def _list_context_keys(text: str) -> tuple[str, ...]:
     return tuple(key for part in re.split("[,，]", text) for key in list_suffix_keys(part))
 
 
-def _list_address_keys(record: LocationRecord) -> Iterator[str]:
-    """`100 Nathan Road` finds the building there, not each of its shops."""
-    if record.kind in (LocationKind.RESTAURANT, LocationKind.SHOP):
-        return
-    if match := _STREET_ADDRESS_EN.search(record.address.en):
-        yield make_search_key(match[0])
-    # Nothing separates a Chinese street name from the district before it, so each start is a key.
-    if match := _STREET_ADDRESS_ZH.search(record.address.zh):
-        street, number = match.groups()
-        yield from (make_search_key(street[start:] + number) for start in range(len(street) - 1))
+def _list_addresses(record: LocationRecord) -> list[StreetAddress]:
+    return [address for text in record.address for address in list_street_addresses(text)]

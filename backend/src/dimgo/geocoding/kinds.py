@@ -24,3 +24,7 @@ class LocationKind(StrEnum):
     HOTEL = "hotel"
     RESTAURANT = "restaurant"
     SHOP = "shop"
+
+
+# A business that has branches, and that shares its building with others.
+OUTLET_KINDS = (LocationKind.RESTAURANT, LocationKind.SHOP)

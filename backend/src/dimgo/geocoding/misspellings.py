@@ -4,7 +4,7 @@ from string import ascii_lowercase
 
 from sqlmodel import Session, text
 
-from dimgo.geocoding.candidates import KEY_SCORE_SQL, MAX_CANDIDATE_COUNT, Scores
+from dimgo.geocoding.candidates import KEY_SCORE_SQL, MAX_CANDIDATE_COUNT, Scores, fetch_scores
 from dimgo.geocoding.keys import MAX_KEY_LENGTH
 from dimgo.geocoding.models import MIN_FUZZY_PROMINENCE
 
@@ -40,8 +40,7 @@ def match_single_edit(session: Session, key: str) -> Scores:
     if len(key) < MIN_EDITED_KEY_LENGTH or not key.isascii():
         return {}
     prefixes = {edit[:MAX_KEY_LENGTH] for edit in _list_single_edits(key[: MAX_KEY_LENGTH + 1])}
-    rows = session.connection().execute(_EDITS_QUERY, {"prefixes": " ".join(sorted(prefixes))})
-    return dict(rows.tuples().all())
+    return fetch_scores(session, _EDITS_QUERY, prefixes=" ".join(sorted(prefixes)))
 
 
 def match_similar_name(session: Session, query_text: str) -> Scores:
@@ -54,9 +53,8 @@ def match_similar_name(session: Session, query_text: str) -> Scores:
     if length < MIN_FUZZY_QUERY_LENGTH:
         return {}
     threshold = max(MIN_SIMILARITY, length / (length + HALF_SIMILARITY_LENGTH))
-    connection = session.connection()
-    connection.execute(_SET_SIMILARITY_THRESHOLD, {"threshold": threshold})
-    return dict(connection.execute(_SIMILARITY_QUERY, {"text": query_text}).tuples().all())
+    session.connection().execute(_SET_SIMILARITY_THRESHOLD, {"threshold": threshold})
+    return fetch_scores(session, _SIMILARITY_QUERY, text=query_text)
 
 
 def _list_single_edits(key: str) -> list[str]:

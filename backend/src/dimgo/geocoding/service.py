@@ -1,8 +1,8 @@
 """Ranks the entries that match a query."""
 
-import re
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
+from operator import itemgetter
 from typing import Any
 
 from sqlalchemy import Row
@@ -11,6 +11,7 @@ from sqlmodel import Session, text
 from dimgo.geocoding import candidates, misspellings
 from dimgo.geocoding.countries import HONG_KONG_CODE, get_country_name
 from dimgo.geocoding.schemas import GeocodeQuery, SearchCentre
+from dimgo.geocoding.spellings import list_spellings
 from dimgo.geometry import compute_haversine_m
 from dimgo.search_key import make_search_key
 
@@ -38,20 +39,30 @@ def find_search_centres(session: Session, query: GeocodeQuery) -> list[SearchCen
 
 
 def _score_candidates(session: Session, query: GeocodeQuery) -> candidates.Scores:
-    query_text = re.sub(r"(?i)^hk\s", "Hong Kong ", query.q)
-    key = make_search_key(query_text)
+    key = make_search_key(query.q)
     if not key:
         return {}
-    scores = candidates.match_prefix(session, key)
+    spellings = list_spellings(query.q)
+    scores = _merge_scores(candidates.match_prefix(session, spelling) for spelling in spellings)
     if query.position:
-        scores |= candidates.match_nearest_branches(session, query_text, *query.position)
+        scores |= candidates.match_nearest_branches(session, query.q, *query.position)
     if len(scores) < query.limit:
-        scores = candidates.match_qualified_name(session, query_text) | scores
+        qualified_scores = _merge_scores(
+            candidates.match_qualified_name(session, spelling) for spelling in spellings
+        )
+        scores = qualified_scores | scores
     return (
         scores
+        or candidates.match_street_address(session, spellings[-1])
         or misspellings.match_single_edit(session, key)
-        or misspellings.match_similar_name(session, query_text)
+        or misspellings.match_similar_name(session, spellings[-1])
     )
+
+
+def _merge_scores(score_maps: Iterable[candidates.Scores]) -> candidates.Scores:
+    """Keep each entry's highest score."""
+    pairs = (pair for scores in score_maps for pair in scores.items())
+    return dict(sorted(pairs, key=itemgetter(1)))
 
 
 def _compute_proximity_bonuses(

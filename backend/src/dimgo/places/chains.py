@@ -12,9 +12,10 @@ from dimgo.text import BilingualText
 
 _EATING = (PlaceCategory.FOOD, PlaceCategory.CAFE, PlaceCategory.RESTAURANT)
 _BRANCH_SEPARATOR = re.compile(r"[-–(（@|/,]|$")
+_EATING_TRADE = re.compile("restaurants?|fastfood|coffee|餐厅|快餐店?|咖啡店?")
 _TRADE_SUFFIX = re.compile(
-    "(restaurants?|fastfood|coffee|company|supermarket|superstore|stores?|express|hongkong|"
-    "limited|ltd|餐厅|快餐店?|咖啡店?|超级市场|超级广场|超市|便利店|香港|有限公司)+$"
+    f"({_EATING_TRADE.pattern}|company|supermarket|superstore|stores?|express|hongkong|"
+    "limited|ltd|超级市场|超级广场|超市|便利店|香港|有限公司)+$"
 )
 
 
@@ -36,9 +37,16 @@ _CHAINS_BY_KEY = {
 
 
 def find_chain(name: str) -> Chain | None:
-    """Return the chain that `name` spells, with or without a trade such as `Restaurant`."""
+    """Return the chain that `name` spells, with or without a trade such as `Restaurant`.
+
+    The trade must be the chain's: the café `百佳咖啡` is no branch of the supermarket `百佳`.
+    """
     key = make_search_key(name)
-    return _CHAINS_BY_KEY.get(key) or _CHAINS_BY_KEY.get(_TRADE_SUFFIX.sub("", key))
+    brand_key = key if key in _CHAINS_BY_KEY else _TRADE_SUFFIX.sub("", key)
+    chain = _CHAINS_BY_KEY.get(brand_key)
+    if chain and chain.category not in _EATING and _EATING_TRADE.search(key, len(brand_key)):
+        return None
+    return chain
 
 
 def find_chain_of_branch(name: str) -> Chain | None:

@@ -5,19 +5,18 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
-from itertools import combinations
+from itertools import combinations, product
 from typing import NamedTuple
 
 from scipy.cluster.hierarchy import DisjointSet
 from scipy.spatial import KDTree
 
+from dimgo.geocoding.context import project_records
+from dimgo.geocoding.kinds import OUTLET_KINDS
 from dimgo.geocoding.kinds import LocationKind as Kind
-from dimgo.geometry import project_to_sphere
 from dimgo.places.records import LocationRecord
 from dimgo.search_key import make_search_key
 from dimgo.text import BilingualText
-
-OUTLET_KINDS = (Kind.RESTAURANT, Kind.SHOP)
 
 # Only records of one group merge: a district stays apart from its station. Default: "site".
 _GROUPS = {
@@ -53,17 +52,19 @@ def merge_records(records: Sequence[LocationRecord]) -> list[LocationRecord]:
     """Return one record per location. On a conflict, the earlier record's values win."""
     if not records:
         return []
-    positions = project_to_sphere([r.lat for r in records], [r.lon for r in records]).tolist()
+    positions = project_records(records).tolist()
     candidates = {*_pair_same_names(records, positions), *_pair_similar_names(records, positions)}
 
     groups = DisjointSet(range(len(records)))
-    for is_partial_match, distance_m, first, second in sorted(candidates):
-        may_be_distinct = is_partial_match or _may_be_two_branches(records[first], distance_m)
-        first_sources, second_sources = (
-            _list_sources(records[index] for index in groups.subset(member))
-            for member in (first, second)
+    for is_partial_match, _, first, second in sorted(candidates):
+        # Whole groups are compared, so that a record between two branches cannot join them.
+        are_distinct = any(
+            is_partial_match
+            or _are_two_branches(records[left], math.dist(positions[left], positions[right]))
+            for left, right in product(groups.subset(first), groups.subset(second))
+            if _get_source(records[left]) == _get_source(records[right])
         )
-        if not may_be_distinct or first_sources.isdisjoint(second_sources):
+        if not are_distinct:
             groups.merge(first, second)
     return [
         _combine_records([records[index] for index in indexes])
@@ -71,7 +72,8 @@ def merge_records(records: Sequence[LocationRecord]) -> list[LocationRecord]:
     ]
 
 
-def _may_be_two_branches(record: LocationRecord, distance_m: float) -> bool:
+def _are_two_branches(record: LocationRecord, distance_m: float) -> bool:
+    """`distance_m` is from `record` to a namesake in the same source."""
     limit_m = SAME_SOURCE_CHAIN_DISTANCE_M if record.chain_id else SAME_SOURCE_DISTANCE_M
     return record.kind in OUTLET_KINDS and distance_m > limit_m
 
@@ -122,8 +124,8 @@ def _list_distinctive_keys(record: LocationRecord) -> set[str]:
     return {key for key in keys if len(key.encode()) >= MIN_CONTAINED_NAME_BYTES}
 
 
-def _list_sources(records: Iterable[LocationRecord]) -> set[str]:
-    return {record.source_ids[0].partition("-")[0] for record in records}
+def _get_source(record: LocationRecord) -> str:
+    return record.source_ids[0].partition("-")[0]
 
 
 def _combine_records(records: list[LocationRecord]) -> LocationRecord:

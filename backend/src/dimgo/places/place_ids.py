@@ -13,6 +13,12 @@ _SAVE_SOURCES = text("""
     ON CONFLICT (source_id) DO UPDATE SET place_id = excluded.place_id
 """)
 
+_REDIRECT_SOURCES = text("""
+    UPDATE place_source SET place_id = new_id
+    FROM unnest(CAST(:old_ids AS text[]), CAST(:new_ids AS text[])) AS merges (old_id, new_id)
+    WHERE place_id = old_id
+""")
+
 # An installation that reviewed both places keeps its review of the surviving one.
 _MOVE_REVIEWS = text("""
     UPDATE review SET place_id = :new_id
@@ -59,9 +65,11 @@ def assign_place_ids(session: Session, records: Sequence[LocationRecord]) -> lis
         for source_id, place_id in changed_sources.items()
         if source_id in earlier_ids and earlier_ids[source_id] not in assigned_ids
     }
-    # A former id is itself a source id, so its row redirects requests to the remaining place.
-    changed_sources = merged_ids | changed_sources
     connection = session.connection()
+    # Each former id is itself a source id, so its row redirects requests to the remaining place.
+    connection.execute(
+        _REDIRECT_SOURCES, {"old_ids": list(merged_ids), "new_ids": list(merged_ids.values())}
+    )
     connection.execute(
         _SAVE_SOURCES,
         {"source_ids": list(changed_sources), "place_ids": list(changed_sources.values())},

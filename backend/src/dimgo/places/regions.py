@@ -9,17 +9,17 @@ from scipy.spatial import KDTree
 
 from dimgo.geocoding.context import add_hong_kong_context, add_world_context, project_records
 from dimgo.geocoding.countries import HONG_KONG_CODE
-from dimgo.geocoding.kinds import LocationKind
+from dimgo.geocoding.kinds import OUTLET_KINDS, LocationKind
 from dimgo.geometry import HONG_KONG_BOUNDS, compute_haversine_m
 from dimgo.places.categories import PlaceCategory
 from dimgo.places.chains import apply_chain
-from dimgo.places.merging import OUTLET_KINDS, merge_records
-from dimgo.places.names import fill_missing_translations
+from dimgo.places.merging import merge_records
 from dimgo.places.records import LocationRecord
 from dimgo.places.sources.igeocom_records import IGEOCOM_ID_PREFIX, convert_igeocom_record
 from dimgo.places.sources.licence_records import read_licence_records
 from dimgo.places.sources.osm_records import convert_osm_feature, read_named_features
 from dimgo.places.sources.street_records import read_street_records
+from dimgo.places.translations import fill_missing_translations
 from dimgo.sources.errors import SourceError
 from dimgo.sources.files import SourceFiles
 from dimgo.sources.igeocom import read_igeocom

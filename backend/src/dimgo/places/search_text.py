@@ -2,55 +2,34 @@
 
 import re
 
+from dimgo.geocoding.kinds import OUTLET_KINDS
 from dimgo.places.chains import find_chain
-from dimgo.places.names import list_suffix_keys
 from dimgo.places.records import LocationRecord
+from dimgo.places.synonym_table import SPECIALITY_SYNONYMS, TYPE_SYNONYMS
+from dimgo.places.tokens import list_suffix_keys
 from dimgo.search_key import make_search_key
 
 MAX_KEYWORD_WORD_COUNT = 6
 
-# Other words for OpenStreetMap's types and cuisines, and for the categories.
-_SYNONYMS = {
-    "bakery": "bread 麵包",
-    "bank": "銀行",
-    "bar": "pub 酒吧",
-    "bike_point": "bicycle 單車",
-    "books": "bookshop bookstore 書店",
-    "bubble_tea": "珍珠奶茶",
-    "burger": "漢堡",
-    "cafe": "coffee 咖啡",
-    "chemist": "pharmacy 藥房",
-    "clinic": "doctor 診所",
-    "convenience": "store 便利店",
-    "dessert": "甜品",
-    "dim_sum": "點心",
-    "hotel": "酒店",
-    "indian": "印度菜",
-    "italian": "意大利菜",
-    "japanese": "日本菜",
-    "korean": "韓國菜",
-    "mall": "商場",
-    "museum": "博物館",
-    "noodle": "noodles 粉麵",
-    "pharmacy": "chemist 藥房",
-    "pizza": "薄餅",
-    "pub": "bar 酒吧",
-    "ramen": "拉麵",
-    "restaurant": "餐廳",
-    "supermarket": "超級市場 超市",
-    "sushi": "壽司",
-    "thai": "泰國菜",
-    "vegetarian": "素食",
-    "vietnamese": "越南菜",
+_SYNONYMS_BY_KEY = {
+    make_search_key(term): words.split()
+    for term, words in (TYPE_SYNONYMS | SPECIALITY_SYNONYMS).items()
 }
-_SYNONYMS_BY_KEY = {make_search_key(term): words.split() for term, words in _SYNONYMS.items()}
+_SPECIALITIES_BY_CHINESE_KEY = {
+    make_search_key(word): term
+    for term, words in SPECIALITY_SYNONYMS.items()
+    for word in words.split()
+    if not word.isascii()
+}
 
 
 def build_search_text(record: LocationRecord) -> str:
     """Return every suffix key, each after a space: `% park%` matches Ocean Park but not Spark."""
-    terms = [record.category or "", *record.descriptors]
+    terms = [record.category or "", *record.descriptors, *_infer_specialities(record)]
     synonyms = [word for term in terms for word in _SYNONYMS_BY_KEY.get(make_search_key(term), [])]
-    texts = [*record.list_names(), *terms, *synonyms]
+    # The singular is a prefix of the plural, so both match.
+    plurals = [f"{term}s" if term.isascii() else term for term in terms]
+    texts = [*record.list_names(), *plurals, *synonyms]
     keys = [key for text in texts for key in list_suffix_keys(text)]
     if record.chain_id:
         keys.append(_make_chain_marker(record.chain_id))
@@ -71,6 +50,14 @@ def list_keyword_patterns(keyword: str) -> list[list[str]]:
     if 1 < len(word_keys) <= MAX_KEYWORD_WORD_COUNT:
         alternatives.append(word_keys)
     return [[f"% {key}%" for key in keys] for keys in alternatives]
+
+
+def _infer_specialities(record: LocationRecord) -> list[str]:
+    """A licence has no cuisine, and often no English name."""
+    if record.kind not in OUTLET_KINDS:
+        return []
+    name_key = make_search_key(record.name.zh)
+    return [term for key, term in _SPECIALITIES_BY_CHINESE_KEY.items() if key in name_key]
 
 
 def _make_chain_marker(chain_id: str) -> str:

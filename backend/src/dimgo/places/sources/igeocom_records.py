@@ -86,6 +86,10 @@ def convert_igeocom_record(entry: IGeoComRecord) -> LocationRecord | None:
     )
     if entry.type_code in ("RSN", "LRA"):
         _rename_station(record, is_light_rail=entry.type_code == "LRA")
+    if entry.type_code == "HSN":
+        record.aliases += ["High Speed Rail Station", "高鐵站"]
+    if entry.type_code == "PTA" and "Terminus" in name.en:
+        record.aliases += ["Peak Tram", "山頂纜車"]
     # Supermarkets are named "<chain> <branch>", without a separator.
     if entry.type_code == "SMK" and (chain := find_chain(name.en.split(" ")[0])):
         record.name = chain.name

@@ -59,8 +59,8 @@ def _identify_article(row: dict[str, Any]) -> tuple[object, ...]:
 
 
 def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
-    title = re.sub(r"[\s\x00-\x1f]+", " ", unicodedata.normalize("NFC", row["name_en"])).strip()
-    chinese_names = [name.strip() for name in (row["names_zh"] or "").split("|") if name.strip()]
+    title = _clean_text(row["name_en"])
+    chinese_names = list(filter(None, map(_clean_text, (row["names_zh"] or "").split("|"))))
     wikidata_id = (row["wikidata_id"] or "").upper()
     if not WIKIDATA_ID.fullmatch(wikidata_id):
         wikidata_id = ""
@@ -77,6 +77,11 @@ def _convert_landmark(row: dict[str, Any]) -> LocationRecord:
         wikidata_id=wikidata_id,
         country_code=find_country_code(row["country"] or ""),
     )
+
+
+def _clean_text(text: str) -> str:
+    """PostgreSQL cannot store U+0000, and a label is one line."""
+    return re.sub(r"[\s\x00-\x1f]+", " ", unicodedata.normalize("NFC", text)).strip()
 
 
 def _make_title_id(title: str, row: dict[str, Any]) -> str:

@@ -10,12 +10,13 @@ from dimgo.geometry import HONG_KONG_BOUNDS
 from dimgo.places.categories import PlaceCategory
 from dimgo.places.names import normalise_bilingual_text, strip_company_suffix
 from dimgo.places.records import LocationRecord
+from dimgo.search_key import make_search_key
 from dimgo.sources.json_file import read_json_file
 from dimgo.text import BilingualText
 
 GEOJSON_MEMBER = "restaurant_licences.geojson"
 LICENCE_PROMINENCE = 26
-MISSING_NAMES = ("(no record found)", "(沒有記錄)")
+MISSING_NAME_KEYS = (make_search_key("no record found"), make_search_key("沒有記錄"))
 
 # The licences call everything a restaurant. The first pattern that a name matches decides.
 _CATEGORY_PATTERNS = [
@@ -64,7 +65,7 @@ def read_licence_records(path: Path) -> list[LocationRecord]:
     return [record for licence in licences if (record := _convert_licence(licence))]
 
 
-def classify_licence_name(name: BilingualText) -> PlaceCategory:
+def _classify_name(name: BilingualText) -> PlaceCategory:
     text = " ".join(name).lower()
     categories = (category for category, pattern in _CATEGORY_PATTERNS if re.search(pattern, text))
     return next(categories, PlaceCategory.RESTAURANT)
@@ -90,10 +91,10 @@ def _convert_licence(licence: _Licence) -> LocationRecord | None:
         lon=lon,
         kind=LocationKind.RESTAURANT,
         prominence=LICENCE_PROMINENCE,
-        category=classify_licence_name(name),
+        category=_classify_name(name),
         address=normalise_bilingual_text(*addresses),
     )
 
 
 def _clean_name(name: str | None) -> str:
-    return "" if name is None or name.strip().lower() in MISSING_NAMES else name
+    return "" if name is None or make_search_key(name) in MISSING_NAME_KEYS else name

@@ -10,8 +10,9 @@ from shapely.geometry.base import BaseGeometry
 from dimgo.geocoding.kinds import LocationKind
 from dimgo.geometry import EARTH_RADIUS_M, HONG_KONG_BOUNDS
 from dimgo.places.categories import PlaceCategory
+from dimgo.places.names import strip_company_suffix
 from dimgo.places.photos import list_tagged_photo_files
-from dimgo.places.records import LocationRecord
+from dimgo.places.records import NO_TEXT, LocationRecord
 from dimgo.places.sources import osm_tags
 from dimgo.places.sources.osm_classes import classify_tags
 from dimgo.places.sources.station_names import name_light_rail_stop, name_station
@@ -23,7 +24,7 @@ METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
 MAX_AREA_BONUS = 10
 
 _FEATURE_FILTERS = ["name", "name:en", "brand", "amenity=bicycle_parking", "amenity=bicycle_rental"]
-DEFAULT_NAMES = {
+_DEFAULT_NAMES = {
     "bicycle_parking": BilingualText("Bicycle Parking", "單車泊位"),
     "bicycle_rental": BilingualText("Bicycle Rental", "單車租賃"),
 }
@@ -91,14 +92,14 @@ def convert_osm_feature(feature: OsmFeature) -> LocationRecord | None:
 
 
 def _read_name(tags: Tags, category: PlaceCategory | None) -> BilingualText:
-    name = osm_tags.read_bilingual_tag(tags, "name")
+    name = strip_company_suffix(osm_tags.read_bilingual_tag(tags, "name"))
     if not any(name):
         name = osm_tags.read_bilingual_tag(tags, "brand")
     if category is PlaceCategory.BIKE_POINT and not any(name):
-        return DEFAULT_NAMES[tags["amenity"]]
+        return _DEFAULT_NAMES[tags["amenity"]]
     is_business = "shop" in tags or "amenity" in tags
     if not is_business and _UNIT_NAME.fullmatch(name.en or name.zh):
-        return BilingualText("", "")
+        return NO_TEXT
     return name
 
 

@@ -1,0 +1,87 @@
+"""The abbreviations, everyday terms and addresses that riders type in place of a name."""
+
+import pytest
+
+
+@pytest.mark.parametrize(
+    ("query", "name_en", "name_zh", "type_code"),
+    [
+        ("cultural center", "Cultural Centre", "", "CHL"),
+        ("mt davis", "Mount Davis Park", "", "PAR"),
+        ("jordan mtr", "Jordan Station", "佐敦站", "RSN"),
+        ("佐敦地铁站", "Jordan Station", "佐敦站", "RSN"),
+        ("lo wu border", "Lo Wu Control Point", "羅湖管制站", "ICP"),
+        ("深圳湾口岸", "Shenzhen Bay Control Point", "深圳灣出入境管制站", "ICP"),
+        ("qmh", "Queen Mary Hospital", "", "HOS"),
+        ("cuhk", "The Chinese University of Hong Kong", "香港中文大學", "UGCFIT"),
+        ("中大", "The Chinese University of Hong Kong", "香港中文大學", "UGCFIT"),
+        ("高鐵站", "West Kowloon Station", "西九龍站", "HSN"),
+    ],
+)
+def test_finds_a_location_by_its_everyday_name(
+    sources, geocode, query, name_en, name_zh, type_code
+):
+    sources.add_gazetteer_entry(name_en, name_zh, type_code)
+    sources.run_import()
+    assert [result["nameEn"] for result in geocode(query)] == [name_en]
+
+
+def test_a_name_is_still_found_by_a_word_that_is_rewritten(sources, geocode):
+    sources.add_landmark("Rockefeller Center", (40.76, -73.98), sitelinks=10)
+    sources.run_import()
+    assert geocode("rockefeller center")[0]["nameEn"] == "Rockefeller Center"
+
+
+def test_a_hotel_with_a_one_letter_name_precedes_its_neighbours(sources, geocode):
+    sources.add_gazetteer_entry("Hotel Windsor", "", "HTL")
+    sources.add_gazetteer_entry("W Hong Kong", "", "HTL", (500, 0))
+    sources.run_import()
+    assert geocode("w hotel")[0]["nameEn"] == "W Hong Kong"
+
+
+def test_the_peak_tram_is_its_terminus(sources, geocode):
+    sources.add_gazetteer_entry("Peak Tram Station-May Road", "", "PTA")
+    terminus_id = sources.add_gazetteer_entry("Central Peak Tram Terminus", "", "PTA", (900, 0))
+    sources.run_import()
+    assert geocode("peak tram")[0]["placeId"] == terminus_id
+
+
+def test_only_the_word_the_is_omitted_from_a_name(sources, geocode):
+    sources.add_city("Thebes", (38.32, 23.32), "GR", 20_000)
+    sources.run_import()
+    assert geocode("bes") == []
+
+
+@pytest.fixture
+def canton_road(sources):
+    addresses = {"E_ADDRESS": "3-27 Canton Road, Kowloon", "C_ADDRESS": "尖沙咀廣東道3-27號"}
+    sources.add_gazetteer_entry("Gateway Library", "", "LIB", **addresses)
+    sources.add_gazetteer_entry("Harbour City", "", "MAL", **addresses)
+    sources.add_street("廣東道 Canton Road", (0, 100), (0, 900))
+    sources.run_import()
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "3 canton road",
+        "27 Canton Rd",
+        "Shop 12, 2/F, 3 Canton Road, Tsim Sha Tsui",
+        "廣東道3號",
+        "九龙尖沙咀广东道27号",
+    ],
+)
+def test_an_address_finds_its_most_prominent_building(canton_road, geocode, query):
+    assert geocode(query)[0]["nameEn"] == "Harbour City"
+
+
+@pytest.mark.parametrize("query", ["999 Canton Road", "廣東道 999 號"])
+def test_an_unknown_house_number_finds_the_street(canton_road, geocode, query):
+    assert [result["nameEn"] for result in geocode(query)] == ["Canton Road"]
+
+
+def test_an_address_includes_the_direction_of_its_street(sources, geocode):
+    sources.add_gazetteer_entry("Plaza One", "", "MAL", E_ADDRESS="9 Queen's Road East")
+    sources.add_gazetteer_entry("Plaza Two", "", "MAL", (900, 0), E_ADDRESS="9 Queen's Road West")
+    sources.run_import()
+    assert [result["nameEn"] for result in geocode("9 queens road west")] == ["Plaza Two"]
