@@ -15,6 +15,7 @@ import pytest
         ("qmh", "Queen Mary Hospital", "", "HOS"),
         ("cuhk", "The Chinese University of Hong Kong", "香港中文大學", "UGCFIT"),
         ("中大", "The Chinese University of Hong Kong", "香港中文大學", "UGCFIT"),
+        ("嶺大", "Lingnan University", "嶺南大學", "UGCFIT"),
         ("高鐵站", "West Kowloon Station", "西九龍站", "HSN"),
     ],
 )
@@ -44,6 +45,14 @@ def test_the_peak_tram_is_its_terminus(sources, geocode):
     terminus_id = sources.add_gazetteer_entry("Central Peak Tram Terminus", "", "PTA", (900, 0))
     sources.run_import()
     assert geocode("peak tram")[0]["placeId"] == terminus_id
+
+
+@pytest.mark.parametrize("query", ["wah fu estate", "華富邨"])
+def test_an_estate_is_found_without_its_number(sources, geocode, query):
+    sources.add_node("華富(一)邨 Wah Fu (I) Estate", landuse="residential", building="yes")
+    sources.add_node("華富邨圖書館 Wah Fu Estate Library", (900, 0), amenity="library")
+    sources.run_import()
+    assert geocode(query)[0]["nameEn"] == "Wah Fu (I) Estate"
 
 
 def test_only_the_word_the_is_omitted_from_a_name(sources, geocode):

@@ -32,12 +32,13 @@ _ABBREVIATED_KINDS = (
     LocationKind.VENUE,
 )
 _MINOR_WORDS = ("the", "of", "and", "for")
-_CHINESE_UNIVERSITY_KEY = re.compile("香港(.).+大学")
+_CHINESE_UNIVERSITY_KEY = re.compile("(?:香港)?+(.).+大学")
 # Endings that thousands of names share, and that identify none.
 _GENERIC_ENDING = re.compile(
     r".|road|street|path|building|house|court|mansion|centre|restaurant|school|kindergarten|"
     "limited|大厦|餐厅|中心|幼稚园|学校|有限公司"
 )
+_INNER_PARENTHESIS = re.compile("[(（][^()（）]*[)）](?=.)")
 _TERRITORY_AFFIX = re.compile("^(hongkong|香港)|hongkong$")
 
 
@@ -91,8 +92,9 @@ def _list_name_keys(name: str, penalty: int) -> Iterator[tuple[int, str]]:
 
 
 def _make_short_key(name: str) -> str:
-    """Omit what people leave out of `The Peninsula Hong Kong` and `香港迪士尼樂園`."""
-    return _TERRITORY_AFFIX.sub("", make_search_key(name.lower().removeprefix("the ")))
+    """Drop what people omit from `The Peninsula Hong Kong`, `香港迪士尼樂園` and `華富(一)邨`."""
+    short_name = _INNER_PARENTHESIS.sub("", name.lower().removeprefix("the "))
+    return _TERRITORY_AFFIX.sub("", make_search_key(short_name))
 
 
 def _list_abbreviations(record: LocationRecord) -> Iterator[str]:
