@@ -13,6 +13,8 @@ import { ScreenStatusBar } from './ScreenStatusBar';
 const COLLAPSED_SHEET_HEIGHT = 110;
 /** Leaves room for the map's attribution between the floating buttons and the expanded sheet. */
 const ATTRIBUTION_HEIGHT = 18;
+/** From the top of the safe area to the top of the expanded sheet. */
+export const EXPANDED_SHEET_OFFSET = FLOATING_HEADER_HEIGHT + ATTRIBUTION_HEIGHT;
 const INITIAL_SNAP_INDEX = 1;
 
 interface MapSheetLayoutProps extends PropsWithChildren {
@@ -34,13 +36,14 @@ export function MapSheetLayout({
   children,
 }: MapSheetLayoutProps): ReactNode {
   const styles = useStyles();
-  const headerBottom = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
+  const safeAreaTop = useSafeAreaInsets().top;
+  const headerBottom = safeAreaTop + FLOATING_HEADER_HEIGHT;
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
   const sheetHeight = Math.round(
     Math.min(screenHeight * sheetFraction, contentHeight + SHEET_HANDLE_HEIGHT),
   );
-  const expandedHeight = screenHeight - headerBottom - ATTRIBUTION_HEIGHT;
+  const expandedHeight = screenHeight - safeAreaTop - EXPANDED_SHEET_OFFSET;
   const snapHeights = [COLLAPSED_SHEET_HEIGHT, sheetHeight, expandedHeight];
 
   return (

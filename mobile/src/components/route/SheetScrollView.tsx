@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_HEADER_HEIGHT } from '@/components/layout/FloatingHeader';
+import { EXPANDED_SHEET_OFFSET } from '@/components/layout/MapSheetLayout';
 
 /**
  * Scrolls at any height of a `MapSheetLayout`'s sheet, which the content above it still drags.
@@ -13,9 +13,9 @@ import { FLOATING_HEADER_HEIGHT } from '@/components/layout/FloatingHeader';
  */
 export function SheetScrollView(props: ScrollViewProps & { ref: Ref<ScrollView> }): ReactNode {
   const { animatedPosition } = useBottomSheet();
-  const openPosition = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
+  const expandedPosition = useSafeAreaInsets().top + EXPANDED_SHEET_OFFSET;
   const visibleAreaStyle = useAnimatedStyle(() => ({
-    marginBottom: Math.max(0, animatedPosition.value - openPosition),
+    marginBottom: Math.max(0, animatedPosition.value - expandedPosition),
   }));
   return (
     <Animated.View style={[styles.area, visibleAreaStyle]}>

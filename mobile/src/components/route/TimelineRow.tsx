@@ -60,6 +60,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
         </>
       }
       subtitle={details}
+      hasLongSubtitle={distanceM !== undefined}
       serviceBoard={isLast ? undefined : serviceBoard}
       // Three clock times on every row would crowd the list.
       maxArrivalCount={isRealtime || isFocused || isFirst ? undefined : 1}

@@ -70,6 +70,7 @@ export function FrequentRow({ row, nowMs, hasTime, isDisabled }: FrequentRowProp
           {details}
         </>
       }
+      hasLongSubtitle
       serviceBoard={hasTime ? serviceBoard : undefined}
       // Three clock times would leave no room for the stop's name.
       maxArrivalCount={serviceBoard?.board.arrivals.at(0)?.source === 'scheduled' ? 2 : undefined}

@@ -10,13 +10,16 @@ import { metrics } from '@/theme/metrics';
 import { ArrivalCaption, ArrivalHeadline } from './ArrivalTime';
 
 /** With less width left for the text beside it, a time wraps to its own line. */
-const MIN_TEXT_WIDTH = 64;
+const MIN_TEXT_WIDTH = 52;
+const MIN_LONG_SUBTITLE_WIDTH = 100;
 
 interface ArrivalRowProps extends Omit<PressableProps, 'style' | 'children'> {
   leading?: ReactNode;
   title: ReactNode;
   /** Without one, the row is lower. */
   subtitle?: ReactNode;
+  /** Keeps more width for the subtitle beside the later arrivals. */
+  hasLongSubtitle?: boolean;
   /** Without one, the row shows no time. */
   serviceBoard?: ServiceBoard;
   nowMs: number;
@@ -29,6 +32,7 @@ export function ArrivalRow({
   leading,
   title,
   subtitle,
+  hasLongSubtitle = false,
   serviceBoard,
   nowMs,
   maxArrivalCount,
@@ -44,6 +48,7 @@ export function ArrivalRow({
       <Layout
         title={<AppText variant="row">{title}</AppText>}
         subtitle={Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+        hasLongSubtitle={hasLongSubtitle}
         headline={serviceBoard && <ArrivalHeadline {...serviceBoard} />}
         caption={
           serviceBoard && (
@@ -55,10 +60,22 @@ export function ArrivalRow({
   );
 }
 
-type LayoutProps = Record<'title' | 'subtitle' | 'headline' | 'caption', ReactNode>;
+interface LayoutProps {
+  title: ReactNode;
+  subtitle: ReactNode;
+  hasLongSubtitle: boolean;
+  headline: ReactNode;
+  caption: ReactNode;
+}
 
 /** The title shares a line with the next arrival, and the subtitle with the later ones. */
-function GridLayout({ title, subtitle, headline, caption }: LayoutProps): ReactNode {
+function GridLayout({
+  title,
+  subtitle,
+  hasLongSubtitle,
+  headline,
+  caption,
+}: LayoutProps): ReactNode {
   return (
     <View style={styles.content}>
       <View style={styles.line}>
@@ -66,7 +83,7 @@ function GridLayout({ title, subtitle, headline, caption }: LayoutProps): ReactN
         {headline}
       </View>
       <View style={[styles.line, styles.secondLine]}>
-        <View style={styles.text}>{subtitle}</View>
+        <View style={[styles.text, hasLongSubtitle && styles.longSubtitle]}>{subtitle}</View>
         {caption}
       </View>
     </View>
@@ -114,6 +131,7 @@ const styles = StyleSheet.create({
   secondLine: { alignItems: 'flex-start' },
   stackedLine: { alignItems: 'flex-end', justifyContent: 'space-between' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  longSubtitle: { flexBasis: MIN_LONG_SUBTITLE_WIDTH },
   // The time wraps to its own line before the title does.
   largeText: { flexBasis: 'auto' },
   time: { alignItems: 'flex-end' },
