@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_POSITION, type FakeServices } from '../../fakes/createFakeServices';
@@ -123,7 +123,7 @@ test('with location denied, a search centre at the place itself is not the origi
 test('the sheet opens to the height of its content and its 24-point handle', async () => {
   await renderPlaces([], { url: CENTRAL_URL });
 
-  fireEvent(screen.UNSAFE_getByType(BottomSheetScrollView), 'contentSizeChange', 390, 320);
+  fireEvent(screen.getByText('Current location'), 'contentSizeChange', 390, 320);
 
   expect(screen.UNSAFE_getByType(BottomSheet).props.snapPoints[1]).toBe(344);
 });
