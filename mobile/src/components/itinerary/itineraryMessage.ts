@@ -5,6 +5,7 @@ import {
   formatStopCount,
   formatWalk,
   formatWalkDetails,
+  getLegRoutes,
   listItineraryTotals,
 } from '@/components/plan/legText';
 import { isRideLeg, type Journey } from '@/core/journey';
@@ -35,11 +36,11 @@ export function createItineraryMessage(
     if (!isRideLeg(leg)) {
       return joinDetails(formatWalk(t, leg), formatWalkDetails(t, leg, journey, language));
     }
-    const routeNames = [leg.route, ...leg.alternativeRoutes].map((route) =>
+    const routeNames = getLegRoutes(t, leg, language).map((route) =>
       formatRouteWithVehicle(t, route, language),
     );
     return t('plan.share.ride', {
-      route: [...new Set(routeNames)].join(' / '),
+      route: routeNames.join(' / '),
       destination: leg.pattern.destination[language],
       from: leg.fromStop.name[language],
       to: leg.toStop.name[language],

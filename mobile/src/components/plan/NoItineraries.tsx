@@ -42,7 +42,8 @@ export function NoItineraries({
     return <ItineraryListSkeleton />;
   }
   if (laterJourney && laterPlan.data?.length) {
-    const time = formatDayAndTime(t, laterJourney.timeMs, nowMs);
+    const firstStartMs = Math.min(...laterPlan.data.map(({ startMs }) => startMs));
+    const time = formatDayAndTime(t, firstStartMs, nowMs);
     return (
       <>
         <Notice severity="warning" icon="moon" message={title} />

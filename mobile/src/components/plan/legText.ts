@@ -1,6 +1,7 @@
 /** Itineraries in words, for cards, screen readers and shared messages. */
 import type { TFunction } from 'i18next';
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { getRouteName } from '@/components/transit/routeText';
 import { getLegMinutes, isRideLeg, type Journey } from '@/core/journey';
@@ -26,15 +27,24 @@ export function formatRouteWithVehicle(t: TFunction, route: Route, language: Lan
   return t(`plan.vehicles.${route.mode === 'rail' ? 'lightRail' : roadVehicle}`, { name });
 }
 
+/** The routes that serve `leg`, its own first, without those that a rider cannot tell apart. */
+export function getLegRoutes(t: TFunction, leg: RideLeg, language: Language): Route[] {
+  const routes = [leg.route, ...leg.alternativeRoutes];
+  return uniqBy(routes, (route) => formatRouteWithVehicle(t, route, language));
+}
+
 /**
- * The distinct names of the routes that serve `leg`, its own first. A minibus is named as one,
- * because it shares its icon and often its number with a bus.
+ * The names beside a mode icon. A minibus is named as one, because it shares its icon and often its
+ * number with a bus; among minibuses alone, only the first is.
  */
 export function getLegRouteNames(t: TFunction, leg: RideLeg, language: Language): string[] {
-  const names = [leg.route, ...leg.alternativeRoutes].map((route) =>
-    isMinibus(route) ? formatRouteWithVehicle(t, route, language) : getRouteName(route, language),
+  const routes = getLegRoutes(t, leg, language);
+  const hasOnlyMinibuses = routes.every(isMinibus);
+  return routes.map((route, index) =>
+    isMinibus(route) && (index === 0 || !hasOnlyMinibuses)
+      ? formatRouteWithVehicle(t, route, language)
+      : getRouteName(route, language),
   );
-  return [...new Set(names)];
 }
 
 export function formatStopCount(t: TFunction, leg: RideLeg): string {
