@@ -108,6 +108,8 @@ test('a map replaces photos that fail to load', async ({ page }) => {
 test('the handle of the sheet expands it without a drag', async ({ page }) => {
   await openApp(page, '/directions?mode=walk&to=22.3010,114.1701');
   const handle = getButton(page, 'Resize the panel');
+  // The sheet is below the screen until it has been measured.
+  await expect(handle).toBeInViewport();
 
   await handle.click();
 
