@@ -45,7 +45,9 @@ export function formatNextDeparture(
 export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]): string {
   const formatGroup = (arrivals: Arrival[]): string => {
     if (arrivals[0].source === 'realtime') {
-      const minutes = arrivals.map((arrival) => arrival.minutes).join(', ');
+      const minutes = arrivals
+        .map((arrival) => (arrival.minutes === 0 ? '<1' : arrival.minutes))
+        .join(', ');
       return t('transit.arrivals.inMinutes', { minutes });
     }
     const time = arrivals.map(({ etaMs }) => formatClockTime(etaMs)).join(', ');

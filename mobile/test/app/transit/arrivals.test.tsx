@@ -34,6 +34,12 @@ describe('live times', () => {
     expect(getRow()).toHaveTextContent(/1 min.*9, 17 min/);
   });
 
+  test('shows a later arrival within a minute as "<1"', async () => {
+    await openStop({ predictions: [10, 40, 730].map((seconds) => records.predict(seconds)) });
+
+    expect(getRow()).toHaveTextContent(/Due.*<1, 12 min/);
+  });
+
   test('labels a time that the operator does not track as scheduled', async () => {
     await openStop({ predictions: [records.predict(360, { source: 'scheduled' })] });
 
