@@ -106,6 +106,13 @@ def test_infers_the_speciality_from_a_chinese_name(sources, search_names, keywor
     assert search_names(keyword=keyword) == ["彩龍大酒樓"]
 
 
+@pytest.mark.parametrize(("keyword", "expected_names"), [("sushi dinner", ["Umi"]), ("din", [])])
+def test_a_meal_means_a_restaurant_only_as_a_whole_word(
+    shops, search_names, keyword, expected_names
+):
+    assert search_names(keyword=keyword) == expected_names
+
+
 def test_a_school_has_no_speciality(sources, search_names):
     sources.add_node("海鮮業商會學校", amenity="school")
     sources.run_import()

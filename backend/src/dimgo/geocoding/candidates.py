@@ -32,10 +32,12 @@ KEY_SCORE_SQL = f"""
     + CAST({COVERAGE_BONUS} * length(prefix) AS float) / length(key)
 """
 
+# `unnest` hides the key from the planner. For a key that its statistics lack, it would read every
+# match from ix_geocode_key_key once for each weight.
 _PREFIX_QUERY = text(f"""
     SELECT entry_id, max({KEY_SCORE_SQL}) AS score
-    FROM CAST(:key AS text) AS prefix, generate_series(0, {MAX_WEIGHT}) AS weights (value),
-    LATERAL (
+    FROM unnest(ARRAY[CAST(:key AS text)]) AS prefix,
+    generate_series(0, {MAX_WEIGHT}) AS weights (value), LATERAL (
         SELECT * FROM geocode_key
         WHERE weight = value AND key >= prefix AND key < prefix || chr(1114111)
         ORDER BY key LIMIT {MAX_KEYS_PER_WEIGHT}

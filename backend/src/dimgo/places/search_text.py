@@ -5,7 +5,7 @@ import re
 from dimgo.geocoding.kinds import OUTLET_KINDS
 from dimgo.places.chains import find_chain
 from dimgo.places.records import LocationRecord
-from dimgo.places.synonym_table import SPECIALITY_SYNONYMS, TYPE_SYNONYMS
+from dimgo.places.synonym_table import SPECIALITY_SYNONYMS, TYPE_SYNONYMS, WHOLE_WORD_SYNONYMS
 from dimgo.places.tokens import list_suffix_keys
 from dimgo.search_key import make_search_key
 
@@ -49,6 +49,9 @@ def list_keyword_patterns(keyword: str) -> list[list[str]]:
     alternatives = [["".join(word_keys)]]
     if 1 < len(word_keys) <= MAX_KEYWORD_WORD_COUNT:
         alternatives.append(word_keys)
+    synonym_keys = [WHOLE_WORD_SYNONYMS.get(key, key) for key in word_keys]
+    if synonym_keys != word_keys and len(word_keys) <= MAX_KEYWORD_WORD_COUNT:
+        alternatives.append(synonym_keys)
     return [[f"% {key}%" for key in keys] for keys in alternatives]
 
 

@@ -16,10 +16,13 @@ TYPE_SYNONYMS = {
     "post_office": "郵局",
     "pub": "bar 酒吧",
     "rail_station": "train 地鐵",
-    "restaurant": "food lunch dinner 餐廳",
+    "restaurant": "餐廳",
     "school": "學校",
     "supermarket": "groceries grocery 超級市場 超市",
 }
+
+# These match only as whole words, since `din` must not list every restaurant.
+WHOLE_WORD_SYNONYMS = {"dinner": "restaurant", "food": "restaurant", "lunch": "restaurant"}
 
 # A shop or restaurant whose Chinese name contains one of these synonyms also has the speciality.
 SPECIALITY_SYNONYMS = {
