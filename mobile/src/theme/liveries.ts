@@ -1,9 +1,11 @@
 /** Operator colours, which are the same in both themes. */
+import { formatHex } from '@/core/hex';
 import type { Route } from '@/core/timetable/types';
 
 const DARK_TEXT = '#111111';
 const LIGHT_TEXT = '#FFFFFF';
 const DEFAULT_LIVERY = '#4F5B66';
+const DARKENING_FACTOR = 0.8;
 
 const LIVERY_BY_AGENCY_ID: Record<string, string> = {
   KMB: '#C8102E',
@@ -25,10 +27,15 @@ export function getLiveryColors(route: Route): string[] {
   return route.agencyIds.map((agencyId) => LIVERY_BY_AGENCY_ID[agencyId] ?? DEFAULT_LIVERY);
 }
 
-/** The WCAG relative luminance of a `#RRGGBB` colour. */
+/** The red, green and blue bytes of a `#RRGGBB` colour. */
+function parseChannels(color: string): number[] {
+  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+}
+
+/** The WCAG relative luminance. */
 function getLuminance(color: string): number {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(color.slice(offset, offset + 2), 16) / 255;
+  const [red, green, blue] = parseChannels(color).map((byte) => {
+    const channel = byte / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
@@ -37,6 +44,11 @@ function getLuminance(color: string): number {
 export function getContrastRatio(firstColor: string, secondColor: string): number {
   const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+export function darkenColor(color: string): string {
+  const channels = Uint8Array.from(parseChannels(color), (byte) => byte * DARKENING_FACTOR);
+  return `#${formatHex(channels.buffer)}`;
 }
 
 /** Dark or light text, whichever contrasts more with `backgroundColor`. */

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { getContrastRatio } from '@/theme/liveries';
+
 import { renderApp } from '../../support/renderApp';
 import { getButtonLabels, getRecordBuilders, pressButton } from '../../support/transitSample';
 
@@ -58,6 +60,14 @@ test('draws the route on the map', async () => {
 
   expect(services.webPages.scene?.lines).toHaveLength(1);
   expect(services.webPages.scene?.markers).toHaveLength(getStopNames().length);
+});
+
+test('darkens the yellow line of Citybus in the light theme', async () => {
+  const { services } = await renderApp({ url: '/route/1695' });
+
+  const [line] = services.webPages.scene!.lines;
+
+  expect(getContrastRatio(line.color, '#FFFFFF')).toBeGreaterThan(2.2);
 });
 
 test("highlights the rider's nearest stop", async () => {
