@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { MS_PER_DAY } from '@/core/time';
 import { loadRiderData } from '@/stores/riderData';
@@ -42,6 +43,16 @@ describe('content', () => {
     await user.press(screen.getByRole('link', { name: 'Photo: A. Photographer · CC BY-SA 4.0' }));
 
     expect(openURL).toHaveBeenLastCalledWith(PHOTO.pageUrl);
+  });
+
+  test('Android names the app in a photo request', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await renderPlace({ photos: [PHOTO] });
+
+    const [source] = (await screen.findByLabelText('Photo 1 of 1 of Corner Café')).props.source;
+    platform.restore();
+
+    expect(source.headers['User-Agent']).toMatch(/^DimGo\//);
   });
 
   test('a map replaces a photo that fails to load', async () => {

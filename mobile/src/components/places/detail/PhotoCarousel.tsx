@@ -1,7 +1,8 @@
+import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -18,6 +19,12 @@ import { joinDetails } from '@/translations/joinText';
 const SWIPE_THRESHOLD: [number, number] = [-10, 10];
 /** How far ahead a swipe's velocity is projected to choose the nearest photo. */
 const MOMENTUM_DURATION_SECONDS = 0.2;
+
+/** Wikimedia refuses a generic user agent. Android's is OkHttp's own; iOS's names the app. */
+function getPhotoHeaders(): Record<string, string> | undefined {
+  const userAgent = `DimGo/${Constants.expoConfig?.version}`;
+  return Platform.OS === 'android' ? { 'User-Agent': userAgent } : undefined;
+}
 
 interface PhotoCarouselProps {
   photos: Photo[];
@@ -61,7 +68,7 @@ export function PhotoCarousel({
               position: index + 1,
               photoCount,
             })}
-            source={{ uri: item.url }}
+            source={{ uri: item.url, headers: getPhotoHeaders() }}
             transition={150}
             draggable={false}
             onError={() => onLoadError(item)}
