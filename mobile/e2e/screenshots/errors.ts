@@ -1,5 +1,5 @@
-import { captureScreen } from '../support/captureScreen';
-import { openApp, test } from '../support/fixtures';
+import { captureScreen, test } from '../support/captureScreen';
+import { openApp } from '../support/fixtures';
 
 test('a stale link', async ({ page, t }) => {
   await openApp(page, '/route/0');

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 
 import type { PlaceDetail } from '@/core/places/types';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, test } from '../support/captureScreen';
 import { API_URL } from '../support/config';
-import { expect, openApp, test, waitForMaps } from '../support/fixtures';
+import { expect, openApp, waitForMaps } from '../support/fixtures';
 import {
   dragRadius,
   getButton,

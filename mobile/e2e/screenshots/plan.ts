@@ -1,5 +1,5 @@
-import { captureScreen } from '../support/captureScreen';
-import { openApp, test } from '../support/fixtures';
+import { captureScreen, test } from '../support/captureScreen';
+import { openApp } from '../support/fixtures';
 
 const ITINERARY_CARD = { name: /^\d\d:\d\d (to|至) \d\d:\d\d/ };
 const TO_STANLEY = '/plan?to=22.21886,114.21260&toName=Stanley%20Market&toNameZh=赤柱市集';

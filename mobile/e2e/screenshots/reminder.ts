@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { captureScreen } from '../support/captureScreen';
-import { openApp, test } from '../support/fixtures';
+import { captureScreen, test } from '../support/captureScreen';
+import { openApp } from '../support/fixtures';
 
 async function openStopChoices(page: Page, t: TFunction, url: string) {
   await openApp(page, url);

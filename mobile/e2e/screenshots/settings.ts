@@ -1,5 +1,5 @@
-import { captureScreen } from '../support/captureScreen';
-import { openApp, test } from '../support/fixtures';
+import { captureScreen, test } from '../support/captureScreen';
+import { openApp } from '../support/fixtures';
 
 test('first launch', async ({ page }) => {
   // Holds the download at 60% of its bytes.

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { captureScreen } from '../support/captureScreen';
-import { expect, openApp, test } from '../support/fixtures';
+import { captureScreen, test } from '../support/captureScreen';
+import { expect, openApp } from '../support/fixtures';
 
 const MONG_KOK = { latitude: 22.3193, longitude: 114.1694 };
 const TAI_MO_SHAN_SLOPE = { latitude: 22.4105, longitude: 114.1245 };

@@ -1,8 +1,8 @@
-import { test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from './config';
-import { waitForMaps } from './fixtures';
+import { test as appTest, waitForMaps } from './fixtures';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIR ?? path.join(REPOSITORY_ROOT, 'screenshots');
 const ANIMATION_DURATION_MS = 500;
@@ -17,8 +17,26 @@ const VARIANTS = [
   { name: 'light', device: PHONE, colorScheme: 'light', fontScale: 1 },
 ] as const;
 
+/** Makes react-native-web, whose font scale is always 1, report the one of `applyFontScale`. */
+async function enableFontScale(page: Page): Promise<void> {
+  await page.route('**/*.bundle?*', async (route) => {
+    const response = await route.fetch({ timeout: 0 });
+    const getter = 'get fontScale() { return window.fontScale ?? 1 }';
+    const body = (await response.text()).replaceAll(/fontScale: ?1(?=[,}])/g, getter);
+    await route.fulfill({ response, body });
+  });
+}
+
+/** The `test` of a screenshot scene. */
+export const test = appTest.extend({
+  page: async ({ page }, provide) => {
+    await enableFontScale(page);
+    await provide(page);
+  },
+});
+
 /** Runs in the page. A browser has no text size setting, so this scales text as a phone would. */
-function applyFontScale(fontScale: number): void {
+async function applyFontScale(fontScale: number): Promise<void> {
   type Fiber = { return: Fiber | null; memoizedProps: Record<string, unknown> | null };
 
   function getScale(element: Element): number {
@@ -31,6 +49,11 @@ function applyFontScale(fontScale: number): void {
     }
     return fontScale;
   }
+
+  Object.assign(window, { fontScale });
+  window.visualViewport!.dispatchEvent(new Event('resize'));
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
 
   document.getElementById('font-scale')?.remove();
   const elements = document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea');
