@@ -78,7 +78,7 @@ test('a result opens its details, and Walk gives a route and a time', async ({ p
   await expect(getButton(page, 'Opening hours, Open, closes 19:00')).toBeVisible();
   await getButton(page, 'Walk').click();
 
-  await expect(page.getByLabel(/^\d+ min, \d+ m · arrive/)).toBeVisible();
+  await expect(page.getByLabel(/^\d+\smin, \d+\sm\s· arrive/)).toBeVisible();
   await waitForMaps(page);
 });
 

@@ -10,7 +10,7 @@ import { advanceTime, renderApp } from './renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
-const ROW_PATTERN = /^(.*?), [^,]+, ([\d.]+) (m|km), /;
+const ROW_PATTERN = /^(.*?), [^,]+, ([\d.]+)\s(m|km), /;
 
 /** A café `distanceM` north of the test position. */
 export function createPlaceAt(distanceM: number, name: string, fields: Partial<PlaceDetail> = {}) {

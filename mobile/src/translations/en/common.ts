@@ -20,10 +20,11 @@ export const common = {
   hongKongTime: 'Times are Hong Kong time',
   saveFailed: 'Couldn’t save that. Free some storage and try again.',
   minuteUnit: 'min',
-  minutes: '{{count}} min',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
-  metres: '{{value}} m',
-  kilometres: '{{value}} km',
+  // A no-break space keeps each number on the line of its unit.
+  minutes: '{{count}}\u00A0min',
+  hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
+  metres: '{{value}}\u00A0m',
+  kilometres: '{{value}}\u00A0km',
   notFound: {
     title: 'We can’t find that',
     message: 'The link may be out of date, or the service may have ended.',

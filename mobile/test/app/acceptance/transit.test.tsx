@@ -41,7 +41,7 @@ test('acceptance check 4: a starred route appears pinned in Frequent, and disapp
 test('acceptance check 5: Nearby lists stops by ascending distance, all within 500 m', async () => {
   await renderApp({ url: '/nearby' });
 
-  const distances = getButtonLabels(/, \d+ m$/).map((label) => Number(/(\d+) m$/.exec(label)![1]));
+  const distances = getButtonLabels(/, \d+ m$/).map((label) => Number(/(\d+)\sm$/.exec(label)![1]));
 
   expect(distances.length).toBeGreaterThan(5);
   expect(distances).toEqual([...distances].sort((left, right) => left - right));
