@@ -1,7 +1,6 @@
 """Loads the dev sample through the real importers."""
 
 import random
-from dataclasses import replace
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -41,13 +40,13 @@ def load_sample(engine: Engine) -> None:
 def write_sample_files(data_directory: Path) -> SourceFiles:
     """Write the sample in the publishers' formats and the layout of `DATA_DIR`."""
     files = locate_source_files(data_directory)
-    files = replace(files, osm_extract=files.osm_extract.with_name("sample.osm"))
     patterns, places = read_sample_patterns(), read_sample_places()
     positions = [(stop.lon, stop.lat) for stop in list_served_stops(patterns)]
     positions += [(stop.lon, stop.lat) for stop in read_stations() + read_light_rail_stops()]
     write_gtfs(files, patterns)
     write_operator_lists(files, patterns)
     write_rail_lists(files.mtr_directory)
+    # XML under the name of the PBF file: GDAL identifies the format by its content.
     write_osm_extract(files.osm_extract, places, positions)
     write_gazetteers(files, places)
     return files

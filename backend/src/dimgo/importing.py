@@ -46,12 +46,6 @@ class ImportResult:
     download_warnings: list[str] = field(default_factory=list)
 
 
-def import_all(engine: Engine, files: SourceFiles, limits: ImportLimits) -> ImportResult:
-    """Import `files` into a migrated database."""
-    with hold_import_lock(engine), Session(engine) as session, session.begin():
-        return _import_parts(session, files, limits, set(ImportPart), ignore_progress)
-
-
 def import_sample(engine: Engine, files: SourceFiles, name: str) -> None:
     """Import `files` into a migrated, empty database, as data that the next import deletes."""
     with hold_import_lock(engine), Session(engine) as session, session.begin():

@@ -8,12 +8,11 @@ from dev.sample.loading import load_sample, write_sample_files
 from dev.temporary_database import create_temporary_database
 from dimgo.db import create_database_engine
 from dimgo.directions.importer import import_streets
-from dimgo.importing import import_all
 from dimgo.places.models import PlaceRow, PlaceSource, ReviewRow, StreetPicture
 from dimgo.sources.errors import SourceError
-from dimgo.timetable.limits import NO_MINIMUM_COUNTS
 from dimgo.timetable.models import PoleCode
 from dimgo.worker import is_import_due
+from tests.sample_import import import_directory
 
 
 def count_rows(engine, model, *conditions):
@@ -24,15 +23,15 @@ def count_rows(engine, model, *conditions):
 @pytest.fixture(scope="module")
 def replaced_engine(database_url, tmp_path_factory):
     """The new data has the sample's place ids, but no street picture and not its extra rows."""
-    files = write_sample_files(tmp_path_factory.mktemp("data"))
-    files.street_pictures.unlink()
+    data_directory = tmp_path_factory.mktemp("data")
+    write_sample_files(data_directory).street_pictures.unlink()
     with create_temporary_database() as url:
         engine = create_database_engine(url)
         load_sample(engine)
         with Session(engine) as session, session.begin():
             session.add(PoleCode(kmb_stop_id="SAMPLE", code="ZZ999"))
             session.add(PlaceSource(source_id="sample", place_id="osm-n1"))
-        import_all(engine, files, NO_MINIMUM_COUNTS)
+        import_directory(engine, data_directory)
         yield engine
         engine.dispose()
 
@@ -63,7 +62,7 @@ def test_a_failed_timetable_keeps_the_whole_sample(sample_engine, tmp_path):
     files = write_sample_files(tmp_path)
     files.holidays.write_text("{")
     with pytest.raises(SourceError, match=r"holidays\.json"):
-        import_all(sample_engine, files, NO_MINIMUM_COUNTS)
+        import_directory(sample_engine, tmp_path)
     assert count_rows(sample_engine, ReviewRow) == review_count > 0
 
 

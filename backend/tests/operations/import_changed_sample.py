@@ -8,8 +8,7 @@ from xml.etree import ElementTree
 from dev.sample.loading import write_sample_files
 from dimgo.config import Settings
 from dimgo.db import create_database_engine
-from dimgo.importing import import_all
-from dimgo.timetable.limits import NO_MINIMUM_COUNTS
+from tests.sample_import import import_directory
 
 
 def import_changed_sample(engine):
@@ -20,7 +19,7 @@ def import_changed_sample(engine):
         extract = ElementTree.parse(files.osm_extract)
         extract.find("node[@id='1']/tag[@k='website']").set("v", website)
         extract.write(files.osm_extract, encoding="utf-8", xml_declaration=True)
-        import_all(engine, files, NO_MINIMUM_COUNTS)
+        import_directory(engine, Path(directory))
     return website
 
 

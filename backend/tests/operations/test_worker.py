@@ -8,7 +8,6 @@ from dimgo.config import Settings
 from dimgo.importing import hold_import_lock
 from dimgo.operations.logs import configure_logging
 from dimgo.sample_marker import SampleMarker
-from dimgo.sources.files import locate_source_files
 from dimgo.timetable.limits import NO_MINIMUM_COUNTS
 from dimgo.timetable.models import PublishedFeed
 from dimgo.worker import create_scheduler, run_weekly_import
@@ -33,7 +32,7 @@ def run_import(sample_engine, worker_settings, read_log_events):
 
 
 def test_imports_week_old_data_and_logs_the_counts(run_import, tmp_path):
-    write_sample_files(tmp_path).osm_extract.rename(locate_source_files(tmp_path).osm_extract)
+    write_sample_files(tmp_path)
     event = run_import(timedelta(days=7))
     assert event["event"] == "import_succeeded"
     assert event["route_count"] >= 25

@@ -3,7 +3,6 @@
 import gzip
 import json
 import re
-import shutil
 from dataclasses import replace
 from zipfile import ZipFile
 
@@ -15,12 +14,12 @@ from dev.sample.loading import write_sample_files
 from dimgo.cli import cli
 from dimgo.directions.importer import import_streets
 from dimgo.directions.models import StreetRegion
-from dimgo.importing import ImportPart, ImportStateError, hold_import_lock, import_all, update_data
+from dimgo.importing import ImportPart, ImportStateError, hold_import_lock, update_data
 from dimgo.sources.errors import SourceError
-from dimgo.sources.files import locate_source_files
 from dimgo.timetable.importer import import_timetable
 from dimgo.timetable.limits import NO_MINIMUM_COUNTS
 from dimgo.timetable.service import find_timetable_version
+from tests.sample_import import import_directory
 from tests.timetable.feed_reader import FeedReader
 
 
@@ -34,8 +33,7 @@ def files(tmp_path, engine):
 
 @pytest.fixture
 def data_directory(tmp_path, files):
-    """A `DATA_DIR` with every required file. Its extract is never read, since it is XML."""
-    shutil.copy(files.osm_extract, locate_source_files(tmp_path).osm_extract)
+    """A `DATA_DIR` with every required file."""
     return tmp_path
 
 
@@ -74,8 +72,8 @@ def run_command(database_url, data_directory, *arguments):
     return CliRunner().invoke(cli, arguments, env=environment, catch_exceptions=False)
 
 
-def test_publishes_every_mode_with_holidays_transfers_and_landmarks(engine, files):
-    feed = read_feed(import_all(engine, files, NO_MINIMUM_COUNTS).timetable.feed)
+def test_publishes_every_mode_with_holidays_transfers_and_landmarks(engine, data_directory):
+    feed = read_feed(import_directory(engine, data_directory).timetable.feed)
     assert {route["mode"] for route in feed.routes} == {"bus", "tram", "ferry", "rail"}
     assert {"date": "2027-02-08"} in feed.select_rows("holiday")
     assert feed.arrays["transferStops"] and feed.select_rows("landmark")
@@ -132,7 +130,7 @@ def test_refuses_an_operator_stop_list_that_is_cut_between_rows(engine, files):
 
 def test_refuses_a_second_import_while_one_runs(engine, tmp_path):
     with hold_import_lock(engine), pytest.raises(ImportStateError, match="another import"):
-        import_all(engine, locate_source_files(tmp_path), NO_MINIMUM_COUNTS)
+        import_directory(engine, tmp_path)
 
 
 def test_asks_for_geography_before_a_timetable_alone(engine, session, settings, data_directory):
