@@ -29,7 +29,7 @@ def create_app(
     configure_logging()
     app = FastAPI(
         title="DimGo API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_database,
         generate_unique_id_function=get_operation_id,
     )
