@@ -54,6 +54,7 @@ def test_corrects_and_expands_the_words_of_a_timetable_name(source, expected):
         ("承豐道, 近Miami Quay I", "承豐道，近Miami Quay I"),
         ("柏𣾷", "柏𣾷"),
         ("譽.港灣 - A2出口", "譽‧港灣－A2出口"),
+        ("龍門路, 近近輕鐵龍門站", "龍門路，近輕鐵龍門站"),
         ("彩褔, 近港鐡站", "彩福，近港鐵站"),
     ],
 )

@@ -52,7 +52,8 @@ def _translate_terminal(
     """Replace a `name` whose English is in Chinese by that of the stop that it refers to."""
     if name.en[:1].isascii():
         return name
-    stop_names = (shorten_stop_name(stops[id].name) for id in variant.patterns[0].stop_ids)
+    stop_ids = variant.patterns[0].stop_ids
+    stop_names = (shorten_stop_name(stops[stop_id].name) for stop_id in stop_ids)
     return next((stop_name for stop_name in stop_names if stop_name.zh.startswith(name.zh)), name)
 
 

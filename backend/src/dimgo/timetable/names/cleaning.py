@@ -47,6 +47,7 @@ _CHINESE_REWRITES = [
     (rf"(?<={_NON_ASCII})-|-(?={_NON_ASCII})", "－"),
     (rf"(?<={_NON_ASCII})\.(?={_NON_ASCII})", "‧"),
     ("，+", "，"),
+    ("，近+", "，近"),
 ]
 
 
