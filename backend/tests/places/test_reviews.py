@@ -125,6 +125,11 @@ def test_a_reported_comment_disappears_for_the_reporter_alone(client):
     assert [len(get_place(client, headers)["reviews"]) for headers in (READER, {})] == [0, 1]
 
 
+def test_a_reported_comment_is_no_tip_for_the_reporter(client):
+    report_new_review(client)
+    assert [len(get_place(client, headers)["tips"]) for headers in (READER, {})] == [0, 1]
+
+
 def test_the_operator_lists_reported_comments(client, run_command):
     review_id = report_new_review(client)
     assert run_command("list-reports").output == (

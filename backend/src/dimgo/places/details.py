@@ -18,7 +18,7 @@ def build_place_detail(
     centre: OptionalCentre,
     installation_hash: str | None,
 ) -> PlaceDetail:
-    ratings = summarise_ratings(session, [place.id])[place.id]
+    ratings = summarise_ratings(session, [place.id], installation_hash)[place.id]
     has_reviews = any(ratings.star_counts)
     street_view = find_street_view(session, settings, place.lat, place.lon)
     return PlaceDetail(

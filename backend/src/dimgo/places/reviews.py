@@ -18,8 +18,12 @@ _SUMMARY_QUERY = text(f"""
     SELECT
         place_id,
         ARRAY[{", ".join(f"count(*) FILTER (WHERE rating = {stars})" for stars in STAR_VALUES)}],
-        (array_agg(comment ORDER BY updated_at DESC)
-            FILTER (WHERE comment IS NOT NULL AND NOT is_hidden))[1 : {MAX_TIP_COUNT}]
+        (array_agg(comment ORDER BY updated_at DESC) FILTER (
+            WHERE comment IS NOT NULL AND NOT is_hidden AND NOT EXISTS (
+                SELECT FROM review_report AS report
+                WHERE report.review_id = review.id AND report.installation_hash = :installation_hash
+            )
+        ))[1 : {MAX_TIP_COUNT}]
     FROM review WHERE place_id = ANY(:place_ids) GROUP BY place_id
 """)
 
@@ -33,9 +37,13 @@ class RatingSummary(NamedTuple):
         return round(star_total / sum(self.star_counts), 1) if star_total else None
 
 
-def summarise_ratings(session: Session, place_ids: Sequence[str]) -> dict[str, RatingSummary]:
+def summarise_ratings(
+    session: Session, place_ids: Sequence[str], installation_hash: str | None = None
+) -> dict[str, RatingSummary]:
+    """The comments omit those that the installation with `installation_hash` has reported."""
     summaries = dict.fromkeys(place_ids, RatingSummary([0] * len(STAR_VALUES), []))
-    rows = session.connection().execute(_SUMMARY_QUERY, {"place_ids": list(place_ids)})
+    parameters = {"place_ids": list(place_ids), "installation_hash": installation_hash}
+    rows = session.connection().execute(_SUMMARY_QUERY, parameters)
     for place_id, star_counts, comments in rows:
         summaries[place_id] = RatingSummary(star_counts, comments or [])
     return summaries
@@ -44,7 +52,7 @@ def summarise_ratings(session: Session, place_ids: Sequence[str]) -> dict[str, R
 def list_visible_reviews(
     session: Session, place_id: str, installation_hash: str | None
 ) -> list[Review]:
-    """Leaves out the caller's own review, and those that the caller has reported."""
+    """Omits the caller's own review, and those that the caller has reported."""
     is_reported_by_caller = exists().where(
         col(ReviewReport.review_id) == ReviewRow.id,
         col(ReviewReport.installation_hash) == installation_hash,
