@@ -86,7 +86,7 @@ def test_survives_a_database_restart_under_load(client, cluster, stop_mode):
     assert read_every_endpoint(client) == expected_answers
 
 
-def test_asks_for_a_retry_while_the_database_is_down(client, cluster):
+def test_returns_503_with_retry_after_while_the_database_is_down(client, cluster):
     cluster.stop()
     response = client.get(SEARCH_URL)
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")

@@ -106,7 +106,7 @@ def test_splits_a_box_whose_reply_is_full(respx_mock, fetcher, tmp_path, monkeyp
     assert download_picture_ids(fetcher, tmp_path) == ["p0", "p1", "p2"]
 
 
-def test_leaves_out_a_picture_without_an_image(respx_mock, fetcher, tmp_path):
+def test_omits_a_picture_without_an_image(respx_mock, fetcher, tmp_path):
     pictures = [build_street_picture(name, (0, 0)) for name in ("ready", "processing")]
     pictures[1]["assets"] = {}
     respx_mock.get(f"{PANORAMAX_URL}/search").respond(json={"features": pictures})

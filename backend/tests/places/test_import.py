@@ -5,7 +5,7 @@ from dimgo.sources.errors import SourceError
 from tests.places.source_builder import PARIS
 
 
-def test_leaves_out_a_station_that_the_gazetteer_lacks(sources, search_names):
+def test_omits_a_station_that_the_gazetteer_lacks(sources, search_names):
     sources.add_node("Fairground", railway="station")
     sources.run_import()
     assert search_names() == []
@@ -29,13 +29,13 @@ def test_classifies_a_licence_by_name(sources, search, name_en, name_zh, expecte
 
 
 @pytest.mark.parametrize("name", [None, "(NO RECORD FOUND)", "(沒有記錄)", "(没有記錄)"])
-def test_leaves_out_a_licence_without_a_name(sources, search_names, name):
+def test_omits_a_licence_without_a_name(sources, search_names, name):
     sources.add_licence(name)
     sources.run_import()
     assert search_names() == []
 
 
-def test_a_branch_borrows_the_translation_of_the_other_branches(sources, search):
+def test_a_branch_inherits_the_translation_of_the_other_branches(sources, search):
     sources.add_licence("湯加")
     for north_m in (300, 600, 900):
         sources.add_licence("Soup Plus", "湯加", (0, north_m))
@@ -99,6 +99,12 @@ def test_names_the_column_of_a_malformed_number(sources):
     sources.add_city("Nowhere", ("46,02", 7.7), "CH", 600)
     with pytest.raises(SourceError, match="line 2: latitude must be a number, got '46,02'"):
         sources.run_import()
+
+
+def test_reads_a_coordinate_with_an_exponent(sources, geocode):
+    sources.add_city("Meridian", (51.48, "-8.0E-5"), "GB", 6600)
+    sources.run_import()
+    assert geocode("meridian")[0]["lon"] == -0.00008
 
 
 def test_reads_cities_that_end_in_a_carriage_return(sources, geocode):

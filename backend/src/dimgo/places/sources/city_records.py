@@ -24,7 +24,7 @@ MIN_POPULATION_FOR_LATIN_ALIASES = 500_000
 DISTRICT_CODE = "PPLX"
 FORMER_SETTLEMENT_CODES = ("PPLH", "PPLQ", "PPLW")
 
-_NUMBER = re.compile(r"-?[0-9]+(\.[0-9]+)?")
+_NUMBER = re.compile(r"-?[0-9]+(\.[0-9]+)?([Ee]-[0-9]+)?")
 _CHINESE_NAME = re.compile(f"[{HAN_RANGES}][{HAN_RANGES}·]+")
 _LATIN_NAME = re.compile(r"[A-Z][a-zà-ÿ][A-Za-zà-ÿ .'-]{2,}|NYC")
 
