@@ -1,5 +1,7 @@
 import pytest
+from sqlmodel import text
 
+from dimgo.geocoding.misspellings import match_similar_name
 from dimgo.geocoding.offline_landmarks import select_offline_landmarks
 from tests.places.source_builder import locate
 
@@ -88,6 +90,15 @@ def test_two_typos_find_a_prominent_name(geocode):
 
 def test_a_long_query_that_shares_only_part_of_a_name_finds_nothing(geocode):
     assert geocode("the waterfront side hong kong") == []
+
+
+def test_a_query_without_trigrams_does_not_scan_the_entries(session):
+    count_query = text(
+        "SELECT seq_scan + idx_scan FROM pg_stat_xact_user_tables WHERE relname = 'geocode_entry'"
+    )
+    expected_scan_count = session.scalar(count_query)
+    match_similar_name(session, "㍿㍿㍿㍿")
+    assert session.scalar(count_query) == expected_scan_count
 
 
 def test_a_house_number_is_not_corrected(geocode):

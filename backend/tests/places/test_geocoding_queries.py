@@ -2,6 +2,8 @@
 
 import pytest
 
+from tests.places.source_builder import CENTRE
+
 
 @pytest.mark.parametrize(
     ("query", "name_en", "name_zh", "type_code"),
@@ -25,6 +27,30 @@ def test_finds_a_location_by_its_everyday_name(
     sources.add_gazetteer_entry(name_en, name_zh, type_code)
     sources.run_import()
     assert [result["nameEn"] for result in geocode(query)] == [name_en]
+
+
+def test_initials_that_extend_an_alias_outrank_the_same_initials_nearby(sources, geocode):
+    expected_name = "Chinese University of Hong Kong"
+    sources.add_gazetteer_entry("City University of Hong Kong", "", "UGCFIT")
+    sources.add_gazetteer_entry(expected_name, "", "UGCFIT", (0, 8000))
+    sources.add_node(expected_name, (0, 8000), amenity="university", short_name="CU")
+    sources.run_import()
+    assert geocode("cuhk", lat=CENTRE[0], lon=CENTRE[1])[0]["nameEn"] == expected_name
+
+
+@pytest.mark.parametrize("query", ["st petersburg", "saint petersburg"])
+def test_st_and_saint_both_rank_the_larger_city_first(sources, geocode, query):
+    sources.add_city("St. Petersburg", (27.77, -82.68), "US", 260_000)
+    sources.add_city("Saint Petersburg", (59.94, 30.31), "RU", 5_400_000)
+    sources.run_import()
+    assert [result["countryCode"] for result in geocode(query)] == ["RU", "US"]
+
+
+def test_st_does_not_rank_a_small_city_above_a_local_name(sources, geocode):
+    sources.add_city("Saint Paul", (44.94, -93.09), "US", 310_000)
+    sources.add_gazetteer_entry("St. Paul's Hospital", "", "HOS")
+    sources.run_import()
+    assert geocode("st paul")[0]["nameEn"] == "St. Paul's Hospital"
 
 
 def test_a_name_is_still_found_by_a_word_that_is_rewritten(sources, geocode):
@@ -76,6 +102,8 @@ def canton_road(sources):
         "3 canton road",
         "27 Canton Rd",
         "Shop 12, 2/F, 3 Canton Road, Tsim Sha Tsui",
+        "Tower 2, The Gateway, 27 Canton Road",
+        "Flat 9, Canton Road Mansion, 3 Canton Road",
         "廣東道3號",
         "九龙尖沙咀广东道27号",
     ],
@@ -94,3 +122,9 @@ def test_an_address_includes_the_direction_of_its_street(sources, geocode):
     sources.add_gazetteer_entry("Plaza Two", "", "MAL", (900, 0), E_ADDRESS="9 Queen's Road West")
     sources.run_import()
     assert [result["nameEn"] for result in geocode("9 queens road west")] == ["Plaza Two"]
+
+
+def test_a_building_on_two_streets_is_found_by_its_second_address(sources, geocode):
+    sources.add_gazetteer_entry("Corner Plaza", "", "MAL", E_ADDRESS="9 Hill Road & 4 Pitt Street")
+    sources.run_import()
+    assert [result["nameEn"] for result in geocode("4 pitt street")] == ["Corner Plaza"]

@@ -24,20 +24,30 @@ class StreetAddress(NamedTuple):
 
 
 def list_street_addresses(text: str) -> list[StreetAddress]:
-    """Return each reading of the first address in `text`, the longest street name first."""
+    """Return each reading of the addresses in `text`, the most probable first."""
     if match := _CHINESE_ADDRESS.search(text):
         # Nothing separates a street name from the district before it, so it may start anywhere.
         streets = [match["street"][start:] for start in range(len(match["street"]) - 1)]
-        template = "{street}{number}號"
-    elif match := _ENGLISH_ADDRESS.search(text):
-        # `Central` may end the street name, or be the district after it.
-        streets = [match["street"] + match["direction"]] if match["direction"] else []
-        streets.append(match["street"])
-        template = "{number} {street}"
-    else:
-        return []
+        return [
+            StreetAddress(street, f"{street}{number}號")
+            for street in streets
+            for number in _list_house_numbers(match)
+        ]
+    # A unit precedes the street, and can resemble an address: `Tower 2, The Gateway`.
+    matches = reversed(list(_ENGLISH_ADDRESS.finditer(text)))
     return [
-        StreetAddress(street, template.format(street=street, number=number))
-        for street in streets
-        for number in filter(None, match.group("first", "last"))
+        StreetAddress(street, f"{number} {street}")
+        for match in matches
+        for street in _list_english_streets(match)
+        for number in _list_house_numbers(match)
     ]
+
+
+def _list_english_streets(match: re.Match[str]) -> list[str]:
+    """`Central` may end the street name, or be the district after it."""
+    street, direction = match.group("street", "direction")
+    return [street + direction, street] if direction else [street]
+
+
+def _list_house_numbers(match: re.Match[str]) -> list[str]:
+    return [number for number in match.group("first", "last") if number]

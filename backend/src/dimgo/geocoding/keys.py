@@ -32,7 +32,7 @@ _ABBREVIATED_KINDS = (
     LocationKind.VENUE,
 )
 _MINOR_WORDS = ("the", "of", "and", "for")
-_CHINESE_UNIVERSITY_KEY = re.compile("(?:香港)?+(.).+大学")
+_CHINESE_UNIVERSITY_KEY = re.compile("(.).+大学")
 # Endings that thousands of names share, and that identify none.
 _GENERIC_ENDING = re.compile(
     r".|road|street|path|building|house|court|mansion|centre|restaurant|school|kindergarten|"
@@ -72,7 +72,10 @@ def _list_penalised_keys(record: LocationRecord) -> Iterator[tuple[int, str]]:
     if record.kind is LocationKind.HOTEL and record.name.en and "Hotel" not in record.name.en:
         yield SHORT_FORM_PENALTY, f"{_make_short_key(record.name.en)}hotel"
     if record.kind in _ABBREVIATED_KINDS and record.prominence >= MIN_ABBREVIATED_PROMINENCE:
-        yield from ((ABBREVIATION_PENALTY, key) for key in _list_abbreviations(record))
+        yield from _list_abbreviation_keys(record)
+    # Without the minimum, small towns abroad would outrank Hong Kong's own `St. Paul's`.
+    if record.name.en.startswith("Saint ") and record.prominence >= MIN_ABBREVIATED_PROMINENCE:
+        yield SHORT_FORM_PENALTY, make_search_key(record.name.en.replace("Saint", "St", 1))
     for alias in set(record.aliases).difference(record.name):
         if record.kind is not LocationKind.CITY:
             yield from _list_name_keys(alias, ALIAS_PENALTY)
@@ -97,13 +100,17 @@ def _make_short_key(name: str) -> str:
     return _TERRITORY_AFFIX.sub("", make_search_key(short_name))
 
 
-def _list_abbreviations(record: LocationRecord) -> Iterator[str]:
+def _list_abbreviation_keys(record: LocationRecord) -> Iterator[tuple[int, str]]:
     """The Chinese University of Hong Kong, 香港中文大學, is `CUHK` and `中大`."""
-    initials = [word[0] for word in split_tokens(record.name.en) if word not in _MINOR_WORDS]
-    if len(initials) >= MIN_INITIAL_COUNT:
-        yield "".join(initials)
-    if match := _CHINESE_UNIVERSITY_KEY.fullmatch(make_search_key(record.name.zh)):
-        yield f"{match[1]}大"
+    words = [word for word in split_tokens(record.name.en) if word not in _MINOR_WORDS]
+    if len(words) >= MIN_INITIAL_COUNT:
+        initials = "".join(word[0] for word in words)
+        # Two names can have the same initials. An alias such as `CU` shows whose are in use.
+        extends_alias = any(initials.startswith(alias.lower()) for alias in record.aliases)
+        yield ALIAS_PENALTY if extends_alias else ABBREVIATION_PENALTY, initials
+    chinese_key = make_search_key(record.name.zh).removeprefix("香港")
+    if match := _CHINESE_UNIVERSITY_KEY.fullmatch(chinese_key):
+        yield ABBREVIATION_PENALTY, f"{match[1]}大"
 
 
 @lru_cache(maxsize=4096)

@@ -28,9 +28,12 @@ _EDITS_QUERY = text(f"""
 _SET_SIMILARITY_THRESHOLD = text(
     "SELECT set_config('pg_trgm.similarity_threshold', CAST(:threshold AS text), true)"
 )
+# Text without trigrams matches nothing, but `%` would compare it with every entry.
 _SIMILARITY_QUERY = text(f"""
     SELECT id, prominence + 100 * similarity(name_en, :text) AS score
-    FROM geocode_entry WHERE prominence >= {MIN_FUZZY_PROMINENCE} AND name_en % :text
+    FROM geocode_entry
+    WHERE cardinality(show_trgm(:text)) > 0
+        AND prominence >= {MIN_FUZZY_PROMINENCE} AND name_en % :text
     ORDER BY score DESC, id LIMIT {MAX_CANDIDATE_COUNT}
 """)
 
