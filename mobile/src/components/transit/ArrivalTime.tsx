@@ -9,7 +9,12 @@ import type { Arrival } from '@/core/arrivals/types';
 import { formatClockTime } from '@/core/time';
 import { useColors } from '@/theme/theme';
 
-import { formatLaterArrivals, formatNextRun, formatStatus } from './arrivalText';
+import {
+  formatLaterArrivals,
+  formatNextRun,
+  formatStatus,
+  isShownAsScheduled,
+} from './arrivalText';
 
 interface ArrivalTimeProps extends ServiceBoard {
   nowMs: number;
@@ -62,7 +67,7 @@ export function ArrivalCaption({
 }: ArrivalTimeProps): ReactNode {
   const { t } = useTranslation();
   const first = arrivals.at(0);
-  const isScheduled = first?.source === 'scheduled' && !first.hasDeparted;
+  const isScheduled = first !== undefined && isShownAsScheduled(first);
   // After "Departed", the following vehicle is what the rider waits for.
   const shownCount = first?.hasDeparted ? Math.max(2, maxArrivalCount) : maxArrivalCount;
   const text = first

@@ -41,6 +41,11 @@ export function formatNextDeparture(
     : t('transit.arrivals.nextAt', { time: formatDayAndTime(t, departureMs, nowMs) });
 }
 
+/** Whether `arrival` is headed by a clock time, which needs the label "scheduled". */
+export function isShownAsScheduled({ source, hasDeparted }: Arrival): boolean {
+  return source === 'scheduled' && !hasDeparted;
+}
+
 /** For example `9, 17 min`, `09:58, 10:07` or `9 min · 10:07 scheduled`. */
 export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]): string {
   const formatGroup = (arrivals: Arrival[]): string => {
@@ -52,7 +57,7 @@ export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]):
     }
     const time = arrivals.map(({ etaMs }) => formatClockTime(etaMs)).join(', ');
     // The caption of a scheduled first arrival already has the label.
-    return first.source === 'scheduled' ? time : t('transit.arrivals.scheduledAt', { time });
+    return isShownAsScheduled(first) ? time : t('transit.arrivals.scheduledAt', { time });
   };
   // There are at most two later arrivals, so grouping keeps their order.
   return joinDetails(...Object.values(groupBy(later, 'source')).map(formatGroup));

@@ -58,6 +58,14 @@ describe('live times', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test('labels the scheduled time after a departed one', async () => {
+    await openStop({
+      predictions: [-30, 600].map((seconds) => records.predict(seconds, { source: 'scheduled' })),
+    });
+
+    expect(getRow()).toHaveTextContent(/Departed.*09:51 scheduled/);
+  });
+
   test('greys a value older than 2 minutes', async () => {
     await openStop({ predictions: [records.predict(600)] });
     expect(screen.getByText('10 min')).toHaveStyle({ color: lightColors.realtime });
