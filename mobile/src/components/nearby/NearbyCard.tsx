@@ -25,6 +25,7 @@ import {
 import { getDistanceM, type Coordinate } from '@/core/geo';
 import { WALK_METRES_PER_MINUTE } from '@/core/planner/rules';
 import { MS_PER_MINUTE } from '@/core/time';
+import { selectNearbyServices } from '@/core/timetable/nearby';
 import { canBoard } from '@/core/timetable/stopServices';
 import type { StopWithDistance } from '@/core/timetable/stopsWithin';
 import type { Mode } from '@/core/timetable/types';
@@ -34,8 +35,6 @@ import { openStop } from '@/navigation/navigate';
 import { metrics } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { joinDetails, joinPhrases } from '@/translations/joinText';
-
-import { listCardServices } from './listCardServices';
 
 /** A stop with more routes than `MAX_ROW_COUNTS` allows lists this many, then the others' numbers. */
 const SUMMARY_ROW_COUNT = 2;
@@ -64,7 +63,7 @@ export const NearbyCard = memo(function NearbyCard({
   const isLargeText = useIsLargeText();
   const { timetable, nowMs } = context;
   const services = useMemo(
-    () => listCardServices(timetable, stop, keyword, runningAtMs),
+    () => selectNearbyServices(timetable, stop, keyword, runningAtMs),
     [keyword, runningAtMs, stop, timetable],
   );
   const boardableServices = services.filter(canBoard);

@@ -27,7 +27,6 @@ import { useTabNavigation } from '@/navigation/useTabNavigation';
 import { metrics } from '@/theme/metrics';
 import { formatDistance } from '@/translations/format';
 
-import { listCardServices } from './listCardServices';
 import { NearbyCard } from './NearbyCard';
 
 /** The cards that fit on a screen, polled until the list reports which are visible. */
@@ -64,12 +63,7 @@ export function NearbyList({
   const minuteStartMs = Math.floor(useNowMs() / MS_PER_MINUTE) * MS_PER_MINUTE;
   const runningAtMs = useHeldValue(isRunningOnly ? minuteStartMs : null, isTouched || isScrolled);
   const stops = useMemo(
-    () =>
-      filterNearbyStops(timetable, nearby.stops, filter).filter(
-        ({ stop }) =>
-          runningAtMs === null ||
-          listCardServices(timetable, stop, filter.keyword, runningAtMs).length > 0,
-      ),
+    () => filterNearbyStops(timetable, nearby.stops, filter, runningAtMs),
     [filter, nearby, runningAtMs, timetable],
   );
   const visibleStops = useDebouncedValue(visibleIndexes).flatMap(

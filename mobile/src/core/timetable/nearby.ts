@@ -1,11 +1,12 @@
 import type { Coordinate } from '../geo';
 import { createKeywordMatcher } from '../search/keyword';
+import { isServiceRunning } from './serviceStatus';
 import { getStopRoutes, getStopServices, type StopService } from './stopServices';
 import { findStopsWithin, type StopWithDistance } from './stopsWithin';
 import type { Mode, Stop, Timetable } from './types';
 
 export const NEARBY_RADIUS_M = 500;
-export const WIDE_NEARBY_RADIUS_M = 1000;
+const WIDE_NEARBY_RADIUS_M = 1000;
 
 export interface NearbyStops {
   radiusM: number;
@@ -30,26 +31,40 @@ export function findNearbyStops(timetable: Timetable, position: Coordinate): Nea
   };
 }
 
+/** Unless `runningAtMs` is null, a stop also needs a matching route that is running at that time. */
 export function filterNearbyStops(
   timetable: Timetable,
   stops: StopWithDistance[],
   { keyword, mode }: NearbyFilter,
+  runningAtMs: number | null = null,
 ): StopWithDistance[] {
   const { matchesStop, matchesRoute } = createKeywordMatcher(timetable, keyword);
   return stops.filter(
     ({ stop }) =>
       (mode === null || stop.mode === mode) &&
-      (matchesStop(stop) || getStopRoutes(timetable, stop).some(matchesRoute)),
+      (matchesStop(stop) || getStopRoutes(timetable, stop).some(matchesRoute)) &&
+      (runningAtMs === null ||
+        selectNearbyServices(timetable, stop, keyword).some(({ visits }) =>
+          isServiceRunning(timetable, visits, runningAtMs),
+        )),
   );
 }
 
-/** The routes to list under a stop: all of them, unless `keyword` names routes instead of the stop. */
+/**
+ * The routes to list under a stop: all of them, unless `keyword` names routes instead of the stop.
+ * Unless `runningAtMs` is null, only those that are running at that time.
+ */
 export function selectNearbyServices(
   timetable: Timetable,
   stop: Stop,
   keyword: string,
+  runningAtMs: number | null = null,
 ): StopService[] {
   const { matchesStop, matchesRoute } = createKeywordMatcher(timetable, keyword);
-  const services = getStopServices(timetable, stop);
-  return matchesStop(stop) ? services : services.filter(({ route }) => matchesRoute(route));
+  const isStopMatch = matchesStop(stop);
+  return getStopServices(timetable, stop).filter(
+    ({ route, visits }) =>
+      (isStopMatch || matchesRoute(route)) &&
+      (runningAtMs === null || isServiceRunning(timetable, visits, runningAtMs)),
+  );
 }

@@ -31,6 +31,15 @@ export function findNextDepartureMs(
   return next?.departureMs ?? null;
 }
 
+/** Whether `getServiceStatus` is `running`, without its search for a later departure. */
+export function isServiceRunning(
+  timetable: Timetable,
+  visits: readonly PatternStop[],
+  nowMs: number,
+): boolean {
+  return findDepartures(timetable, visits, nowMs, nowMs + MAX_RUNNING_WAIT_MS, 1).length > 0;
+}
+
 /** The status of the service that `visits` give at one stop. */
 export function getServiceStatus(
   timetable: Timetable,

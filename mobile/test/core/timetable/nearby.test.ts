@@ -5,7 +5,7 @@ import {
   type NearbyFilter,
 } from '@/core/timetable/nearby';
 
-import { buildTimetable, createCoordinate } from '../../support/buildTimetable';
+import { buildTimetable, createCoordinate, getTimeMs } from '../../support/buildTimetable';
 
 const timetable = buildTimetable({
   stops: [
@@ -15,7 +15,7 @@ const timetable = buildTimetable({
     { id: 'Far', ...createCoordinate(520) },
   ],
   routes: [
-    { id: '1A', patterns: [{ stops: ['Middle Road', 'Far'] }] },
+    { id: '1A', patterns: [{ stops: ['Middle Road', 'Far'], departures: ['03:00'] }] },
     { id: '6', patterns: [{ stops: ['Middle Road', 'Canton Road', 'Far'] }] },
   ],
 });
@@ -25,11 +25,10 @@ function findNearby(eastM: number) {
   return [radiusM, stops.map(({ stop }) => stop.id)];
 }
 
-function filterStopIds(changes: Partial<NearbyFilter>) {
+function filterStopIds(changes: Partial<NearbyFilter>, runningAtMs?: number) {
   const { stops } = findNearbyStops(timetable, createCoordinate(0));
-  return filterNearbyStops(timetable, stops, { keyword: '', mode: null, ...changes }).map(
-    ({ stop }) => stop.id,
-  );
+  const filter = { keyword: '', mode: null, ...changes };
+  return filterNearbyStops(timetable, stops, filter, runningAtMs).map(({ stop }) => stop.id);
 }
 
 it('lists the stops within 500 m, nearest first', () => {
@@ -63,4 +62,24 @@ it('reads a number as a route, not as part of a stop name', () => {
 it('lists only the matching routes under a stop found by route', () => {
   const services = selectNearbyServices(timetable, timetable.stopsById.get('Middle Road')!, '1a');
   expect(services.map(({ route }) => route.id)).toEqual(['1A']);
+});
+
+describe('running now', () => {
+  it('keeps a stop with a departure within an hour', () => {
+    expect(filterStopIds({}, getTimeMs('02:00'))).toEqual(['Middle Road']);
+  });
+
+  it('leaves out a stop whose next departure is over an hour away', () => {
+    expect(filterStopIds({}, getTimeMs('01:59'))).toEqual([]);
+  });
+
+  it('leaves out a stop at which only another route than the keyword is running', () => {
+    expect(filterStopIds({ keyword: '6' }, getTimeMs('02:00'))).toEqual([]);
+  });
+
+  it('lists only the running routes under a stop', () => {
+    const stop = timetable.stopsById.get('Middle Road')!;
+    const services = selectNearbyServices(timetable, stop, '', getTimeMs('02:00'));
+    expect(services.map(({ route }) => route.id)).toEqual(['1A']);
+  });
 });
