@@ -3,8 +3,8 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { BilingualText } from './language';
-import { getPatternChoices } from './timetable/routeDetail';
-import type { Direction, Pattern, Timetable } from './timetable/types';
+import { findVisit, getPatternChoices } from './timetable/routeDetail';
+import type { Direction, Pattern, Route, Timetable } from './timetable/types';
 
 const MAX_LISTED_UNPINNED_COUNT = 10;
 /** Routes outside the top ten keep their count, so that they can enter it. */
@@ -28,15 +28,29 @@ export interface FrequentItem {
   pattern: Pattern | undefined;
 }
 
+/** A later timetable can move trips to the other direction. The entry follows its pinned stop. */
+function getEntryDirection(timetable: Timetable, route: Route, entry: FrequentRoute): Direction {
+  if (entry.stopId === null) return entry.direction;
+  const directions = route.patterns
+    .filter((pattern) => findVisit(timetable, pattern, entry.stopId)?.canBoard)
+    .map(({ direction }) => direction);
+  return directions.length === 0 || directions.includes(entry.direction)
+    ? entry.direction
+    : directions[0];
+}
+
 function findMainPattern(timetable: Timetable, entry: FrequentRoute): Pattern | undefined {
   const route = timetable.routesById.get(entry.routeId);
-  return route && getPatternChoices(route, entry.direction).at(0);
+  return route && getPatternChoices(route, getEntryDirection(timetable, route, entry)).at(0);
 }
 
 /** An entry may hold an id that a later timetable keeps only as the id of a variant. */
 export function isEntryOf(timetable: Timetable, entry: FrequentRoute, pattern: Pattern): boolean {
   const route = timetable.routesById.get(entry.routeId);
-  return route?.index === pattern.routeIndex && entry.direction === pattern.direction;
+  return (
+    route?.index === pattern.routeIndex &&
+    getEntryDirection(timetable, route, entry) === pattern.direction
+  );
 }
 
 /** Pinned routes in their stored order, then the ten most used. */
@@ -59,7 +73,12 @@ export function updateEntry(
 ): FrequentRoute[] {
   const stored = entries.find((entry) => isEntryOf(timetable, entry, pattern));
   const entry = stored ?? createEntry(timetable, pattern);
-  const updated = { ...entry, lastUsedAt: nowIso, ...getChanges(entry) };
+  const updated = {
+    ...entry,
+    direction: pattern.direction,
+    lastUsedAt: nowIso,
+    ...getChanges(entry),
+  };
   const all = stored
     ? entries.map((item) => (item === stored ? updated : item))
     : [...entries, updated];

@@ -73,3 +73,35 @@ it('makes room for a new route without dropping a pinned one', () => {
   );
   expect([ids[0], ids.at(-1), ids.length]).toEqual(['2', '1', 102]);
 });
+
+describe('an entry of direction 1 with a pinned stop', () => {
+  const twoWayTimetable = buildTimetable({
+    stops: ['A', 'B', 'C', 'D'].map((id, index) => ({ id, ...createCoordinate(index * 1000) })),
+    routes: [
+      {
+        id: '1',
+        patterns: [{ stops: ['A', 'B', 'C'] }, { direction: 2, stops: ['D', 'C', 'B', 'A'] }],
+      },
+    ],
+  });
+
+  it.each([
+    ['only direction 2 serves', 2, 'D'],
+    ['direction 1 ends at', 2, 'C'],
+    ['both directions serve', 1, 'B'],
+    ['has left the timetable', 1, 'gone'],
+  ])('that %s is listed in direction %i', (_, direction, stopId) => {
+    expect(listFrequentRoutes(twoWayTimetable, [createEntry('1', { stopId })])).toMatchObject([
+      { pattern: { direction } },
+    ]);
+  });
+
+  it('keeps the direction of that stop when the stop is unpinned', () => {
+    const entries = [createEntry('1', { stopId: 'D' })];
+    expect(
+      updateEntry(twoWayTimetable, entries, twoWayTimetable.patterns[1], NOW, () => ({
+        stopId: null,
+      })),
+    ).toMatchObject([{ direction: 2, stopId: null }]);
+  });
+});
