@@ -1,5 +1,6 @@
 import type { Coordinate } from '../geo';
 import { createKeywordMatcher } from '../search/keyword';
+import { getStopVisits } from './patterns';
 import { isServiceRunning } from './serviceStatus';
 import { getStopRoutes, getStopServices, type StopService } from './stopServices';
 import { findStopsWithin, type StopWithDistance } from './stopsWithin';
@@ -39,15 +40,20 @@ export function filterNearbyStops(
   runningAtMs: number | null = null,
 ): StopWithDistance[] {
   const { matchesStop, matchesRoute } = createKeywordMatcher(timetable, keyword);
-  return stops.filter(
-    ({ stop }) =>
-      (mode === null || stop.mode === mode) &&
-      (matchesStop(stop) || getStopRoutes(timetable, stop).some(matchesRoute)) &&
-      (runningAtMs === null ||
-        selectNearbyServices(timetable, stop, keyword).some(({ visits }) =>
-          isServiceRunning(timetable, visits, runningAtMs),
-        )),
-  );
+  const hasRunningRoute = (stop: Stop, nowMs: number): boolean => {
+    const isStopMatch = matchesStop(stop);
+    return getStopVisits(timetable, stop).some(
+      (visit) =>
+        visit.canBoard &&
+        (isStopMatch || matchesRoute(timetable.routes[visit.pattern.routeIndex])) &&
+        isServiceRunning(timetable, [visit], nowMs),
+    );
+  };
+  return stops.filter(({ stop }) => {
+    if (mode !== null && stop.mode !== mode) return false;
+    if (runningAtMs !== null) return hasRunningRoute(stop, runningAtMs);
+    return matchesStop(stop) || getStopRoutes(timetable, stop).some(matchesRoute);
+  });
 }
 
 /**
