@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
@@ -74,11 +75,13 @@ function isTwoWay(route: Route): boolean {
 /** Both terminals around an icon for a two-way, circular or one-way route. */
 function TerminalsText({ route }: { route: Route }): ReactNode {
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const [{ origin, destination }] = route.patterns;
   const oneWayIcon = route.isCircular ? 'sync' : 'arrow-forward';
   return (
     <>
-      {origin[language]} <Icon name={isTwoWay(route) ? 'swap-horizontal' : oneWayIcon} size={15} />{' '}
+      {origin[language]}{' '}
+      <Icon name={isTwoWay(route) ? 'swap-horizontal' : oneWayIcon} size={15 * fontScale} />{' '}
       {destination[language]}
     </>
   );

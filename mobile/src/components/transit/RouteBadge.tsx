@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import type { Route } from '@/core/timetable/types';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getLiveryColors, getTextColorOn } from '@/theme/liveries';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -15,6 +16,7 @@ import { MODE_ICONS } from './modeIcons';
  */
 export function RouteBadge({ route }: { route: Route }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [mainColor, jointColor] = getLiveryColors(route);
   const textColor = getTextColorOn(mainColor);
 
@@ -27,7 +29,12 @@ export function RouteBadge({ route }: { route: Route }): ReactNode {
         </View>
       )}
       <View
-        style={[styles.body, route.mode === 'ferry' && styles.hull, { backgroundColor: mainColor }]}
+        style={[
+          styles.body,
+          isLargeText && styles.wideBody,
+          route.mode === 'ferry' && styles.hull,
+          { backgroundColor: mainColor },
+        ]}
       >
         <View style={styles.sign}>
           {route.shortName ? (
@@ -52,6 +59,7 @@ export function RouteBadge({ route }: { route: Route }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   badge: { paddingBottom: 4 },
   body: { minWidth: 54, minHeight: 34, borderRadius: 8, overflow: 'hidden' },
+  wideBody: { minWidth: 62 },
   hull: { borderBottomLeftRadius: 18, borderBottomRightRadius: 18 },
   sign: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 3 },
   number: { fontSize: 17, lineHeight: 22, fontWeight: '700' },

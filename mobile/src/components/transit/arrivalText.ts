@@ -55,7 +55,7 @@ export function formatLaterArrivals(t: TFunction, [first, ...later]: Arrival[]):
         .join(', ');
       return t('transit.arrivals.inMinutes', { minutes });
     }
-    const time = arrivals.map(({ etaMs }) => formatClockTime(etaMs)).join(', ');
+    const time = arrivals.map(({ etaMs }) => formatClockTime(etaMs)).join(',\u00a0');
     // The caption of a scheduled first arrival already has the label.
     return isShownAsScheduled(first) ? time : t('transit.arrivals.scheduledAt', { time });
   };

@@ -52,6 +52,7 @@ export function formatOperator(language: Language, { agencies }: Timetable, rout
 
 /** For example `every 8–10 min`. */
 export function formatHeadway(t: TFunction, { minMinutes, maxMinutes }: HeadwayRange): string {
-  const minutes = minMinutes === maxMinutes ? `${minMinutes}` : `${minMinutes}–${maxMinutes}`;
+  // The word joiner keeps a range on one line.
+  const minutes = minMinutes === maxMinutes ? `${minMinutes}` : `${minMinutes}–\u2060${maxMinutes}`;
   return t('transit.timetable.every', { minutes });
 }
