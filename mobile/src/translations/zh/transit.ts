@@ -27,7 +27,7 @@ export const transit: Translation<typeof en> = {
     inMinutes: '{{minutes}}\u00a0分鐘',
     then: '其後 {{times}}',
     updated: '{{count}} 分鐘前更新',
-    platform: '{{platform}}\u00a0號月台',
+    platform: '{{platform}}\u00a0號\u2060月\u2060台',
     last: { bus: '尾班車', tram: '尾班車', ferry: '尾班船', rail: '尾班車' },
     ended: {
       bus: '尾班車已開出',
@@ -89,7 +89,7 @@ export const transit: Translation<typeof en> = {
     regular: '正常班次',
     nearest: '最近，{{distance}}',
     terminus: '總站',
-    fareUpTo: '最高\u00a0{{fare}}',
+    fareUpTo: '最\u2060高\u00a0{{fare}}',
     fareUnknown: '車費不詳',
     choosePattern: '選擇班次',
     pinStop: '常用車站',
@@ -101,7 +101,7 @@ export const transit: Translation<typeof en> = {
   timetable: {
     title: '時間表',
     departuresFrom: '由{{origin}}開出',
-    dayTypes: { weekday: '星期一至五', saturday: '星期六', sunday: '星期日及假期' },
+    dayTypes: { weekday: '星期一至五', saturday: '星期六', sunday: '星期日及\u2060假\u2060期' },
     holiday: '公眾假期',
     shortWorkings: '區間班次',
     earlyHours: '凌晨班次',
@@ -134,7 +134,7 @@ export const transit: Translation<typeof en> = {
     none: '1 公里內沒有車站',
     noneHint: '請改為搜尋車站或路線。',
     searchRoutes: '搜尋路線',
-    noMatch: '附近沒有相符的車站',
+    noMatch: '沒有相符的車站',
   },
   stop: {
     map: '{{stop}}的地圖',
