@@ -22,6 +22,26 @@ test('finds a route with the keypad, stars it, and swipes it out of Frequent', a
   await expect(frequentRow).toBeVisible();
 });
 
+test.describe('"Pin a stop"', () => {
+  test('opens at the nearest stop', async ({ page }) => {
+    await openApp(page, '/(tabs)/(routes)/route/1053?direction=1');
+
+    await page.getByRole('button', { name: 'Pin a stop' }).click();
+
+    await expect(page.getByRole('radio', { name: /, Nearest, / })).toBeInViewport();
+  });
+
+  test('opens at the pinned stop', async ({ page }) => {
+    await openApp(page, '/(tabs)/(routes)/route/1053?direction=1');
+    await page.getByRole('button', { name: 'Pin a stop' }).click();
+    await page.getByRole('radio').nth(15).click();
+
+    await page.getByRole('button', { name: 'Pin a stop' }).click();
+
+    await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
+  });
+});
+
 test('goes from Nearby to a stop, a route and its timetable', async ({ page }) => {
   await openApp(page, '/nearby');
   await expect(page.getByRole('button', { name: /live, / }).first()).toBeVisible();

@@ -109,6 +109,8 @@ function RouteDetail({ linkedPattern, linkedStopId }: RouteDetailProps): ReactNo
         <RouteChips
           pattern={pattern}
           frequentEntry={frequentEntry}
+          focusSeq={focusSeq}
+          nearest={nearest}
           nowMs={arrivals.context.nowMs}
           onChangePattern={setPattern}
         />

@@ -15,12 +15,17 @@ import { useTimetable } from '@/hooks/useTimetable';
 import { openTimetable } from '@/navigation/navigate';
 import { pinRoute } from '@/stores/frequentStore';
 import { showToast } from '@/stores/toastStore';
+import { formatDistance } from '@/translations/format';
+import { joinDetails } from '@/translations/joinText';
 
 import { ChoiceSheet } from './ChoiceSheet';
 
 interface RouteChipsProps {
   pattern: Pattern;
   frequentEntry: FrequentRoute | undefined;
+  /** The stop that Route Detail highlights. */
+  focusSeq: number | undefined;
+  nearest: { seq: number; distanceM: number } | undefined;
   nowMs: number;
   onChangePattern: (pattern: Pattern) => void;
 }
@@ -97,13 +102,28 @@ function PatternSheet({ pattern, nowMs, onChangePattern, onClose }: SheetProps):
   );
 }
 
-function PinnedStopSheet({ pattern, frequentEntry, onClose }: SheetProps): ReactNode {
+function PinnedStopSheet({
+  pattern,
+  frequentEntry,
+  focusSeq,
+  nearest,
+  onClose,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const timetable = useTimetable();
-  const stops = uniq(
-    getPatternStops(timetable, pattern).flatMap(({ stop, canBoard }) => (canBoard ? [stop] : [])),
-  );
+  const visits = getPatternStops(timetable, pattern);
+  const stops = uniq(visits.flatMap(({ stop, canBoard }) => (canBoard ? [stop] : [])));
+  const pinnedStop = stops.find(({ id }) => id === frequentEntry?.stopId);
+  const focusedStop = visits.find(({ seq }) => seq === focusSeq)?.stop;
+
+  function formatChoiceDetails(stop: Stop): string {
+    const isNearest = nearest !== undefined && stop === visits[nearest.seq - 1].stop;
+    return joinDetails(
+      isNearest && t('transit.route.nearest', { distance: formatDistance(t, nearest.distanceM) }),
+      getPublicCode(stop),
+    );
+  }
 
   function pinStop(stop: Stop | null): void {
     pinRoute(timetable, pattern, stop?.id ?? null);
@@ -120,10 +140,11 @@ function PinnedStopSheet({ pattern, frequentEntry, onClose }: SheetProps): React
         ...stops.map((value) => ({
           value,
           label: value.name[language],
-          details: getPublicCode(value),
+          details: formatChoiceDetails(value),
         })),
       ]}
-      selectedValue={stops.find(({ id }) => id === frequentEntry?.stopId) ?? null}
+      selectedValue={pinnedStop ?? null}
+      focusedValue={pinnedStop ?? focusedStop}
       onSelect={pinStop}
       onClose={onClose}
     />
