@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MS_PER_MINUTE } from '@/core/time';
 import { listenToRideTracker } from '@/services/getOffReminder';
 import { useReminderStore } from '@/stores/reminderStore';
+import { updateSettings } from '@/stores/settingsStore';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { findItineraryCards, openFirstItinerary, PLAN_URL } from '../support/planActions';
@@ -65,6 +66,17 @@ test('an active reminder shows in Settings', async () => {
   await user.press(screen.getByRole('button', { name: 'Settings' }));
 
   expect(screen.getByRole('status')).toHaveTextContent(/Get off at La Salle Road/);
+});
+
+test('a Chinese reminder on a ferry uses no word for leaving a road vehicle', async () => {
+  const { user, services } = await renderApp({ url: '/route/7030?direction=1' });
+  await act(async () => updateSettings({ language: 'zh' }));
+  await user.press(screen.getByRole('button', { name: '落車提示' }));
+
+  await user.press(screen.getByRole('button', { name: /，約 / }));
+
+  expect(await screen.findByRole('status')).toHaveTextContent(/^前往/);
+  expect(services.rideTracker.start.mock.lastCall?.[0].title).toMatch(/^前往/);
 });
 
 test('the notification comes one stop before', async () => {
