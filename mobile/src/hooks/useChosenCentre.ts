@@ -5,8 +5,8 @@ import type { LocationChoice, SearchCentre } from '@/core/searchCentre';
 import { createCurrentLocationCentre } from '@/translations/locationNames';
 
 import { useCurrentLocation } from './useCurrentLocation';
-import { useIsScreenVisible } from './useIsScreenVisible';
 import { useDistanceFilteredPosition } from './useDistanceFilteredPosition';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 export interface ChosenCentre {
   /** Null while locating, and when there is neither a position nor a fallback. */

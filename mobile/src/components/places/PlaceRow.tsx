@@ -9,12 +9,13 @@ import { ListRow } from '@/components/common/ListRow';
 import { getOpeningStatus } from '@/core/places/openingHours';
 import { getPlaceAddress, getPlaceName, type Place } from '@/core/places/types';
 import type { SearchCentre } from '@/core/searchCentre';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openPlace } from '@/navigation/navigate';
 import { getNowMs } from '@/services/clock';
 import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
-import { joinPhrases } from '@/translations/joinText';
+import { joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { describeRating, formatOpeningStatus } from './placeText';
@@ -32,6 +33,7 @@ export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRow
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const name = getPlaceName(place)[language];
   const address = shouldShowAddress && getPlaceAddress(place)?.[language];
   const category = t(`places.categories.${place.category}.one`);
@@ -52,7 +54,7 @@ export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRow
       title={name}
       subtitle={
         <>
-          {category} ·{' '}
+          {joinDetails(category, isLargeText && distance)}&nbsp;·{' '}
           {place.rating === null ? (
             t('places.rating.none')
           ) : (
@@ -64,11 +66,13 @@ export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRow
               {` (${place.ratingCount})`}
             </>
           )}
-          {opening && ' · '}
           {opening && (
-            <AppText variant="secondary" color={opening.color} style={styles.emphasis}>
-              {opening.state}
-            </AppText>
+            <>
+              &nbsp;·{' '}
+              <AppText variant="secondary" color={opening.color} style={styles.emphasis}>
+                {opening.state}
+              </AppText>
+            </>
           )}
           {address && `\n${address}`}
         </>
@@ -77,6 +81,7 @@ export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRow
         <IconTile name={CATEGORY_ICONS[place.category]} color={colors.category[place.category]} />
       }
       trailing={
+        !isLargeText &&
         distance && (
           <AppText variant="label" color={colors.secondaryText} maxFontSizeMultiplier={1.4}>
             {distance}

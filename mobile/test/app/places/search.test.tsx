@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { FlatList, RefreshControl } from 'react-native';
+import { Dimensions, FlatList, RefreshControl } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import type { Coordinate } from '@/core/geo';
@@ -160,6 +160,23 @@ describe('the list', () => {
     await waitForSearch();
 
     expect(getResultNames()).toEqual(['New Café']);
+  });
+});
+
+describe('text size', () => {
+  const initialWindow = Dimensions.get('window');
+
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  test.each([
+    [1, 'at the end of the row', /Café · Not rated yet100 m$/],
+    [2, 'under the name', /Café · 100 m · Not rated yet$/],
+  ])('at font scale %i, the distance is %s', async (fontScale, _position, expectedText) => {
+    Dimensions.set({ window: { ...initialWindow, fontScale } });
+
+    await renderPlaces();
+
+    expect(getButton(/^Corner Café/)).toHaveTextContent(expectedText);
   });
 });
 

@@ -66,7 +66,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
-    paddingVertical: 8,
+    rowGap: 2,
+    paddingVertical: 12,
   },
   comment: { marginTop: -2, paddingRight: metrics.margin, paddingBottom: 12 },
 }));

@@ -37,7 +37,12 @@ export function MarkerPlaces({ filter, cluster, near, onClose }: MarkerPlacesPro
       near={near}
       header={
         <View style={styles.header}>
-          <AppText variant="heading" role="heading" style={styles.title}>
+          <AppText
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {t('places.results.atMarker')}
           </AppText>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
