@@ -37,6 +37,22 @@ describe('endpoints', () => {
     expect(screen.getByText('Where are you starting from?')).toBeOnTheScreen();
   });
 
+  test('a chosen name is limited to one line, which ends a long one with an ellipsis', async () => {
+    await renderApp({ url: PLAN_URL });
+
+    const name = screen.getByText('Office', { includeHiddenElements: true });
+
+    expect(name).toHaveProp('numberOfLines', 1);
+  });
+
+  test('the chosen name does not cover a field that is being edited', async () => {
+    const { user } = await renderApp({ url: PLAN_URL });
+
+    await user.type(screen.getByLabelText('To'), 'pr');
+
+    expect(screen.queryByText('Office', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('says that location is off when it is denied', async () => {
     await renderApp({ url: '/plan', prepare: ({ location }) => (location.permission = 'denied') });
 
@@ -251,6 +267,24 @@ describe('results', () => {
     const [card] = await findItineraryCards();
 
     expect(card).toHaveTextContent(/Minibus 8/);
+  });
+
+  test('a card has no chip for a 1-minute walk beside a ride', async () => {
+    const nearMinibusStopUrl = '/plan?from=22.297,114.174&to=22.3167,114.182';
+    await renderApp({ url: nearMinibusStopUrl });
+
+    const [card] = await findItineraryCards();
+
+    expect(card).toHaveAccessibleName(/Walk 1 min/);
+    expect(within(card).queryByText('1')).toBeNull();
+  });
+
+  test('a card keeps the chip of a 1-minute walk that is the whole journey', async () => {
+    await renderApp({ url: '/plan?from=22.2975,114.1722&to=22.2979,114.1722' });
+
+    const [card] = await findItineraryCards();
+
+    expect(within(card).getByText('1')).toBeOnTheScreen();
   });
 
   test('the walking total of a card is the sum of its walks', async () => {

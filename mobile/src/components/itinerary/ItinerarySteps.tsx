@@ -7,9 +7,9 @@ import { formatWalk, formatWalkDetails } from '@/components/plan/legText';
 import { isRideLeg, type Journey } from '@/core/journey';
 import type { Itinerary } from '@/core/planner/types';
 import { MS_PER_MINUTE } from '@/core/time';
-import { useRideBoards } from '@/hooks/useRideBoards';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNowMs } from '@/hooks/useNowMs';
+import { useRideBoards } from '@/hooks/useRideBoards';
 import { openPlacesNear } from '@/navigation/navigate';
 import { useColors } from '@/theme/theme';
 

@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     gap: 6,
+    paddingVertical: 4,
   },
   summaryRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -48,28 +48,31 @@ export function ItineraryCard({ itinerary, hasDeparted, onPress }: ItineraryCard
     ...totals,
     warning,
   );
+  const tagChips = tags.map((tag) => (
+    <AppText
+      key={tag}
+      variant="caption"
+      color={hasDeparted ? colors.danger : colors.brand}
+      maxFontSizeMultiplier={1.5}
+      style={[styles.tag, hasDeparted && styles.departedTag]}
+    >
+      {tag}
+    </AppText>
+  ));
 
   return (
     <Card>
       <Touchable aria-label={label} onPress={onPress} style={styles.content}>
         <View style={styles.header}>
-          <View style={styles.timesAndTags}>
+          <View style={styles.timesAndTag}>
             <AppText variant="row" maxFontSizeMultiplier={1.5} style={styles.times}>
               {start} – {end}
             </AppText>
-            {tags.map((tag) => (
-              <AppText
-                key={tag}
-                variant="caption"
-                color={hasDeparted ? colors.danger : colors.brand}
-                style={[styles.tag, hasDeparted && styles.departedTag]}
-              >
-                {tag}
-              </AppText>
-            ))}
+            {tags.length === 1 && tagChips}
           </View>
           <DurationText minutes={itinerary.durationMin} />
         </View>
+        {tags.length > 1 && <View style={styles.tags}>{tagChips}</View>}
         <LegChips legs={itinerary.legs} />
         <AppText variant="secondary">{joinDetails(...totals)}</AppText>
         {warning && <Notice severity="warning" icon="moon" message={warning} />}
@@ -81,7 +84,7 @@ export function ItineraryCard({ itinerary, hasDeparted, onPress }: ItineraryCard
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: 8, paddingHorizontal: metrics.margin, paddingVertical: 12 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  timesAndTags: {
+  timesAndTag: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -90,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 3,
   },
   times: { fontWeight: '700' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: -3 },
   tag: {
     paddingHorizontal: 8,
     paddingVertical: 3,

@@ -11,10 +11,18 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getLegRouteNames, isPlatformChange } from './legText';
 import { RideChip } from './RideChip';
 
+/** A shorter walk to or from a ride is counted only in the card's totals. */
+const MIN_SHOWN_WALK_MINUTES = 2;
+
+function hasChip(leg: Leg): boolean {
+  return isRideLeg(leg) || (!isPlatformChange(leg) && getLegMinutes(leg) >= MIN_SHOWN_WALK_MINUTES);
+}
+
 /** The legs of an itinerary in one wrapping line. */
 export function LegChips({ legs }: { legs: Leg[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const shownLegs = legs.some(isRideLeg) ? legs.filter(hasChip) : legs;
 
   function formatRideLabel(leg: RideLeg): string {
     const [first, second] = getLegRouteNames(t, leg, language);
@@ -25,21 +33,19 @@ export function LegChips({ legs }: { legs: Leg[] }): ReactNode {
 
   return (
     <View style={styles.line}>
-      {legs
-        .filter((leg) => isRideLeg(leg) || !isPlatformChange(leg))
-        .map((leg, index, shownLegs) => (
-          <View key={index} style={styles.leg}>
-            {isRideLeg(leg) ? (
-              <RideChip route={leg.route} label={formatRideLabel(leg)} />
-            ) : (
-              <View style={styles.walk}>
-                <Icon name="walk" size={17} />
-                <AppText variant="secondary">{getLegMinutes(leg)}</AppText>
-              </View>
-            )}
-            {index < shownLegs.length - 1 && <Icon name="chevron-forward" size={12} />}
-          </View>
-        ))}
+      {shownLegs.map((leg, index) => (
+        <View key={index} style={styles.leg}>
+          {isRideLeg(leg) ? (
+            <RideChip route={leg.route} label={formatRideLabel(leg)} />
+          ) : (
+            <View style={styles.walk}>
+              <Icon name="walk" size={17} />
+              <AppText variant="secondary">{getLegMinutes(leg)}</AppText>
+            </View>
+          )}
+          {index < shownLegs.length - 1 && <Icon name="chevron-forward" size={12} />}
+        </View>
+      ))}
     </View>
   );
 }

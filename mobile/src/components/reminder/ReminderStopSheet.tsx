@@ -100,7 +100,11 @@ function StopChoices({ stops, color, from, onPick }: StopChoicesProps): ReactNod
             <AppText variant="row" style={styles.name}>
               {name}
             </AppText>
-            {duration && <AppText variant="secondary">{duration}</AppText>}
+            {duration && (
+              <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+                {duration}
+              </AppText>
+            )}
           </Touchable>
         );
       })}

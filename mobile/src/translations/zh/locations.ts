@@ -10,7 +10,7 @@ export const locations: Translation<typeof en> = {
   recent: '最近使用',
   home: '住所',
   work: '公司',
-  setSaved: '設定後即可一按規劃行程',
+  setSaved: '設定後可一按規劃行程',
   removedSaved: '已移除{{name}}',
   changeSaved: '更改{{name}}',
   removeSaved: '移除{{name}}',

@@ -39,7 +39,7 @@ export const plan: Translation<typeof en> = {
     title: '找不到路線，請試較遲的時間。',
     outsideHongKong: '行程規劃只涵蓋香港。',
     noService: '其後 24 小時也找不到路線，請選擇較近車站的地點。',
-    nextJourneys: '最早可於 {{time}} 出發',
+    nextJourneys: '最早出發時間：{{time}}',
     changeTime: '更改時間',
     changeEndpoint: '更改行程',
   },
