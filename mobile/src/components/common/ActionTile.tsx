@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 3,
     paddingHorizontal: 2,
     paddingVertical: 8,

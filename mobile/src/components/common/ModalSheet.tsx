@@ -70,6 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: 20 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   content: { gap: 12, paddingHorizontal: 20, paddingBottom: 20 },
 }));

@@ -41,7 +41,7 @@ export function Notice({
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={color}>
+          <AppText variant="label" color={color} maxFontSizeMultiplier={1.4}>
             {action.label}
           </AppText>
         </Touchable>
