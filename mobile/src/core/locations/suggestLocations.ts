@@ -22,6 +22,8 @@ export interface LocationSuggestion {
 const MAX_LOCAL_COUNT = 8;
 const MAX_MERGED_COUNT = 15;
 const MAX_STOP_CANDIDATE_COUNT = 30;
+/** With more landmarks that start with the text, none that only contains it is suggested. */
+const MAX_PREFIX_MATCH_COUNT = 100;
 const DUPLICATE_DISTANCE_M = 500;
 const STATION_AREA_RADIUS_M = 800;
 const MAX_CONTEXT_DISTANCE_M = 2500;
@@ -72,6 +74,13 @@ function findArea(timetable: Timetable, centre: SearchCentre): BilingualText | u
   return area?.name.en === centre.label.en ? undefined : area?.name;
 }
 
+/** The matches of `key` that can reach the list. One letter is part of thousands of names. */
+function findLandmarks({ landmarks }: Timetable, key: string): Landmark[] {
+  const matches = landmarks.filter(({ searchKeys }) => searchKeys.includes(key));
+  const prefixMatches = matches.filter(({ searchKeys }) => hasKeyPrefix(searchKeys, key));
+  return prefixMatches.length > MAX_PREFIX_MATCH_COUNT ? prefixMatches : matches;
+}
+
 /** Stations, landmarks and stops that match `searchText`, best first. */
 export function suggestLocations(timetable: Timetable, searchText: string): LocationSuggestion[] {
   const key = makeSearchKey(timetable, searchText);
@@ -83,12 +92,10 @@ export function suggestLocations(timetable: Timetable, searchText: string): Loca
       rank: rankMatch(stop.searchKeys, key) + (isStreetStop(stop) ? STREET_STOP_PENALTY : 0),
     }),
   );
-  const landmarks = timetable.landmarks
-    .filter((landmark) => landmark.searchKeys.includes(key))
-    .map((landmark) => ({
-      suggestion: suggestLandmark(landmark),
-      rank: rankMatch(landmark.searchKeys, key),
-    }));
+  const landmarks = findLandmarks(timetable, key).map((landmark) => ({
+    suggestion: suggestLandmark(landmark),
+    rank: rankMatch(landmark.searchKeys, key),
+  }));
   const ranked = [...stops, ...landmarks].sort((left, right) => left.rank - right.rank);
 
   return mergeSuggestions(ranked.map(({ suggestion }) => suggestion))

@@ -45,3 +45,14 @@ it.each([
 ])('gives "%s" the area %s', (searchText, expected) => {
   expect(suggestLocations(timetable, searchText)[0].context?.en).toBe(expected);
 });
+
+it('ranks a whole name first among hundreds that start with it', () => {
+  const streets = Array.from({ length: 300 }, (_, index) =>
+    createLandmark(`Tai O ${index} Street`, [], index),
+  );
+  const landmarks = [...streets, createLandmark('Tai O', [], 5000)];
+
+  const [first] = suggestLocations(buildTimetable({ stops: [], landmarks }), 'tai o');
+
+  expect(first.centre.label.en).toBe('Tai O');
+});
