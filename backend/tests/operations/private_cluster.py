@@ -13,6 +13,8 @@ from bench.harness import find_free_port
 
 # PostgreSQL refuses to run as root.
 CLUSTER_USER = "nobody" if hasattr(os, "geteuid") and os.geteuid() == 0 else None
+# Root's own temporary directory can be closed to that user.
+PARENT_DIRECTORY = "/tmp" if CLUSTER_USER else None
 
 
 def get_binary_directory(database_url):
@@ -31,7 +33,7 @@ class PrivateCluster:
         self.is_running = False
 
     def initialize(self):
-        options = ["--username=dimgo", "--auth=trust", "--encoding=UTF8", "--no-sync"]
+        options = ["--username=dimgo", "--auth=trust", "--encoding=UTF8", "--locale=C", "--no-sync"]
         self.run_program("initdb", *options)
 
     def start(self):
@@ -57,7 +59,7 @@ class PrivateCluster:
 @contextmanager
 def create_private_cluster(binary_directory):
     """Yield a new, running cluster, and delete it afterwards."""
-    with TemporaryDirectory(prefix="dimgo-cluster-") as data_directory:
+    with TemporaryDirectory(prefix="dimgo-cluster-", dir=PARENT_DIRECTORY) as data_directory:
         if CLUSTER_USER:
             shutil.chown(data_directory, CLUSTER_USER)
         cluster = PrivateCluster(binary_directory, data_directory)
