@@ -2,6 +2,12 @@ import { fireEvent, screen, type userEvent } from '@testing-library/react-native
 
 import { advanceTime, renderApp } from './renderApp';
 
+export const HOME = {
+  label: { en: 'Flat in Mong Kok', zh: '旺角住所' },
+  lat: 22.319,
+  lon: 114.169,
+};
+
 type User = ReturnType<typeof userEvent.setup>;
 
 /** From a hotel in Tsim Sha Tsui to an office in Prince Edward. */
