@@ -27,17 +27,27 @@ export const useFrequentStore = createPersistedStore(
   z.object({ entries: createListSchema(entrySchema) }),
 );
 
+function addUse({ useCount }: FrequentRoute): Partial<FrequentRoute> {
+  return { useCount: useCount + 1 };
+}
+
+function removeUse({ useCount }: FrequentRoute): Partial<FrequentRoute> {
+  return { useCount: Math.max(0, useCount - 1) };
+}
+
 export function recordRouteUse(timetable: Timetable, pattern: Pattern): void {
-  changeEntry(timetable, pattern, ({ useCount }) => ({ useCount: useCount + 1 }));
+  changeEntry(timetable, pattern, addUse);
 }
 
 /** Moves one use from `fromPattern` to `toPattern`. An unpinned entry without uses is removed. */
 export function moveRouteUse(timetable: Timetable, fromPattern: Pattern, toPattern: Pattern): void {
-  changeEntry(timetable, fromPattern, ({ useCount }) => ({ useCount: Math.max(0, useCount - 1) }));
-  useFrequentStore.setState(({ entries }) => ({
-    entries: entries.filter(({ pinned, useCount }) => pinned || useCount > 0),
-  }));
-  recordRouteUse(timetable, toPattern);
+  const nowIso = formatIsoTime(getNowMs());
+  useFrequentStore.setState(({ entries }) => {
+    const remaining = updateEntry(timetable, entries, fromPattern, nowIso, removeUse).filter(
+      ({ pinned, useCount }) => pinned || useCount > 0,
+    );
+    return { entries: updateEntry(timetable, remaining, toPattern, nowIso, addUse) };
+  });
 }
 
 /** A null `stopId` shows the stop nearest to the rider. */
