@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Journey, JourneyTime } from '@/core/journey';
 import type { LocationChoice, SearchCentre } from '@/core/searchCentre';
@@ -47,12 +47,14 @@ export function usePlanForm(draft: JourneyDraft): PlanForm {
     choice === 'current' && locationFailure ? null : choice,
   );
 
+  // "Current location" would mean nothing to the recipient of a shared itinerary.
+  const currentCentre = useMemo(
+    () => snapshot.position && createNamedPoint(timetable, snapshot.position),
+    [snapshot.position, timetable],
+  );
+
   function resolveChoice(choice: LocationChoice | null): SearchCentre | null {
-    if (choice !== 'current') {
-      return choice;
-    }
-    // "Current location" would mean nothing to the recipient of a shared itinerary.
-    return snapshot.position && createNamedPoint(timetable, snapshot.position);
+    return choice === 'current' ? currentCentre : choice;
   }
 
   function createJourney(): Journey | null {
