@@ -40,7 +40,7 @@ const getDistricts = cachePerTimetable(({ landmarks }) =>
   landmarks.filter(({ kind }) => kind === 'district'),
 );
 
-/** 0 for a whole name or alias, 1 for the start of a name, 2 for any other part of it. */
+/** 0 for a whole name or alias, 1 for the start of a name, 2 for another part, 3 or 4 for an alias's. */
 function rankMatch(searchKeys: string, key: string): number {
   if (hasExactKey(searchKeys, key)) return 0;
   // The keys of the English and the Chinese name precede those of the aliases.
