@@ -26,3 +26,8 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
 export function isInHongKong({ lat, lon }: Coordinate): boolean {
   return lat >= 22.13 && lat <= 22.58 && lon >= 113.8 && lon <= 114.51;
 }
+
+/** `lat,lon`, as links and the API write it. It also identifies a point. */
+export function formatCoordinate({ lat, lon }: Coordinate): string {
+  return `${lat},${lon}`;
+}

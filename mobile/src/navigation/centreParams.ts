@@ -1,6 +1,7 @@
 /** A search centre in a link: `to=22.277,114.161&toName=…&toNameZh=…&toStop=…`. */
 import { z } from 'zod';
 
+import { formatCoordinate } from '@/core/geo';
 import {
   formatPointLabel,
   latitudeSchema,
@@ -20,7 +21,7 @@ const optionalTextSchema = z.string().min(1).max(200).optional().catch(undefined
 
 export function formatCentreParams(name: ParamName, centre: SearchCentre): Record<string, string> {
   return {
-    [name]: `${centre.lat},${centre.lon}`,
+    [name]: formatCoordinate(centre),
     [`${name}Name`]: centre.label.en,
     [`${name}NameZh`]: centre.label.zh,
     [`${name}Stop`]: centre.stopId ?? '',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getRefusalStatus } from '@/api/client';
 import type { components } from '@/api/schema';
-import type { Coordinate } from '@/core/geo';
+import { formatCoordinate, type Coordinate } from '@/core/geo';
 import type { ClusterGrid } from '@/core/places/clusterGrid';
 import {
   ownReviewSchema,
@@ -96,7 +96,7 @@ export function createPlacesSource(api: AxiosInstance): PlacesSource {
       parseReply(
         streetRouteSchema,
         api.get<ApiSchemas['StreetRoute']>('/route', {
-          params: { mode, from: `${from.lat},${from.lon}`, to: `${to.lat},${to.lon}` },
+          params: { mode, from: formatCoordinate(from), to: formatCoordinate(to) },
           signal,
         }),
       ).catch(convertNotFoundToNull),

@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
+import { formatCoordinate } from '@/core/geo';
 import { searchCentreSchema, type SearchCentre } from '@/core/searchCentre';
 
 import { createListSchema, createPersistedStore } from './persistedStore';
@@ -22,10 +23,7 @@ export const useLocationsStore = createPersistedStore(
 
 export function addRecentLocation(centre: SearchCentre): void {
   useLocationsStore.setState(({ recents }) => ({
-    recents: uniqBy([centre, ...recents], ({ lat, lon }) => `${lat},${lon}`).slice(
-      0,
-      MAX_RECENT_COUNT,
-    ),
+    recents: uniqBy([centre, ...recents], formatCoordinate).slice(0, MAX_RECENT_COUNT),
   }));
 }
 

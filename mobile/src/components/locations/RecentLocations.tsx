@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowsCard } from '@/components/common/Card';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { formatCoordinate } from '@/core/geo';
 import type { SearchCentre } from '@/core/searchCentre';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useColors } from '@/theme/theme';
@@ -29,7 +30,7 @@ export function RecentLocations({
       <RowsCard>
         {recents.map((centre) => (
           <LocationRow
-            key={`${centre.lat},${centre.lon}`}
+            key={formatCoordinate(centre)}
             icon="time"
             color={colors.secondaryText}
             title={centre.label[language]}

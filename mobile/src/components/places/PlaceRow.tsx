@@ -15,7 +15,7 @@ import { openPlace } from '@/navigation/navigate';
 import { getNowMs } from '@/services/clock';
 import { useColors } from '@/theme/theme';
 import { formatDistance } from '@/translations/format';
-import { joinDetails, joinPhrases } from '@/translations/joinText';
+import { DETAIL_SEPARATOR, joinDetails, joinPhrases } from '@/translations/joinText';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { describeRating, formatOpeningStatus } from './placeText';
@@ -54,7 +54,8 @@ export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRow
       title={name}
       subtitle={
         <>
-          {joinDetails(category, isLargeText && distance)}&nbsp;·{' '}
+          {joinDetails(category, isLargeText && distance)}
+          {DETAIL_SEPARATOR}
           {place.rating === null ? (
             t('places.rating.none')
           ) : (
@@ -68,7 +69,7 @@ export function PlaceRow({ place, distanceM, near, shouldShowAddress }: PlaceRow
           )}
           {opening && (
             <>
-              &nbsp;·{' '}
+              {DETAIL_SEPARATOR}
               <AppText variant="secondary" color={opening.color} style={styles.emphasis}>
                 {opening.state}
               </AppText>

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '@/components/map/types';
-import { getDistanceM } from '@/core/geo';
+import { formatCoordinate, getDistanceM } from '@/core/geo';
 import {
   createCameraGrid,
   createCircleGrid,
@@ -38,7 +38,7 @@ interface TapState {
 }
 
 function getMarkerId({ place, lat, lon }: PlaceCluster): string {
-  return place?.id ?? `${lat},${lon}`;
+  return place?.id ?? formatCoordinate({ lat, lon });
 }
 
 /** A tap zooms into a cluster. It selects a single place, or a cluster that cannot be split. */
